@@ -1,0 +1,29 @@
+import type { Decimal } from '@/lib/number/decimal';
+
+export type Unit = {
+  /** Kebab-case name, unique within its quantity. Saved inputs store it, so it never changes. */
+  id: string;
+  name: string;
+  symbol: string;
+  /** Other spellings that a search accepts, such as "feet". */
+  aliases?: readonly string[];
+  /**
+   * The units of a compound unit such as feet with inches, largest first.
+   * A value in a compound unit is a value in its first part.
+   */
+  parts?: readonly Unit[];
+  convertToBase: (value: Decimal) => Decimal;
+  convertFromBase: (baseValue: Decimal) => Decimal;
+};
+
+export type Quantity = {
+  id: string;
+  name: string;
+  units: readonly Unit[];
+};
+
+export function getUnit(quantity: Quantity, unitId: string): Unit {
+  const unit = quantity.units.find(({ id }) => id === unitId);
+  if (!unit) throw new RangeError(`Quantity "${quantity.id}" has no unit with id "${unitId}"`);
+  return unit;
+}
