@@ -1,0 +1,3 @@
+export const ANGLE_UNITS = ['deg', 'rad'] as const;
+
+export type AngleUnit = (typeof ANGLE_UNITS)[number];
