@@ -1,0 +1,47 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, persistStore } from 'redux-persist';
+
+import type { NumberFormat } from '@/lib/number/numberFormat';
+import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+
+import { clearHistory, historySlice } from './historySlice';
+import { showMessage } from './messageSlice';
+import { createRootReducer } from './rootReducer';
+import { updateSettings } from './settingsSlice';
+import { getBackupKey } from './sliceStorage';
+import { STORAGE_FAILURE_MESSAGES, type StorageFailure } from './storageFailure';
+
+type StoreOptions = { storage: KeyValueStorage; deviceNumberFormat: NumberFormat };
+
+/** Creates the store and starts to load the stored slices; `persistor` tells when they are loaded. */
+export function createStore({ storage, deviceNumberFormat }: StoreOptions) {
+  const listenerMiddleware = createListenerMiddleware();
+  const store = configureStore({
+    reducer: createRootReducer({ storage, reportFailure }, deviceNumberFormat),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST] } }).prepend(
+        listenerMiddleware.middleware,
+      ),
+  });
+
+  function reportFailure(failure: StorageFailure): void {
+    store.dispatch(showMessage({ text: STORAGE_FAILURE_MESSAGES[failure] }));
+  }
+
+  listenerMiddleware.startListening({
+    actionCreator: clearHistory,
+    effect: () =>
+      storage
+        .removeItem(getBackupKey(historySlice.name))
+        .catch(() => reportFailure('write-failed')),
+  });
+
+  // A stored number format replaces this default when the settings load.
+  store.dispatch(updateSettings({ numberFormat: deviceNumberFormat }));
+
+  return { store, persistor: persistStore(store) };
+}
+
+export type AppStore = ReturnType<typeof createStore>['store'];
+export type AppDispatch = AppStore['dispatch'];
+export type RootState = ReturnType<AppStore['getState']>;

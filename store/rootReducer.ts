@@ -1,0 +1,24 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import type { NumberFormat } from '@/lib/number/numberFormat';
+import { createSettingsSchema } from '@/lib/settings/settings';
+
+import { favoritesSchema, favoritesSlice } from './favoritesSlice';
+import { historySchema, historySlice } from './historySlice';
+import { messageSlice } from './messageSlice';
+import { persistSlice } from './persistSlice';
+import { settingsSlice } from './settingsSlice';
+import type { StorageContext } from './sliceStorage';
+import { toolInputsSchema, toolInputsSlice } from './toolInputsSlice';
+
+export function createRootReducer(context: StorageContext, deviceNumberFormat: NumberFormat) {
+  const settingsSchema = createSettingsSchema(deviceNumberFormat);
+
+  return combineReducers({
+    favorites: persistSlice(favoritesSlice, { schema: favoritesSchema, version: 1 }, context),
+    history: persistSlice(historySlice, { schema: historySchema, version: 1 }, context),
+    settings: persistSlice(settingsSlice, { schema: settingsSchema, version: 1 }, context),
+    toolInputs: persistSlice(toolInputsSlice, { schema: toolInputsSchema, version: 1 }, context),
+    message: messageSlice.reducer,
+  });
+}

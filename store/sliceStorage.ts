@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+
+import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+
+import type { StorageFailure } from './storageFailure';
+
+export type StorageContext = {
+  storage: KeyValueStorage;
+  reportFailure: (failure: StorageFailure) => void;
+};
+
+export type StoredFormat<State> = { schema: v.GenericSchema<unknown, State>; version: number };
+
+/** A JSON object with the slice's properties and the `_persist` metadata of redux-persist. */
+const storedItemSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({ _persist: v.object({ version: v.number(), rehydrated: v.boolean() }) }),
+);
+
+export function getStorageKey(sliceName: string): string {
+  return `persist:${sliceName}`;
+}
+
+export function getBackupKey(sliceName: string): string {
+  return `backup:${sliceName}`;
+}
+
+/**
+ * Reads and writes one slice. redux-persist writes the initial state after any failed read, so
+ * `writeState` does nothing while the stored item is neither loaded nor backed up.
+ */
+export function createSliceStorage<State extends object>(
+  sliceName: string,
+  { schema, version }: StoredFormat<State>,
+  { storage, reportFailure }: StorageContext,
+) {
+  const storageKey = getStorageKey(sliceName);
+  let isReadOnly = false;
+  let hasLastWriteFailed = false;
+
+  function disableWrites(failure: StorageFailure): undefined {
+    isReadOnly = true;
+    reportFailure(failure);
+  }
+
+  async function backUpCorruptItem(json: string): Promise<undefined> {
+    await storage.setItem(getBackupKey(sliceName), json);
+    reportFailure('corrupt-data');
+  }
+
+  async function readValidatedState() {
+    const json = await storage.getItem(storageKey);
+    if (json === null) return undefined;
+
+    const item = v.safeParse(storedItemSchema, json);
+    if (!item.success) return backUpCorruptItem(json);
+
+    const { _persist, ...properties } = item.output;
+    if (_persist.version > version) return disableWrites('newer-version');
+
+    const state = v.safeParse(schema, properties);
+    return state.success ? { ...state.output, _persist } : backUpCorruptItem(json);
+  }
+
+  /** Resolves to undefined when the slice has to start from its initial state. */
+  function readState() {
+    return readValidatedState().catch(() => disableWrites('read-failed'));
+  }
+
+  async function writeState(state: State): Promise<void> {
+    if (isReadOnly) return;
+    try {
+      await storage.setItem(storageKey, JSON.stringify(state));
+      hasLastWriteFailed = false;
+    } catch {
+      // Every key press causes a write, so consecutive failures are reported once.
+      if (!hasLastWriteFailed) reportFailure('write-failed');
+      hasLastWriteFailed = true;
+    }
+  }
+
+  return { readState, writeState };
+}
