@@ -1,0 +1,16 @@
+/** The one-character currency signs, for use inside a character class. */
+export const CURRENCY_CHARACTERS =
+  '$£¤¥\u058f\u060b\u09f3\u0e3f\u17db\u20a0-\u20c1\ufdfc\uffe1\uffe5\uffe6';
+
+// The period of an abbreviation is a comma after `convertSeparators`.
+const CURRENCY_SIGN = `[A-Z]{0,3}[${CURRENCY_CHARACTERS}]|(?:kr|Rs|Rp)[.,]?|zł|Kč|[円元원]`;
+
+const LEADING_SIGN_PATTERN = new RegExp(`^([+-]?) *(?:${CURRENCY_SIGN}) *`);
+const TRAILING_SIGN_PATTERN = new RegExp(`(?:${CURRENCY_SIGN})$`);
+
+/** Removes one currency sign from "-$5", "$-5", "R$ 5" or "5 €". */
+export function removeCurrencySign(text: string): string {
+  return LEADING_SIGN_PATTERN.test(text)
+    ? text.replace(LEADING_SIGN_PATTERN, '$1')
+    : text.replace(TRAILING_SIGN_PATTERN, '').trimEnd();
+}
