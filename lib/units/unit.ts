@@ -12,6 +12,9 @@ export type Unit = {
    * A value in a compound unit is a value in its first part.
    */
   parts?: readonly Unit[];
+  /** True when a larger value is a smaller amount of the base unit, as with L/100 km. */
+  isReciprocal?: boolean;
+  /** Throws an InputError for an impossible value, such as a temperature below absolute zero. */
   convertToBase: (value: Decimal) => Decimal;
   convertFromBase: (baseValue: Decimal) => Decimal;
 };
@@ -20,6 +23,10 @@ export type Quantity = {
   id: string;
   name: string;
   units: readonly Unit[];
+  /** The conversion that a converter opens on. */
+  example: { value: string; fromUnitId: string; toUnitId: string };
+  /** True when negative values are in everyday use, as with temperature and voltage. */
+  isSigned?: boolean;
 };
 
 export function getUnit(quantity: Quantity, unitId: string): Unit {
