@@ -11,6 +11,9 @@ export type StorageContext = {
 
 export type StoredFormat<State> = { schema: v.GenericSchema<unknown, State>; version: number };
 
+/** AsyncStorage on Android accepts a larger item but can never read it again. */
+const MAX_ITEM_BYTES = 2_000_000;
+
 /** A JSON object with the slice's properties and the `_persist` metadata of redux-persist. */
 const storedItemSchema = v.pipe(
   v.string(),
@@ -26,6 +29,13 @@ export function getBackupKey(sliceName: string): string {
   return `backup:${sliceName}`;
 }
 
+function assertItemSize(json: string): void {
+  const byteCount = new TextEncoder().encode(json).length;
+  if (byteCount > MAX_ITEM_BYTES) {
+    throw new RangeError(`json must be at most ${MAX_ITEM_BYTES} bytes, received ${byteCount}`);
+  }
+}
+
 /**
  * Reads and writes one slice. redux-persist writes the initial state after any failed read, so
  * `writeState` does nothing while the stored item is neither loaded nor backed up.
@@ -36,6 +46,7 @@ export function createSliceStorage<State extends object>(
   { storage, reportFailure }: StorageContext,
 ) {
   const storageKey = getStorageKey(sliceName);
+  let loadedJson: string | null = null;
   let isReadOnly = false;
   let hasLastWriteFailed = false;
 
@@ -60,7 +71,11 @@ export function createSliceStorage<State extends object>(
     if (_persist.version > version) return disableWrites('newer-version');
 
     const state = v.safeParse(schema, properties);
-    return state.success ? { ...state.output, _persist } : backUpCorruptItem(json);
+    if (!state.success) return backUpCorruptItem(json);
+
+    const loadedState = { ...state.output, _persist };
+    loadedJson = JSON.stringify(loadedState);
+    return loadedState;
   }
 
   /** Resolves to undefined when the slice has to start from its initial state. */
@@ -70,8 +85,13 @@ export function createSliceStorage<State extends object>(
 
   async function writeState(state: State): Promise<void> {
     if (isReadOnly) return;
+    const json = JSON.stringify(state);
+    // redux-persist writes a slice back as soon as it is loaded, changed or not.
+    if (json === loadedJson) return;
+    loadedJson = null;
     try {
-      await storage.setItem(storageKey, JSON.stringify(state));
+      assertItemSize(json);
+      await storage.setItem(storageKey, json);
       hasLastWriteFailed = false;
     } catch {
       // Every key press causes a write, so consecutive failures are reported once.

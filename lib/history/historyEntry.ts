@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { ANGLE_UNITS } from '@/lib/expression/angleUnit';
+import { CALCULATOR_MODES } from '@/lib/expression/editor/calculatorMode';
 import { decimalTextSchema, timestampSchema } from '@/lib/storage/schemas';
 
 export const MAX_HISTORY_ENTRIES = 500;
@@ -9,8 +11,8 @@ export const historyEntrySchema = v.object({
   id: v.string(),
   expression: v.string(),
   result: decimalTextSchema,
-  mode: v.picklist(['basic', 'scientific']),
-  angleUnit: v.picklist(['deg', 'rad']),
+  mode: v.picklist(CALCULATOR_MODES),
+  angleUnit: v.picklist(ANGLE_UNITS),
   createdAt: timestampSchema,
   source: v.picklist(['app', 'widget']),
 });

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { ANGLE_UNITS } from '@/lib/expression/angleUnit';
 import { NUMBER_FORMATS, type NumberFormat } from '@/lib/number/numberFormat';
 
 export const MIN_DECIMALS = 0;
@@ -17,7 +18,7 @@ export function createSettingsSchema(defaultNumberFormat: NumberFormat) {
   return v.object({
     theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
     decimals: v.fallback(decimalsSchema, 10),
-    defaultAngle: v.fallback(v.picklist(['deg', 'rad']), 'deg'),
+    defaultAngle: v.fallback(v.picklist(ANGLE_UNITS), 'deg'),
     haptics: v.fallback(v.boolean(), true),
     numberFormat: v.fallback(v.picklist(NUMBER_FORMATS), defaultNumberFormat),
   });

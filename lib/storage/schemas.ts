@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+/** A UTC time in the notation of `Date.toISOString`, in which text order is time order. */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.check((text) => new Date(text).toJSON() === text),
+);
 
 /** A finite number in the notation of `Decimal.toString`. */
 export const decimalTextSchema = v.pipe(v.string(), v.regex(/^-?\d+(\.\d+)?(e[+-]?\d{1,4})?$/i));
