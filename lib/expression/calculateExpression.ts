@@ -1,0 +1,17 @@
+import { type Decimal, dropGuardDigits } from '@/lib/number/decimal';
+
+import type { AngleUnit } from './angleUnit';
+import { evaluateTree } from './evaluateTree';
+import { parseExpression } from './parseExpression';
+
+/** Like calculateExpression, for a result that a later calculation continues from. */
+export function calculateWithGuardDigits(expression: string, angleUnit: AngleUnit): Decimal {
+  const value = evaluateTree(parseExpression(expression), angleUnit);
+  // decimal.js has a negative zero.
+  return value.isZero() ? value.abs() : value;
+}
+
+/** Returns the value of `expression` to 34 significant digits, or throws a CalculationError. */
+export function calculateExpression(expression: string, angleUnit: AngleUnit): Decimal {
+  return dropGuardDigits(calculateWithGuardDigits(expression, angleUnit));
+}

@@ -1,0 +1,59 @@
+import { addWithoutResidue, Decimal, subtractWithoutResidue } from '@/lib/number/decimal';
+
+import type { AngleUnit } from './angleUnit';
+import { FUNCTIONS } from './functions';
+import { calculateFactorial, calculatePower, calculateQuotient } from './operations/arithmetic';
+import { enforceRange } from './operations/range';
+import type { BinaryNode, BinaryOperator, ExpressionNode } from './parseExpression';
+import { getCachedResult } from './resultCache';
+
+const ONE_PERCENT = new Decimal('0.01');
+
+const BINARY_OPERATIONS: Record<BinaryOperator, (left: Decimal, right: Decimal) => Decimal> = {
+  '+': addWithoutResidue,
+  '-': subtractWithoutResidue,
+  '×': (left, right) => left.times(right),
+  '÷': calculateQuotient,
+  '^': (base, exponent) =>
+    getCachedResult(`${base}^${exponent}`, () => calculatePower(base, exponent)),
+};
+
+function evaluateBinaryNode({ operator, left, right }: BinaryNode, angleUnit: AngleUnit): Decimal {
+  const leftValue = evaluateTree(left, angleUnit);
+  const rightValue = evaluateTree(right, angleUnit);
+  const isPercentOfLeft = right.kind === 'percent' && (operator === '+' || operator === '-');
+  const operand = isPercentOfLeft ? leftValue.times(rightValue) : rightValue;
+  return BINARY_OPERATIONS[operator](leftValue, operand);
+}
+
+function evaluateNode(node: ExpressionNode, angleUnit: AngleUnit): Decimal {
+  switch (node.kind) {
+    case 'number':
+      // The functions of decimal.js slow down with each digit of an overlong literal.
+      return node.value.precision() > Decimal.precision
+        ? node.value.toSignificantDigits()
+        : node.value;
+    case 'group':
+      return evaluateTree(node.operand, angleUnit);
+    case 'negation':
+      return evaluateTree(node.operand, angleUnit).negated();
+    case 'percent':
+      return evaluateTree(node.operand, angleUnit).times(ONE_PERCENT);
+    case 'factorial': {
+      const operand = evaluateTree(node.operand, angleUnit);
+      return getCachedResult(`${operand}!`, () => calculateFactorial(operand));
+    }
+    case 'function': {
+      const argument = evaluateTree(node.argument, angleUnit);
+      const key = `${node.name}(${argument},${angleUnit})`;
+      return getCachedResult(key, () => FUNCTIONS[node.name](argument, angleUnit));
+    }
+    case 'binary':
+      return evaluateBinaryNode(node, angleUnit);
+  }
+}
+
+/** Returns the value of `tree` with its guard digits, or throws a CalculationError. */
+export function evaluateTree(tree: ExpressionNode, angleUnit: AngleUnit): Decimal {
+  return enforceRange(evaluateNode(tree, angleUnit));
+}
