@@ -1,0 +1,54 @@
+import { Decimal } from '@/lib/number/decimal';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+import { parseDecimal } from '@/lib/number/parseDecimal';
+
+import { getUnitParts, splitIntoParts } from './compoundUnit';
+import { convertUnit } from './convertUnit';
+import type { Unit } from './unit';
+
+/** The symbols that follow a number without a space. */
+const UNSPACED_SYMBOLS = ['°', '′', '″'];
+
+/** From this magnitude a number shows with an exponent, which leaves no digits for smaller parts. */
+const MIN_SCIENTIFIC_MAGNITUDE = new Decimal('1e21');
+
+/** Returns one number text, without a symbol, for each part of `unit`. */
+export function formatParts(
+  value: Decimal,
+  unit: Unit,
+  formatter: NumberFormatter,
+  maxDecimals?: number,
+): string[] {
+  const formatNumber = (number: Decimal) => formatter.formatNumber(number, maxDecimals);
+  const { parts } = unit;
+  if (!parts) return [formatNumber(value)];
+
+  const lastPart = parts[parts.length - 1];
+  const total = convertUnit(value, unit, lastPart);
+  if (total.abs().greaterThanOrEqualTo(MIN_SCIENTIFIC_MAGNITUDE)) {
+    return parts.map((_, index) => (index === 0 ? formatNumber(value) : '0'));
+  }
+
+  // The formatter decides the decimals: it knows the user's setting, and never shows a tiny value as 0.
+  const shownTotal = parseDecimal(formatNumber(total), formatter.numberFormat) ?? total;
+  const partValues = splitIntoParts(value, unit, shownTotal.decimalPlaces());
+  const negativeZeroText = formatter.formatNumber(-1).replace('1', '0');
+  return partValues.map((partValue) =>
+    partValue.isZero() && partValue.isNegative() ? negativeZeroText : formatNumber(partValue),
+  );
+}
+
+/** Returns text such as "70 kg", "57.3°" or "5 ft 9 in". */
+export function formatMeasurement(
+  value: Decimal,
+  unit: Unit,
+  formatter: NumberFormatter,
+  maxDecimals?: number,
+): string {
+  const texts = formatParts(value, unit, formatter, maxDecimals);
+  return getUnitParts(unit)
+    .map(({ symbol }, index) =>
+      [texts[index], symbol].join(UNSPACED_SYMBOLS.includes(symbol) ? '' : ' '),
+    )
+    .join(' ');
+}
