@@ -1,0 +1,25 @@
+import { expect, test } from '@playwright/test';
+
+import { addErrorListener, openScreen } from '@/scripts/preview/page';
+import { ALL_ROUTES } from '@/scripts/preview/routes';
+
+import { findOverflowingContent, findUnnamedControls } from './screenChecks';
+
+// The checks of a route share one page load; soft assertions report each failure separately.
+for (const route of ALL_ROUTES) {
+  test(`${route} passes the screen checks at 360 dp`, async ({ page }) => {
+    const errors: string[] = [];
+    const requestUrls: string[] = [];
+    addErrorListener(page, (message) => errors.push(message));
+    page.on('request', (request) => requestUrls.push(request.url()));
+
+    await openScreen(page, route);
+
+    expect.soft(await findOverflowingContent(page), 'overflowing content').toEqual([]);
+    expect.soft(await findUnnamedControls(page), 'controls without a name').toEqual([]);
+    const appOrigin = new URL(page.url()).origin;
+    const externalUrls = requestUrls.filter((url) => new URL(url).origin !== appOrigin);
+    expect.soft(externalUrls, 'requests to other origins').toEqual([]);
+    expect.soft(errors, 'console and page errors').toEqual([]);
+  });
+}
