@@ -1,9 +1,9 @@
-/** The one-character currency signs, for use inside a character class. */
-export const CURRENCY_CHARACTERS =
-  '$£¤¥\u058f\u060b\u09f3\u0e3f\u17db\u20a0-\u20c1\ufdfc\uffe1\uffe5\uffe6';
+/** Matches a currency symbol with its optional country prefix, such as "€" or "R$". */
+export const CURRENCY_SYMBOL_PATTERN =
+  /[A-Z]{0,3}[$£¤¥\u058f\u060b\u09f3\u0e3f\u17db\u20a0-\u20c1\ufdfc\uffe1\uffe5\uffe6]/;
 
 // The period of an abbreviation is a comma after `convertSeparators`.
-const CURRENCY_SIGN = `[A-Z]{0,3}[${CURRENCY_CHARACTERS}]|(?:kr|Rs|Rp)[.,]?|zł|Kč|[円元원]`;
+const CURRENCY_SIGN = `${CURRENCY_SYMBOL_PATTERN.source}|(?:kr|Rs|Rp)[.,]?|zł|Kč|[円元원]`;
 
 const LEADING_SIGN_PATTERN = new RegExp(`^([+-]?) *(?:${CURRENCY_SIGN}) *`);
 const TRAILING_SIGN_PATTERN = new RegExp(`(?:${CURRENCY_SIGN})$`);

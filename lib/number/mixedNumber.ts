@@ -24,6 +24,8 @@ const VULGAR_FRACTIONS: Record<string, string> = {
   '⅒': '1/10',
 };
 
+export const VULGAR_FRACTION_CHARACTERS = Object.keys(VULGAR_FRACTIONS).join('');
+
 const MIXED_NUMBER_PATTERN = /^(.*\d) +([1-9]\d*) *\/ *(\d+)$/;
 
 function expandVulgarFraction(text: string): string {

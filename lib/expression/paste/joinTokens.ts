@@ -1,0 +1,40 @@
+import { InputError } from '@/lib/InputError';
+
+import { PASTE_MESSAGES } from './pasteMessages';
+import { hasKind, isAttached, isNumeric, type PastedToken } from './pastedToken';
+
+const ROOT_SIGNS = ['√', '∛'];
+
+/** Whether `next` could be part of the argument: "sin π/6" and "ln 2^3" have two readings. */
+function mayExtendArgument(functionToken: PastedToken, next: PastedToken | undefined): boolean {
+  if (next === undefined) return false;
+  if (next.text === '!' || next.text === '%') return true;
+  // A root sign takes the nearest number by convention, as in "√3/2".
+  if (ROOT_SIGNS.includes(functionToken.text)) return false;
+  if (next.kind === 'constant' || next.text.startsWith('^')) return true;
+  return isAttached(next) && (next.text === '÷' || next.text === '(');
+}
+
+/** Returns the index of the number that ends the argument in "sin -30" or "√√16". */
+function findArgumentEndIndex(tokens: PastedToken[], functionIndex: number): number {
+  let endIndex = functionIndex + 1;
+  while (hasKind(tokens[endIndex], 'function', 'operator')) endIndex += 1;
+
+  const functionToken = tokens[functionIndex];
+  if (!isNumeric(tokens[endIndex]) || mayExtendArgument(functionToken, tokens[endIndex + 1])) {
+    throw new InputError(PASTE_MESSAGES.describeAmbiguousArgument(functionToken.source));
+  }
+  return endIndex;
+}
+
+/** Joins tokens without prose into an expression, adding the parentheses that functions lack. */
+export function joinTokens(tokens: PastedToken[]): string {
+  const texts = tokens.map(({ text }) => text);
+  tokens.forEach((token, index) => {
+    if (token.kind === 'function' && !hasKind(tokens[index + 1], 'open-parenthesis')) {
+      texts[index] += '(';
+      texts[findArgumentEndIndex(tokens, index)] += ')';
+    }
+  });
+  return texts.join('');
+}

@@ -1,0 +1,107 @@
+import {
+  endsOperand,
+  findNeighborIndex,
+  hasKind,
+  isAttached,
+  isNumeric,
+  startsOperand,
+  type PastedToken,
+} from './pastedToken';
+
+type TokenPredicate = (tokens: PastedToken[], index: number) => boolean;
+
+/** A parenthesis of a pair that encloses no number: "Total (net)". */
+function isProseParenthesis(tokens: PastedToken[], index: number): boolean {
+  const isParenthesis = (token?: PastedToken) =>
+    hasKind(token, 'open-parenthesis', 'close-parenthesis');
+  if (!isParenthesis(tokens[index])) return false;
+
+  const { kind } = tokens[index];
+  const innerTokens =
+    kind === 'open-parenthesis' ? tokens.slice(index + 1) : tokens.slice(0, index).reverse();
+  const boundary = innerTokens.find((token) => isNumeric(token) || isParenthesis(token));
+  return isParenthesis(boundary) && boundary?.kind !== kind;
+}
+
+function startsSignedOperand(tokens: PastedToken[], index: number): boolean {
+  return (
+    startsOperand(tokens[index]) || (tokens[index]?.text === '-' && isAttached(tokens[index + 1]))
+  );
+}
+
+/** An "x" that does not stand between two operands: "x = 5", "2x + 3". */
+function isLetterX(tokens: PastedToken[], index: number): boolean {
+  if (tokens[index].source.toLowerCase() !== 'x') return false;
+  const hasLeftOperand = endsOperand(tokens[findNeighborIndex(tokens, index, -1)]);
+  return !hasLeftOperand || !startsSignedOperand(tokens, findNeighborIndex(tokens, index, 1));
+}
+
+/** An "e" that is not Euler's number: "Vitamin E", "5 e 6", the unfinished exponent of "2E". */
+function isLetterE(tokens: PastedToken[], index: number): boolean {
+  const { source } = tokens[index];
+  const next = tokens[index + 1];
+  if (source === 'e') return hasKind(next, 'word', 'number') && !isAttached(next);
+  const neighbors = [tokens[index - 1], next];
+  return source === 'E' && neighbors.some((token) => hasKind(token, 'word', 'number'));
+}
+
+/** A function name that nothing numeric follows: "tan shoes", "Log: 5". */
+function isProseFunctionName(tokens: PastedToken[], index: number): boolean {
+  const next = tokens[index + 1];
+  const isCalled = startsOperand(next) || hasKind(next, 'operator', 'postfix');
+  return tokens[index].kind === 'function' && !isCalled;
+}
+
+/** A postfix operator without an operand: "Thanks!", "Rate in %". */
+function isProsePostfix(tokens: PastedToken[], index: number): boolean {
+  if (tokens[index].kind !== 'postfix') return false;
+  let operandIndex = index - 1;
+  while (hasKind(tokens[operandIndex], 'postfix')) operandIndex -= 1;
+  return !endsOperand(tokens[operandIndex]);
+}
+
+/** An operator that belongs to the word after it: "$5/month", "Tax - total: 5", "5 + tax". */
+function isWordOperator(tokens: PastedToken[], index: number): boolean {
+  const [operator, word, tokenAfterWord] = tokens.slice(index, index + 3);
+  if (operator.kind !== 'operator' || !hasKind(word, 'word')) return false;
+
+  const hasLeftOperand = endsOperand(tokens[findNeighborIndex(tokens, index, -1)]);
+  if (!hasLeftOperand) return hasKind(tokens[index - 1], 'word') && !isAttached(word);
+
+  const isSuffix = '-/'.includes(operator.source) && isAttached(operator) && isAttached(word);
+  if (isSuffix) return !(startsOperand(tokenAfterWord) && isAttached(tokenAfterWord));
+  return !startsSignedOperand(tokens, findNeighborIndex(tokens, index, 1));
+}
+
+function isUnaryPlus(tokens: PastedToken[], index: number): boolean {
+  return tokens[index].text === '+' && !endsOperand(tokens[findNeighborIndex(tokens, index, -1)]);
+}
+
+function isTrailingOperator(tokens: PastedToken[], index: number): boolean {
+  if (tokens[index].kind !== 'operator') return false;
+  let nextIndex = index;
+  while (hasKind(tokens[nextIndex], 'operator'))
+    nextIndex = findNeighborIndex(tokens, nextIndex, 1);
+  return nextIndex === tokens.length;
+}
+
+/** Each rule sees the result of the rules before it. */
+const PROSE_RULES: readonly (readonly [TokenPredicate, 'word' | 'ignored'])[] = [
+  [isProseParenthesis, 'ignored'],
+  [isLetterX, 'word'],
+  [isLetterE, 'word'],
+  [isProseFunctionName, 'word'],
+  [isProsePostfix, 'word'],
+  [isWordOperator, 'ignored'],
+  [isUnaryPlus, 'ignored'],
+  [isTrailingOperator, 'word'],
+];
+
+/** Turns the tokens that look like mathematics, but are not in their context, into prose. */
+export function markProse(pastedTokens: PastedToken[]): PastedToken[] {
+  return PROSE_RULES.reduce(
+    (tokens, [isMatch, kind]) =>
+      tokens.map((token, index) => (isMatch(tokens, index) ? { ...token, kind } : token)),
+    pastedTokens,
+  );
+}

@@ -1,0 +1,39 @@
+import { InputError } from '@/lib/InputError';
+import { normalizeCharacters } from '@/lib/number/normalizeCharacters';
+import { convertSeparators, type NumberFormat } from '@/lib/number/numberFormat';
+
+import { assertWithinLimits, MAX_EXPRESSION_LENGTH } from '../limits';
+import { assertSingleCalculation } from './assertSingleCalculation';
+import { joinTokens } from './joinTokens';
+import { markProse } from './markProse';
+import { omitStatedResult } from './omitStatedResult';
+import { PASTE_MESSAGES } from './pasteMessages';
+import { isProse } from './pastedToken';
+import { tokenizePastedText } from './tokenizePastedText';
+
+/** Leaves room for the spaces and words around an expression of the maximum length. */
+const MAX_PASTED_TEXT_LENGTH = 3 * MAX_EXPRESSION_LENGTH;
+
+type PastedCalculation = {
+  /** In the syntax of a stored expression. */
+  expression: string;
+  /** Each word once, in the order of the text. */
+  omittedWords: string[];
+};
+
+/** Throws an InputError that names the cause when `text` holds no single calculation. */
+export function parsePastedText(text: string, numberFormat: NumberFormat): PastedCalculation {
+  if (text.length > MAX_PASTED_TEXT_LENGTH) throw new InputError(PASTE_MESSAGES.tooLong);
+
+  const dotText = normalizeCharacters(convertSeparators(text, numberFormat));
+  const tokens = omitStatedResult(markProse(tokenizePastedText(dotText)));
+  assertSingleCalculation(tokens);
+
+  const expression = joinTokens(tokens.filter((token) => !isProse(token)));
+  assertWithinLimits(expression);
+
+  const words = tokens
+    .filter(({ kind }) => kind === 'word')
+    .map(({ source }) => convertSeparators(source, numberFormat));
+  return { expression, omittedWords: [...new Set(words)] };
+}

@@ -1,0 +1,28 @@
+import type { PastedToken } from './pastedToken';
+import { TOKEN_RULES } from './tokenRules';
+
+function readFirstToken(text: string): Omit<PastedToken, 'hasLeadingSpace'> {
+  for (const { kind, pattern, convertSource } of TOKEN_RULES) {
+    const source = pattern.exec(text)?.[0];
+    if (source === undefined) continue;
+    const convertedText = convertSource(source);
+    if (convertedText !== null) return { kind, source, text: convertedText };
+  }
+  return { kind: 'word', source: text[0], text: text[0] };
+}
+
+/** `text` has normalized characters and is in the dot format. */
+export function tokenizePastedText(text: string): PastedToken[] {
+  const tokens: PastedToken[] = [];
+  let index = 0;
+  while (index < text.length) {
+    if (text[index] === ' ') {
+      index += 1;
+    } else {
+      const token = readFirstToken(text.slice(index));
+      tokens.push({ ...token, hasLeadingSpace: text[index - 1] === ' ' });
+      index += token.source.length;
+    }
+  }
+  return tokens;
+}
