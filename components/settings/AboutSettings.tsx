@@ -1,0 +1,51 @@
+import Constants from 'expo-constants';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { APP_ACCENT, SPACING } from '@/constants/theme';
+
+import { DATA_CREDITS } from './dataCredits';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
+
+export function AboutSettings() {
+  return (
+    <SettingsGroup title="About">
+      <SettingsRow
+        icon="shield-checkmark-outline"
+        accent="green"
+        title="No data leaves your device"
+        description="Your calculations, history and settings stay here. There are no accounts, ads or analytics."
+      />
+      <SettingsRow
+        icon="library-outline"
+        accent="amber"
+        title="Data sources"
+        description="Built in, so they work offline"
+      >
+        {DATA_CREDITS.map(({ subject, source }) => (
+          <View key={subject} accessible style={styles.credit}>
+            <AppText variant="caption" color="secondaryText" style={styles.subject}>
+              {subject}
+            </AppText>
+            <AppText variant="caption" style={styles.source}>
+              {source}
+            </AppText>
+          </View>
+        ))}
+      </SettingsRow>
+      <SettingsRow
+        icon="calculator-outline"
+        accent={APP_ACCENT}
+        title="All One Calculator"
+        description={`Version ${Constants.expoConfig?.version}`}
+      />
+    </SettingsGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { flexDirection: 'row', gap: SPACING.md },
+  subject: { flex: 1 },
+  source: { flex: 2 },
+});
