@@ -4,16 +4,19 @@ import { PASTE_MESSAGES } from './pasteMessages';
 import {
   endsOperand,
   findNeighborIndex,
+  getDepthChange,
   hasKind,
   isAttached,
   isNumeric,
+  isProse,
+  isSuperscript,
   startsOperand,
   type PastedToken,
 } from './pastedToken';
 
 /** Functions that the calculator lacks, and that people also write without parentheses. */
 const UNSUPPORTED_FUNCTION_PATTERN =
-  /^(?:(?:a|ar|arc)?(?:cot|sec|csc|cosec|tg|ctg)h?|arc?(?:sin|cos|tan)h|exp|lg|log[₀-₉]+)$/i;
+  /^(?:(?:a|ar|arc)?(?:cot|sec|csc|cosec|tg|ctg)h?|arc?(?:sin|cos|tan)h|exp|lg)$/i;
 
 function isUnknownFunction(token: PastedToken, next: PastedToken | undefined): boolean {
   if (token.kind !== 'word' || !startsOperand(next)) return false;
@@ -21,24 +24,21 @@ function isUnknownFunction(token: PastedToken, next: PastedToken | undefined): b
   return isCall || UNSUPPORTED_FUNCTION_PATTERN.test(token.source);
 }
 
+/** The parentheses of "42.50 (2 items)" and "120 (15%)" hold a remark, not a factor. */
+function opensRemark(tokens: PastedToken[], index: number): boolean {
+  if (tokens[index].kind !== 'open-parenthesis' || isAttached(tokens[index])) return false;
+  const innerTokens = tokens.slice(index + 1);
+  const closeIndex = innerTokens.findIndex(({ kind }) => kind === 'close-parenthesis');
+  return (
+    innerTokens.slice(0, closeIndex).some(isProse) || innerTokens[closeIndex - 1]?.text === '%'
+  );
+}
+
 /** Whether the operand at `index` multiplies the operand that ends directly before it. */
 function isImplicitProduct(tokens: PastedToken[], index: number): boolean {
-  const token = tokens[index];
-  if (token.kind === 'number') {
-    const previous = tokens[index - 1];
-    return isAttached(token) && previous.kind !== 'number' && !previous.text.startsWith('^');
-  }
-  if (token.kind !== 'open-parenthesis' || isAttached(token)) return true;
-
-  // The parentheses of "42.50 (incl. 19% VAT)" and "120 (15%)" hold a remark, not a factor.
-  const boundaryIndex = tokens.findIndex(
-    (candidate, candidateIndex) =>
-      candidateIndex > index && hasKind(candidate, 'word', 'ignored', 'close-parenthesis'),
-  );
-  if (boundaryIndex === -1) return true;
-  return (
-    tokens[boundaryIndex].kind === 'close-parenthesis' && tokens[boundaryIndex - 1].text !== '%'
-  );
+  const [previous, token] = tokens.slice(index - 1, index + 1);
+  if (token.kind !== 'number') return !opensRemark(tokens, index);
+  return isAttached(token) && previous.kind !== 'number' && !isSuperscript(previous);
 }
 
 function startsSeparateNumber(tokens: PastedToken[], index: number): boolean {
@@ -60,11 +60,13 @@ function startsSeparateNumber(tokens: PastedToken[], index: number): boolean {
 }
 
 function lacksLeftOperand(tokens: PastedToken[], index: number): boolean {
-  const { kind, text } = tokens[index];
-  if (kind !== 'close-parenthesis' && (kind !== 'operator' || text === '-')) return false;
-  // The base in "3x^2" is the word, not the number before it.
-  if (text === '^' && hasKind(tokens[index - 1], 'word')) return true;
-  return !endsOperand(tokens[findNeighborIndex(tokens, index, -1)]);
+  const token = tokens[index];
+  if (token.text === '^' || token.kind === 'postfix') {
+    // The base in "3x^2" is the word, not the 3. And "2²!" would become "2^2!", another value.
+    return !endsOperand(tokens[index - 1]) || isSuperscript(tokens[index - 1]);
+  }
+  const needsOperand = hasKind(token, 'operator', 'close-parenthesis') && token.text !== '-';
+  return needsOperand && !endsOperand(tokens[findNeighborIndex(tokens, index, -1)]);
 }
 
 /** Throws an InputError that names the cause. Parentheses may be left open, as on the keypad. */
@@ -73,9 +75,7 @@ export function assertSingleCalculation(tokens: PastedToken[]): void {
 
   let depth = 0;
   tokens.forEach((token, index) => {
-    if (token.kind === 'open-parenthesis') depth += 1;
-    if (token.kind === 'close-parenthesis') depth -= 1;
-
+    depth += getDepthChange(token);
     if (isUnknownFunction(token, tokens[index + 1])) {
       throw new InputError(PASTE_MESSAGES.describeUnknownFunction(token.source));
     }

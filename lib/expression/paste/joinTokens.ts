@@ -1,7 +1,7 @@
 import { InputError } from '@/lib/InputError';
 
 import { PASTE_MESSAGES } from './pasteMessages';
-import { hasKind, isAttached, isNumeric, type PastedToken } from './pastedToken';
+import { endsOperand, getDepthChange, hasKind, isAttached, type PastedToken } from './pastedToken';
 
 const ROOT_SIGNS = ['√', '∛'];
 
@@ -15,13 +15,24 @@ function mayExtendArgument(functionToken: PastedToken, next: PastedToken | undef
   return isAttached(next) && (next.text === '÷' || next.text === '(');
 }
 
-/** Returns the index of the number that ends the argument in "sin -30" or "√√16". */
+/** Returns `tokens.length` when the parenthesis at `openIndex` is not closed. */
+function findCloseIndex(tokens: PastedToken[], openIndex: number): number {
+  let depth = 0;
+  for (let index = openIndex; index < tokens.length; index += 1) {
+    depth += getDepthChange(tokens[index]);
+    if (depth === 0) return index;
+  }
+  return tokens.length;
+}
+
+/** Returns the index of the last token of the argument in "sin -30", "√√16" or "√sin(30)". */
 function findArgumentEndIndex(tokens: PastedToken[], functionIndex: number): number {
   let endIndex = functionIndex + 1;
   while (hasKind(tokens[endIndex], 'function', 'operator')) endIndex += 1;
+  if (hasKind(tokens[endIndex], 'open-parenthesis')) endIndex = findCloseIndex(tokens, endIndex);
 
   const functionToken = tokens[functionIndex];
-  if (!isNumeric(tokens[endIndex]) || mayExtendArgument(functionToken, tokens[endIndex + 1])) {
+  if (!endsOperand(tokens[endIndex]) || mayExtendArgument(functionToken, tokens[endIndex + 1])) {
     throw new InputError(PASTE_MESSAGES.describeAmbiguousArgument(functionToken.source));
   }
   return endIndex;

@@ -39,10 +39,11 @@ function isLetterX(tokens: PastedToken[], index: number): boolean {
 /** An "e" that is not Euler's number: "Vitamin E", "5 e 6", the unfinished exponent of "2E". */
 function isLetterE(tokens: PastedToken[], index: number): boolean {
   const { source } = tokens[index];
+  const previous = tokens[index - 1];
   const next = tokens[index + 1];
+  if (hasKind(previous, 'operator', 'function')) return false;
   if (source === 'e') return hasKind(next, 'word', 'number') && !isAttached(next);
-  const neighbors = [tokens[index - 1], next];
-  return source === 'E' && neighbors.some((token) => hasKind(token, 'word', 'number'));
+  return source === 'E' && [previous, next].some((token) => hasKind(token, 'word', 'number'));
 }
 
 /** A function name that nothing numeric follows: "tan shoes", "Log: 5". */
@@ -52,9 +53,9 @@ function isProseFunctionName(tokens: PastedToken[], index: number): boolean {
   return tokens[index].kind === 'function' && !isCalled;
 }
 
-/** A postfix operator without an operand: "Thanks!", "Rate in %". */
+/** A "!" or "%" without an operand: "Thanks!", "Rate in %". */
 function isProsePostfix(tokens: PastedToken[], index: number): boolean {
-  if (tokens[index].kind !== 'postfix') return false;
+  if (tokens[index].text !== '!' && tokens[index].text !== '%') return false;
   let operandIndex = index - 1;
   while (hasKind(tokens[operandIndex], 'postfix')) operandIndex -= 1;
   return !endsOperand(tokens[operandIndex]);

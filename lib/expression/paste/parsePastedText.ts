@@ -26,7 +26,10 @@ export function parsePastedText(text: string, numberFormat: NumberFormat): Paste
   if (text.length > MAX_PASTED_TEXT_LENGTH) throw new InputError(PASTE_MESSAGES.tooLong);
 
   const dotText = normalizeCharacters(convertSeparators(text, numberFormat));
-  const tokens = omitStatedResult(markProse(tokenizePastedText(dotText)));
+  const pastedTokens = tokenizePastedText(dotText);
+  if (pastedTokens.length > MAX_EXPRESSION_LENGTH) throw new InputError(PASTE_MESSAGES.tooLong);
+
+  const tokens = omitStatedResult(markProse(pastedTokens));
   assertSingleCalculation(tokens);
 
   const expression = joinTokens(tokens.filter((token) => !isProse(token)));

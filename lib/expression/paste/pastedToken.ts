@@ -41,9 +41,19 @@ export function endsOperand(token: PastedToken | undefined): boolean {
   return isNumeric(token) || hasKind(token, 'postfix', 'close-parenthesis');
 }
 
+/** A superscript is a postfix token whose text is a whole exponent, such as "^-3". */
+export function isSuperscript(token: PastedToken | undefined): boolean {
+  return token?.kind === 'postfix' && token.text.startsWith('^');
+}
+
 /** Whether `token` follows the previous token without a space. */
 export function isAttached(token: PastedToken | undefined): boolean {
   return token !== undefined && !token.hasLeadingSpace;
+}
+
+export function getDepthChange({ kind }: PastedToken): number {
+  if (kind === 'open-parenthesis') return 1;
+  return kind === 'close-parenthesis' ? -1 : 0;
 }
 
 /** Returns the index of the nearest token that is not prose, which may be out of range. */

@@ -33,7 +33,7 @@ const SUPERSCRIPT = `[⁺⁻]?[${SUPERSCRIPT_DIGITS}]+`;
 // These patterns only find where a number ends. The number parser decides whether it is valid.
 const SEPARATED_DIGITS = String.raw`\d(?:[.,']?\d| \d{3}(?!\d))*`;
 const NUMBER = String.raw`(?:\d+\.(?![\d\s.])|[.,]?${SEPARATED_DIGITS})(?: ?e[+-]?\d+)?`;
-const MIXED_NUMBER = String.raw`${SEPARATED_DIGITS} +\d+/\d+(?![.,e]?\d)`;
+const MIXED_NUMBER = String.raw`${SEPARATED_DIGITS} +\d+/\d+(?![.,]?\d|e[+-]?\d)`;
 const VULGAR_FRACTION = `(?:${SEPARATED_DIGITS} ?)?[${VULGAR_FRACTION_CHARACTERS}]`;
 
 /** Letters of every script, and emoji. The gaps are ×, ÷ and the punctuation and symbol blocks. */
