@@ -1,0 +1,59 @@
+import { View, type ViewProps } from 'react-native';
+
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import type { IconName } from '@/lib/catalog/tool';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** The part of the touch target above and below the visible pill. */
+export const CHIP_INSET = 6;
+
+type ChipProps = Pick<ViewProps, 'onLayout'> & {
+  label: string;
+  icon?: IconName;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+export function Chip({ label, icon, isSelected, ...touchableProps }: ChipProps) {
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const color = isSelected ? 'onPrimary' : 'secondaryText';
+  return (
+    <Touchable
+      {...touchableProps}
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      style={styles.target}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        {icon && <Icon name={icon} size={16} color={colors[color]} />}
+        <AppText variant="strong" color={color}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { minWidth: TOUCH_TARGET_SIZE, paddingVertical: CHIP_INSET },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET_SIZE - 2 * CHIP_INSET,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selectedPill: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+import { AppText } from './AppText';
+import type { SelectionProps } from './option';
+import { Touchable } from './Touchable';
+
+/** A choice among a few short options. */
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText
+                variant="strong"
+                color={isSelected ? 'onPrimary' : 'secondaryText'}
+                style={styles.text}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inputBackground,
+  },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, padding: SPACING.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.inputBackground,
+  },
+  selectedSegment: { backgroundColor: colors.primary },
+  text: { textAlign: 'center' },
+}));
