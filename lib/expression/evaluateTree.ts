@@ -9,13 +9,18 @@ import { getCachedResult } from './resultCache';
 
 const ONE_PERCENT = new Decimal('0.01');
 
+function calculateCachedPower(base: Decimal, exponent: Decimal): Decimal {
+  // An integer power takes about as long as building its cache key.
+  if (exponent.isInteger()) return calculatePower(base, exponent);
+  return getCachedResult(`${base}^${exponent}`, () => calculatePower(base, exponent));
+}
+
 const BINARY_OPERATIONS: Record<BinaryOperator, (left: Decimal, right: Decimal) => Decimal> = {
   '+': addWithoutResidue,
   '-': subtractWithoutResidue,
   '×': (left, right) => left.times(right),
   '÷': calculateQuotient,
-  '^': (base, exponent) =>
-    getCachedResult(`${base}^${exponent}`, () => calculatePower(base, exponent)),
+  '^': calculateCachedPower,
 };
 
 function evaluateBinaryNode({ operator, left, right }: BinaryNode, angleUnit: AngleUnit): Decimal {

@@ -22,6 +22,8 @@ function measureNestingDepth(expression: string): number {
 
 /** Throws a CalculationError whose message names the limit that `expression` exceeds. */
 export function assertWithinLimits(expression: string): void {
+  // Most expressions are too short to reach either limit.
+  if (expression.length <= MAX_NESTING_DEPTH) return;
   if (measureLength(expression) > MAX_EXPRESSION_LENGTH) {
     throw new CalculationError(
       'invalid-input',

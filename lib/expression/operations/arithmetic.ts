@@ -3,8 +3,8 @@ import { Decimal, dropGuardDigits, subtractWithoutResidue } from '@/lib/number/d
 
 import { enforceRange } from './range';
 
-/** With a much larger denominator, some fraction matches any irrational number in 34 digits. */
-const MAX_EXPONENT_DENOMINATOR = 1e12;
+/** Digits of a numerator and its denominator together. At 34, some fraction matches any number. */
+const MAX_FRACTION_DIGITS = 24;
 const MAX_FACTORIAL_OPERAND = 170;
 
 export function calculateQuotient(dividend: Decimal, divisor: Decimal): Decimal {
@@ -16,13 +16,13 @@ function isEven(integer: Decimal): boolean {
   return integer.modulo(2).isZero();
 }
 
-/** Returns (−1)^exponent, which is real only for a fraction with an odd denominator. */
-function calculatePowerSign(exponent: Decimal): 1 | -1 {
-  if (exponent.isInteger()) return isEven(exponent) ? 1 : -1;
-  const [numerator, denominator] = exponent.toFraction(MAX_EXPONENT_DENOMINATOR);
-  const isFraction = subtractWithoutResidue(exponent, numerator.dividedBy(denominator)).isZero();
-  if (!isFraction || isEven(denominator)) throw new CalculationError('invalid-input');
-  return calculatePowerSign(numerator);
+/** Returns the numerator of `value` as a fraction with an odd denominator, or null. */
+function findOddRootNumerator(value: Decimal): Decimal | null {
+  if (value.isInteger()) return value;
+  const denominatorDigits = Math.floor((MAX_FRACTION_DIGITS - Math.max(value.e, 0)) / 2);
+  const [numerator, denominator] = value.toFraction(10 ** Math.max(denominatorDigits, 0));
+  const isFraction = subtractWithoutResidue(value, numerator.dividedBy(denominator)).isZero();
+  return isFraction && !isEven(denominator) ? numerator : null;
 }
 
 /** Returns the real power. An exponent of 1 ÷ n gives the n-th root, also of a negative base. */
@@ -33,8 +33,10 @@ export function calculatePower(base: Decimal, exponent: Decimal): Decimal {
     return new Decimal(0);
   }
   if (base.isPositive()) return enforceRange(base.toPower(exponent));
-  const sign = calculatePowerSign(exponent);
-  return calculatePower(base.abs(), exponent).times(sign);
+  const numerator = findOddRootNumerator(exponent);
+  if (!numerator) throw new CalculationError('invalid-input');
+  const magnitude = calculatePower(base.abs(), exponent);
+  return isEven(numerator) ? magnitude : magnitude.negated();
 }
 
 export function calculateSquareRoot(value: Decimal): Decimal {

@@ -29,14 +29,17 @@ export function calculateTanh(value: Decimal): Decimal {
 }
 
 export function calculateAsinh(value: Decimal): Decimal {
-  // decimal.js adds two digits of precision for each leading zero.
-  return value.abs().lessThan(ASINH_LINEAR_ARGUMENT) ? value : value.asinh();
+  // The asinh of decimal.js raises its precision by twice the exponent of the argument.
+  const magnitude = value.abs();
+  if (magnitude.lessThan(ASINH_LINEAR_ARGUMENT)) return value;
+  if (magnitude.lessThan(1)) return value.asinh();
+  return magnitude.plus(Decimal.hypot(value, 1)).naturalLogarithm().times(Decimal.sign(value));
 }
 
 export function calculateAcosh(value: Decimal): Decimal {
   const argument = roundNearOne(value);
   if (argument.lessThan(1)) throw new CalculationError('invalid-input');
-  return argument.acosh();
+  return calculateAsinh(argument.minus(1).times(argument.plus(1)).squareRoot());
 }
 
 export function calculateAtanh(value: Decimal): Decimal {

@@ -1,15 +1,17 @@
 import { CalculationError } from '@/lib/CalculationError';
-import { Decimal } from '@/lib/number/decimal';
+import type { Decimal } from '@/lib/number/decimal';
 
 import { roundNearOne } from './roundNearOne';
 
-const LN_10 = new Decimal('2.3025850929940456840179914546843642076011014886288');
+function enforceLogarithmDomain(value: Decimal): Decimal {
+  if (value.lessThanOrEqualTo(0)) throw new CalculationError('invalid-input');
+  return roundNearOne(value);
+}
 
 export function calculateNaturalLogarithm(value: Decimal): Decimal {
-  if (value.lessThanOrEqualTo(0)) throw new CalculationError('invalid-input');
-  return roundNearOne(value).naturalLogarithm();
+  return enforceLogarithmDomain(value).naturalLogarithm();
 }
 
 export function calculateCommonLogarithm(value: Decimal): Decimal {
-  return calculateNaturalLogarithm(value).dividedBy(LN_10);
+  return enforceLogarithmDomain(value).logarithm(10);
 }

@@ -1,9 +1,10 @@
 import { CalculationError } from '@/lib/CalculationError';
 import type { AngleUnit } from '@/lib/expression/angleUnit';
-import { type Decimal, PI } from '@/lib/number/decimal';
+import { Decimal, PI } from '@/lib/number/decimal';
 
 import { reduceAngle } from './reduceAngle';
 import { roundNearOne } from './roundNearOne';
+import { sumArctangentSeries, sumCosineSeries, sumSineSeries } from './taylorSeries';
 
 function convertToRadians(angle: Decimal, angleUnit: AngleUnit): Decimal {
   return angleUnit === 'deg' ? angle.times(PI).dividedBy(180) : angle;
@@ -13,9 +14,14 @@ function convertFromRadians(radians: Decimal, angleUnit: AngleUnit): Decimal {
   return angleUnit === 'deg' ? radians.dividedBy(PI).times(180) : radians;
 }
 
+/** Returns √(1 − sine²), factored so that no digits cancel next to ±1. */
+function convertSineToCosine(sine: Decimal): Decimal {
+  return Decimal.sub(1, sine).times(sine.plus(1)).squareRoot();
+}
+
 /** Returns sin(radians + rightAngleCount × π/2). */
 function calculateShiftedSine(radians: Decimal, rightAngleCount: number): Decimal {
-  const value = rightAngleCount % 2 === 0 ? radians.sin() : radians.cos();
+  const value = rightAngleCount % 2 === 0 ? sumSineSeries(radians) : sumCosineSeries(radians);
   return rightAngleCount % 4 < 2 || value.isZero() ? value : value.negated();
 }
 
@@ -31,9 +37,12 @@ export function calculateCosine(angle: Decimal, angleUnit: AngleUnit): Decimal {
 
 /** Divides sine by cosine, because the tangent of decimal.js loses most digits near a pole. */
 export function calculateTangent(angle: Decimal, angleUnit: AngleUnit): Decimal {
-  const cosine = calculateCosine(angle, angleUnit);
-  if (cosine.isZero()) throw new CalculationError('invalid-input');
-  return calculateSine(angle, angleUnit).dividedBy(cosine);
+  const { rightAngleCount, offset } = reduceAngle(angle, angleUnit);
+  const sine = sumSineSeries(convertToRadians(offset, angleUnit));
+  const cosine = convertSineToCosine(sine);
+  if (rightAngleCount % 2 === 0) return sine.dividedBy(cosine);
+  if (sine.isZero()) throw new CalculationError('invalid-input');
+  return cosine.dividedBy(sine).negated();
 }
 
 function enforceUnitInterval(value: Decimal): Decimal {
@@ -43,13 +52,18 @@ function enforceUnitInterval(value: Decimal): Decimal {
 }
 
 export function calculateArcsine(value: Decimal, angleUnit: AngleUnit): Decimal {
-  return convertFromRadians(enforceUnitInterval(value).asin(), angleUnit);
+  const sine = enforceUnitInterval(value);
+  const halfAngleTangent = sine.dividedBy(convertSineToCosine(sine).plus(1));
+  return calculateArctangent(halfAngleTangent, angleUnit).times(2);
 }
 
 export function calculateArccosine(value: Decimal, angleUnit: AngleUnit): Decimal {
-  return convertFromRadians(enforceUnitInterval(value).acos(), angleUnit);
+  const cosine = enforceUnitInterval(value);
+  if (cosine.equals(-1)) return convertFromRadians(PI, angleUnit);
+  const halfAngleTangent = Decimal.sub(1, cosine).dividedBy(cosine.plus(1)).squareRoot();
+  return calculateArctangent(halfAngleTangent, angleUnit).times(2);
 }
 
 export function calculateArctangent(value: Decimal, angleUnit: AngleUnit): Decimal {
-  return convertFromRadians(value.atan(), angleUnit);
+  return convertFromRadians(sumArctangentSeries(value), angleUnit);
 }
