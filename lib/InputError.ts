@@ -10,6 +10,9 @@ export class InputError extends Error {
   }
 }
 
+/** An empty input. It is no error in an optional field. */
+export class EmptyInputError extends InputError {}
+
 export type Outcome<Value> =
   { value: Value; error?: undefined } | { value?: undefined; error: InputError };
 

@@ -1,0 +1,62 @@
+import { AppText } from '@/components/AppText';
+import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { roundToCents } from '@/lib/finance/money';
+import { parseDecimal } from '@/lib/number/parseDecimal';
+
+import type { ControlProps } from './field';
+import { FieldFrame } from './FieldFrame';
+import { GroupingHint } from './GroupingHint';
+import { NumberInput } from './NumberInput';
+import { PresetChips } from './PresetChips';
+
+export type NumberKind = 'decimal' | 'integer' | 'money' | 'percent';
+
+type NumberControlProps = ControlProps<string> & {
+  kind: NumberKind;
+  isSigned: boolean;
+  suffix?: string;
+  presets?: readonly string[];
+};
+
+function RoundingHint({ text }: { text: string }) {
+  const { formatMoney } = useNumberFormatter();
+  const amount = parseDecimal(text, 'dot');
+  if (!amount || roundToCents(amount).equals(amount)) return null;
+  return (
+    <AppText variant="caption" color="secondaryText">
+      Rounded to {formatMoney(amount)}
+    </AppText>
+  );
+}
+
+export function NumberControl({
+  label,
+  input,
+  error,
+  onChange,
+  kind,
+  presets = [],
+  ...inputProps
+}: NumberControlProps) {
+  const { formatExact } = useNumberFormatter();
+  const presetOptions = presets.map((preset) => ({
+    value: preset,
+    label: formatExact(preset) + (kind === 'percent' ? '%' : ''),
+  }));
+
+  return (
+    <FieldFrame label={label} error={error}>
+      <NumberInput
+        {...inputProps}
+        label={label}
+        value={input}
+        onChangeText={onChange}
+        isInvalid={error !== undefined}
+        keyboardType={kind === 'integer' ? 'number-pad' : 'decimal-pad'}
+      />
+      {kind !== 'percent' && <GroupingHint text={input} onChangeText={onChange} />}
+      {kind === 'money' && <RoundingHint text={input} />}
+      <PresetChips label={label} options={presetOptions} value={input} onChange={onChange} />
+    </FieldFrame>
+  );
+}

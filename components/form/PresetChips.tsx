@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, CHIP_INSET } from '@/components/Chip';
+import type { SelectionProps } from '@/components/option';
+
+/** Chips under a field, which wrap so that all of them are visible. */
+export function PresetChips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value>) {
+  if (options.length === 0) return null;
+  return (
+    <View role="radiogroup" aria-label={`${label} options`} style={styles.row}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginTop: -4,
+    marginBottom: -CHIP_INSET,
+  },
+});

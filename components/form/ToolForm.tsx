@@ -1,0 +1,80 @@
+import { ResultBar } from '@/components/results/ResultBar';
+import { ResultDetails } from '@/components/results/ResultDetails';
+import { ResultPanel } from '@/components/results/ResultPanel';
+import { getItemDescription, type CopyItem } from '@/components/results/toolResult';
+import { ToolLayout } from '@/components/tool/ToolLayout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCopyText } from '@/hooks/useCopyText';
+import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { useToolInputs } from '@/hooks/useToolInputs';
+import type { Tool } from '@/lib/catalog/tool';
+
+import type { Fields } from './field';
+import { FieldGrid } from './FieldGrid';
+import { FormField } from './FormField';
+import { InputCard } from './InputCard';
+import { ModeSelector } from './ModeSelector';
+import { createMode, type FormDefinition, type ToolMode } from './toolMode';
+
+type ToolFormProps<FormFields extends Fields> = { tool: Tool } & (
+  FormDefinition<FormFields> | { modes: readonly ToolMode[] }
+);
+
+/** A tool with a live result, built from one field set or from several modes. */
+export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFields>) {
+  const { savedInputs, saveInputs, resetInputs } = useToolInputs(props.tool.id);
+  const formatter = useNumberFormatter();
+  const copyText = useCopyText();
+
+  const modes =
+    'modes' in props
+      ? props.modes
+      : [createMode({ ...props, id: 'default', label: props.tool.name })];
+  const mode = modes.find(({ id }) => id === savedInputs.modeId) ?? modes[0];
+  const { result, visibleFieldNames, fieldErrors, formError } = mode.evaluate(
+    savedInputs,
+    formatter,
+  );
+  const errorText = formError ?? Object.values(fieldErrors).join('. ');
+  useAnnouncement(result ? getItemDescription(result.primary) : errorText);
+
+  const copyItem: CopyItem = (selectItem) =>
+    copyText((clipboardFormatter) => {
+      const clipboardResult = mode.evaluate(savedInputs, clipboardFormatter).result;
+      return (clipboardResult && selectItem(clipboardResult)?.value) ?? '';
+    });
+
+  const message = formError ?? 'Check the marked input';
+  return (
+    <ToolLayout
+      header={
+        modes.length > 1 && (
+          <ModeSelector
+            options={modes.map(({ id, label }) => ({ value: id, label }))}
+            value={mode.id}
+            onChange={(modeId) => saveInputs({ modeId })}
+          />
+        )
+      }
+      resultPanel={<ResultPanel result={result} message={message} onCopy={copyItem} />}
+      resultBar={<ResultBar item={result?.primary ?? { label: 'No result', value: message }} />}
+      inputs={
+        <InputCard onReset={() => resetInputs(Object.keys(mode.fields))}>
+          <FieldGrid>
+            {visibleFieldNames.map((name) => (
+              <FormField
+                key={name}
+                name={name}
+                field={mode.fields[name]}
+                savedInput={savedInputs[name]}
+                error={fieldErrors[name]}
+                onSave={saveInputs}
+              />
+            ))}
+          </FieldGrid>
+        </InputCard>
+      }
+      details={result && <ResultDetails result={result} onCopy={copyItem} />}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { GradientCard } from '@/components/GradientCard';
+import { Label } from '@/components/Label';
+import { SPACING } from '@/constants/theme';
+
+import { getItemText, type ResultItem } from './toolResult';
+
+/** Repeats the primary result in one line over the top of the screen. */
+export function ResultBar({ item }: { item: ResultItem }) {
+  return (
+    <GradientCard testID="result-bar" style={styles.bar}>
+      <Label color="onGradient" numberOfLines={1} style={styles.label}>
+        {item.label}
+      </Label>
+      <AppText
+        variant="value"
+        color="onGradient"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+        style={styles.value}
+      >
+        {getItemText(item).replace(/\n/g, '   ')}
+      </AppText>
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: 0,
+  },
+  label: { flex: 1 },
+  value: { flexShrink: 1 },
+});

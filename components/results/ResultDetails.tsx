@@ -1,0 +1,25 @@
+import { Notice } from '@/components/Notice';
+
+import { DetailList } from './DetailList';
+import { MethodCard } from './MethodCard';
+import type { CopyItem, ToolResult } from './toolResult';
+
+/** The blocks of a result that follow the inputs. */
+export function ResultDetails({ result, onCopy }: { result: ToolResult; onCopy: CopyItem }) {
+  const { notes = [], details = [], content, formula, steps, explanation } = result;
+  return (
+    <>
+      {notes.map((note) => (
+        <Notice key={note} text={note} />
+      ))}
+      {details.length > 0 && (
+        <DetailList
+          items={details}
+          onCopy={(index) => onCopy((copied) => copied.details?.[index])}
+        />
+      )}
+      {content}
+      <MethodCard formula={formula} steps={steps} explanation={explanation} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+/** The part of a band at each end that the marker avoids, so that it never sits on a boundary. */
+const BAND_MARGIN = 0.08;
+
+/**
+ * Returns the position of `value`, from 0 to 1, on a scale whose bands are equally wide.
+ * Band i runs from `boundaries[i]` to just below `boundaries[i + 1]`; outer values go to the outer bands.
+ */
+export function getMarkerPosition(value: number, boundaries: readonly number[]): number {
+  const bandIndex = boundaries.slice(1, -1).filter((boundary) => value >= boundary).length;
+  const [start, end] = boundaries.slice(bandIndex);
+  const positionInBand = Math.min(
+    1 - BAND_MARGIN,
+    Math.max(BAND_MARGIN, (value - start) / (end - start)),
+  );
+  return (bandIndex + positionInBand) / (boundaries.length - 1);
+}

@@ -1,0 +1,13 @@
+import { dropGuardDigits, type Decimal } from '@/lib/number/decimal';
+
+export const MAX_MONEY_AMOUNT = 1e12;
+
+/** Rounds half up to two decimals. */
+export function roundToCents(amount: Decimal): Decimal {
+  return dropGuardDigits(amount).toDecimalPlaces(2);
+}
+
+/** Returns `percent` percent of `amount`, rounded to cents. */
+export function calculatePercentAmount(amount: Decimal, percent: Decimal): Decimal {
+  return roundToCents(amount.times(percent).dividedBy(100));
+}
