@@ -1,0 +1,81 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyState } from '@/components/EmptyState';
+import type { Option } from '@/components/option';
+import { SearchField } from '@/components/SearchField';
+import { CATEGORIES } from '@/constants/categories';
+import { SPACING } from '@/constants/theme';
+import type { CatalogSection } from '@/lib/catalog/catalogRows';
+import { createToolSearch } from '@/lib/catalog/createToolSearch';
+import type { CategoryId, Tool } from '@/lib/catalog/tool';
+
+import { ToolGrid } from './ToolGrid';
+
+type CategoryFilter = CategoryId | 'all';
+
+const FILTER_OPTIONS: Option<CategoryFilter>[] = [
+  { value: 'all', label: 'All' },
+  ...CATEGORIES.map(({ id, name }) => ({ value: id, label: name })),
+];
+
+function groupByCategory(tools: readonly Tool[], filter: CategoryFilter): CatalogSection[] {
+  return CATEGORIES.filter(({ id }) => filter === 'all' || id === filter).map(({ id, name }) => ({
+    title: name,
+    tools: tools.filter((tool) => tool.categoryId === id),
+  }));
+}
+
+/** A search always covers every category, so typing and choosing a category undo each other. */
+export function Catalog({ tools }: { tools: readonly Tool[] }) {
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<CategoryFilter>('all');
+  const searchTools = useMemo(() => createToolSearch(tools), [tools]);
+
+  const isSearching = query.trim() !== '';
+  const matches = searchTools(query);
+  const sections = isSearching
+    ? [{ title: 'Results', tools: matches }]
+    : groupByCategory(tools, filter);
+
+  function changeQuery(newQuery: string) {
+    setQuery(newQuery);
+    setFilter('all');
+  }
+
+  function changeFilter(newFilter: CategoryFilter) {
+    setQuery('');
+    setFilter(newFilter);
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField label="Search tools" query={query} onChange={changeQuery} />
+        <ChipRow label="Category" options={FILTER_OPTIONS} value={filter} onChange={changeFilter} />
+      </View>
+      {matches.length > 0 ? (
+        // A new key starts the list at its top.
+        <ToolGrid key={isSearching ? 'search' : filter} sections={sections} />
+      ) : (
+        <EmptyState
+          icon="search-outline"
+          title="No tools found"
+          description="Check the spelling, or try another word."
+          actionLabel="Show all tools"
+          onAction={() => changeFilter('all')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+});

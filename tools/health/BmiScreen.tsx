@@ -1,0 +1,64 @@
+import { BandScale } from '@/components/charts/BandScale';
+import type { FieldValues } from '@/components/form/field';
+import { ToolForm } from '@/components/form/ToolForm';
+import type { ToolResult } from '@/components/results/toolResult';
+import type { AccentName, ToolScreenProps } from '@/lib/catalog/tool';
+import { BMI_BANDS, calculateBmi } from '@/lib/health/bmi';
+import type { Decimal } from '@/lib/number/decimal';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+import { formatMeasurement } from '@/lib/units/formatMeasurement';
+
+import { heightField, weightField } from './bodyFields';
+
+const BAND_ACCENTS: AccentName[] = ['blue', 'green', 'amber', 'rose', 'fuchsia', 'violet'];
+const SCALE_BANDS = BMI_BANDS.map(({ name }, index) => ({
+  label: name,
+  accent: BAND_ACCENTS[index],
+}));
+const SCALE_BOUNDARIES = [12, ...BMI_BANDS.slice(1).map(({ min }) => min), 50];
+
+const fields = { height: heightField, weight: weightField };
+
+function buildBmiResult(
+  { height, weight }: FieldValues<typeof fields>,
+  formatter: NumberFormatter,
+): ToolResult {
+  const { formatFixed, formatNumber } = formatter;
+  const { bmi, band, minHealthyKilograms, maxHealthyKilograms } = calculateBmi(
+    height.baseValue,
+    weight.baseValue,
+  );
+  const bmiText = formatFixed(bmi, 1);
+  const formatWeight = (kilograms: Decimal) =>
+    formatMeasurement(weight.unit.convertFromBase(kilograms), weight.unit, formatter, 1);
+
+  return {
+    primary: { label: 'BMI', value: bmiText },
+    caption: band.name,
+    tiles: [
+      {
+        label: 'Healthy weight for this height',
+        value: `${formatWeight(minHealthyKilograms)} – ${formatWeight(maxHealthyKilograms)}`,
+      },
+    ],
+    content: (
+      <BandScale
+        title="BMI scale"
+        summary={`A BMI of ${bmiText} is in the band ${band.name}`}
+        bands={SCALE_BANDS}
+        boundaries={SCALE_BOUNDARIES}
+        value={bmi.toNumber()}
+      />
+    ),
+    formula: 'BMI = weight in kg ÷ (height in m)²',
+    steps: [
+      `${formatNumber(weight.baseValue, 3)} ÷ ${formatNumber(height.baseValue, 4)}² ≈ ${bmiText}`,
+    ],
+    explanation:
+      'The bands are those of the World Health Organization. BMI is an estimate for adults: it does not tell muscle from fat, and does not apply to children or during pregnancy.',
+  };
+}
+
+export default function BmiScreen({ tool }: ToolScreenProps) {
+  return <ToolForm tool={tool} fields={fields} buildResult={buildBmiResult} />;
+}

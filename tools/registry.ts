@@ -1,0 +1,17 @@
+import type { Tool } from '@/lib/catalog/tool';
+
+import { CONVERTER_TOOLS } from './converters/metadata';
+import { FINANCE_TOOLS } from './finance/metadata';
+import { HEALTH_TOOLS } from './health/metadata';
+import { SPECIALIZED_TOOLS } from './specialized/metadata';
+
+export const TOOLS: readonly Tool[] = [
+  ...CONVERTER_TOOLS,
+  ...FINANCE_TOOLS,
+  ...HEALTH_TOOLS,
+  ...SPECIALIZED_TOOLS,
+];
+
+export function findTool(toolId: string): Tool | undefined {
+  return TOOLS.find(({ id }) => id === toolId);
+}

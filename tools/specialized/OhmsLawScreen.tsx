@@ -1,0 +1,88 @@
+import { createQuantityField } from '@/components/form/fields/quantityField';
+import { ToolForm } from '@/components/form/ToolForm';
+import { createMode, type ToolMode } from '@/components/form/toolMode';
+import type { ToolScreenProps } from '@/lib/catalog/tool';
+import { CIRCUIT_QUANTITIES, solveOhmsLaw, type CircuitQuantity } from '@/lib/electrical/ohmsLaw';
+import { formatWithSiPrefix } from '@/lib/units/formatWithSiPrefix';
+import { CURRENT } from '@/lib/units/quantities/current';
+import { POWER } from '@/lib/units/quantities/power';
+import { RESISTANCE } from '@/lib/units/quantities/resistance';
+import { VOLTAGE } from '@/lib/units/quantities/voltage';
+
+const LABELS = { voltage: 'Voltage', current: 'Current', resistance: 'Resistance', power: 'Power' };
+const SYMBOLS = { voltage: 'V', current: 'A', resistance: 'Ω', power: 'W' };
+
+const fields = {
+  voltage: createQuantityField({
+    label: LABELS.voltage,
+    quantity: VOLTAGE,
+    initialValue: '12',
+    initialUnitId: 'volt',
+    min: 0,
+  }),
+  current: createQuantityField({
+    label: LABELS.current,
+    quantity: CURRENT,
+    initialValue: '1.5',
+    initialUnitId: 'ampere',
+    min: 0,
+  }),
+  resistance: createQuantityField({
+    label: LABELS.resistance,
+    quantity: RESISTANCE,
+    initialValue: '8',
+    initialUnitId: 'ohm',
+    min: 0,
+  }),
+  power: createQuantityField({
+    label: LABELS.power,
+    quantity: POWER,
+    unitIds: ['microwatt', 'milliwatt', 'watt', 'kilowatt', 'megawatt', 'electrical-horsepower'],
+    initialValue: '18',
+    initialUnitId: 'watt',
+    min: 0,
+  }),
+};
+
+function createPairMode(
+  first: CircuitQuantity,
+  second: CircuitQuantity,
+  formula: string,
+): ToolMode {
+  const unknownNames = CIRCUIT_QUANTITIES.filter((name) => name !== first && name !== second);
+  return createMode({
+    id: `${first}-${second}`,
+    label: `${LABELS[first]} & ${second}`,
+    fields: { [first]: fields[first], [second]: fields[second] },
+    buildResult(values, { formatNumber }) {
+      const circuit = solveOhmsLaw({
+        [first]: values[first].baseValue,
+        [second]: values[second].baseValue,
+      });
+      const [primary, ...tiles] = unknownNames.map((name) => ({
+        label: LABELS[name],
+        value: formatWithSiPrefix(circuit[name], SYMBOLS[name], formatNumber),
+      }));
+      return {
+        primary,
+        tiles,
+        formula,
+        explanation:
+          'V is voltage, I current, R resistance and P power. The formulas hold for direct current, and for RMS values in a purely resistive AC circuit.',
+      };
+    },
+  });
+}
+
+const modes = [
+  createPairMode('voltage', 'resistance', 'I = V ÷ R\nP = V² ÷ R'),
+  createPairMode('voltage', 'current', 'R = V ÷ I\nP = V × I'),
+  createPairMode('voltage', 'power', 'I = P ÷ V\nR = V² ÷ P'),
+  createPairMode('current', 'resistance', 'V = I × R\nP = I² × R'),
+  createPairMode('current', 'power', 'V = P ÷ I\nR = P ÷ I²'),
+  createPairMode('resistance', 'power', 'V = √(P × R)\nI = √(P ÷ R)'),
+];
+
+export default function OhmsLawScreen({ tool }: ToolScreenProps) {
+  return <ToolForm tool={tool} modes={modes} />;
+}
