@@ -77,6 +77,7 @@ it('clears all entries', () => {
 it.each([
   { id: 7 },
   { expression: null },
+  { expression: '2+$' },
   { result: 'abc' },
   { result: 'NaN' },
   { result: 5 },
