@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { GradientCard } from '@/components/GradientCard';
+import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { describeValue } from '@/lib/expression/editor/describeValue';
+import { selectAngleUnit, selectEditorState } from '@/store/calculatorSlice';
+import { editExpression } from '@/store/calculatorThunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { ClipboardMenu } from './ClipboardMenu';
+import { DisplayStatusRow } from './DisplayStatusRow';
+import { ExpressionField } from './ExpressionField';
+import { ErrorLine, ResultLine } from './ResultLine';
+
+export function CalculatorDisplay() {
+  const dispatch = useAppDispatch();
+  const editor = useAppSelector(selectEditorState);
+  const angleUnit = useAppSelector(selectAngleUnit);
+  const formatter = useNumberFormatter();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // Holds the state and not a flag, so that the next edit hides the digits again.
+  const [expandedEditor, setExpandedEditor] = useState<typeof editor | null>(null);
+
+  const value = describeValue(editor.expression, angleUnit, formatter);
+  const isResult = editor.evaluatedExpression !== null;
+  const isRounded = value !== null && value.roundedText !== value.exactText;
+  const isExpanded = isRounded && expandedEditor === editor;
+
+  useAnnouncement(editor.errorMessage ?? (isResult && value ? `equals ${value.roundedText}` : ''));
+
+  function selectPosition(index: number) {
+    if (isResult && isRounded && !isExpanded) setExpandedEditor(editor);
+    else dispatch(editExpression({ type: 'move-cursor', index }));
+  }
+
+  return (
+    <GradientCard style={styles.card}>
+      <DisplayStatusRow editor={editor} />
+      <ExpressionField
+        editor={editor}
+        onSelectPosition={selectPosition}
+        onLongPress={() => setIsMenuOpen(true)}
+      />
+      {editor.errorMessage ? (
+        <ErrorLine message={editor.errorMessage} />
+      ) : (
+        <ResultLine
+          text={isExpanded ? value.exactText : (value?.secondaryText ?? null)}
+          isRounded={isRounded}
+          isExpanded={isExpanded}
+          onToggle={() => setExpandedEditor(isExpanded ? null : editor)}
+        />
+      )}
+      {isMenuOpen && (
+        <ClipboardMenu expression={editor.expression} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 2 },
+});

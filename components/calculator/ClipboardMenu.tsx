@@ -1,0 +1,58 @@
+import { getStringAsync } from 'expo-clipboard';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '@/components/AppButton';
+import { BottomSheet } from '@/components/BottomSheet';
+import { SPACING } from '@/constants/theme';
+import { useCopyText } from '@/hooks/useCopyText';
+import { formatClipboardText } from '@/lib/expression/editor/formatClipboardText';
+import { pasteText } from '@/store/calculatorThunks';
+import { useAppDispatch } from '@/store/hooks';
+import { showMessage } from '@/store/messageSlice';
+
+type ClipboardMenuProps = { expression: string; onClose: () => void };
+
+export function ClipboardMenu({ expression, onClose }: ClipboardMenuProps) {
+  const dispatch = useAppDispatch();
+  const copyText = useCopyText();
+
+  function copyExpression() {
+    onClose();
+    copyText(({ numberFormat }) => formatClipboardText(expression, numberFormat));
+  }
+
+  function pasteClipboardText() {
+    onClose();
+    getStringAsync().then(
+      (text) => dispatch(pasteText(text)),
+      () => dispatch(showMessage({ text: "Couldn't read the clipboard" })),
+    );
+  }
+
+  return (
+    <BottomSheet title="Clipboard" onClose={onClose}>
+      <View style={styles.actions}>
+        <AppButton
+          label="Copy"
+          icon="copy-outline"
+          mode="contained-tonal"
+          disabled={expression === ''}
+          onPress={copyExpression}
+          style={styles.action}
+        />
+        <AppButton
+          label="Paste"
+          icon="clipboard-outline"
+          mode="contained-tonal"
+          onPress={pasteClipboardText}
+          style={styles.action}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
+  action: { flex: 1 },
+});

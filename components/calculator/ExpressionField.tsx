@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+
+import type { EditorState } from '@/lib/expression/editor/editorState';
+import { createDisplaySegments } from '@/lib/expression/editor/formatExpression';
+import { getLoneValue } from '@/lib/expression/editor/tokenQueries';
+import { useAppSelector } from '@/store/hooks';
+import { selectDisplayOptions } from '@/store/settingsSlice';
+
+import { layOutExpression } from './expressionLayout';
+import { ExpressionLine } from './ExpressionLine';
+
+const MIN_FONT_SIZE = 24;
+const MAX_FONT_SCALE = 1.5;
+
+/** Small enough for the longest result to fit, because a result that is cut reads as another number. */
+const MIN_RESULT_FONT_SIZE = 12;
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'longpress', label: 'Copy or paste' },
+  { name: 'cursor-left', label: 'Move cursor left' },
+  { name: 'cursor-right', label: 'Move cursor right' },
+];
+
+type ExpressionFieldProps = {
+  editor: EditorState;
+  onSelectPosition: (cursorIndex: number) => void;
+  onLongPress: () => void;
+};
+
+export function ExpressionField({ editor, onSelectPosition, onLongPress }: ExpressionFieldProps) {
+  const { expression, cursor, evaluatedExpression } = editor;
+  const displayOptions = useAppSelector(selectDisplayOptions);
+  const { fontScale } = useWindowDimensions();
+  const [fieldSize, setFieldSize] = useState({ width: 0, height: 0 });
+
+  const segments = createDisplaySegments(expression, displayOptions);
+  const minFontSize = getLoneValue(expression)
+    ? MIN_RESULT_FONT_SIZE
+    : MIN_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+    const previousSegment = segments.filter(({ startIndex }) => startIndex < cursor).pop();
+    const nextSegment = segments.find(({ endIndex }) => endIndex > cursor);
+    if (actionName === 'longpress') onLongPress();
+    if (actionName === 'cursor-left') onSelectPosition(previousSegment?.startIndex ?? cursor);
+    if (actionName === 'cursor-right') onSelectPosition(nextSegment?.endIndex ?? cursor);
+  }
+
+  return (
+    <View
+      testID="calculator-expression"
+      accessible
+      role="group"
+      aria-label={`Expression: ${segments.map(({ text }) => text).join('') || 'empty'}`}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      onLayout={({ nativeEvent }) => setFieldSize(nativeEvent.layout)}
+      style={styles.field}
+    >
+      <ExpressionLine
+        layout={layOutExpression(segments, fieldSize, minFontSize)}
+        fieldWidth={fieldSize.width}
+        cursor={cursor}
+        showsCursor={evaluatedExpression === null}
+        onTap={onSelectPosition}
+        onLongPress={onLongPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});

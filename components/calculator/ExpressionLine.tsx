@@ -1,0 +1,98 @@
+import { memo, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { CalculatorText } from './CalculatorText';
+import { Cursor } from './Cursor';
+import {
+  findCursorIndex,
+  getCursorX,
+  getScrollXForCursor,
+  LINE_HEIGHT_RATIO,
+  type ExpressionLayout,
+} from './expressionLayout';
+
+const MAX_TAP_DISTANCE = 12;
+
+type SegmentProps = { text: string; left: number; fontSize: number };
+
+const Segment = memo(function Segment({ text, left, fontSize }: SegmentProps) {
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  return (
+    <CalculatorText
+      allowFontScaling={false}
+      style={[styles.segment, { left, fontSize, lineHeight }]}
+    >
+      {text}
+    </CalculatorText>
+  );
+});
+
+type ExpressionLineProps = {
+  layout: ExpressionLayout;
+  fieldWidth: number;
+  cursor: number;
+  showsCursor: boolean;
+  onTap: (cursorIndex: number) => void;
+  onLongPress: () => void;
+};
+
+/** Draws the expression and its cursor, and scrolls to keep the cursor in view. */
+export function ExpressionLine({
+  layout,
+  fieldWidth,
+  cursor,
+  showsCursor,
+  onTap,
+  onLongPress,
+}: ExpressionLineProps) {
+  const scrollView = useRef<ScrollView>(null);
+  const scrollX = useRef(0);
+  const { segments, fontSize, contentWidth } = layout;
+  const cursorX = getCursorX(layout, cursor);
+
+  function scrollToCursor() {
+    const x = getScrollXForCursor(cursorX, scrollX.current, fieldWidth);
+    scrollView.current?.scrollTo({ x: Math.min(x, contentWidth - fieldWidth), animated: false });
+  }
+
+  useEffect(scrollToCursor, [cursorX, contentWidth, fieldWidth]);
+
+  const gesture = Gesture.Race(
+    Gesture.LongPress().withTestId('expression-long-press').runOnJS(true).onStart(onLongPress),
+    Gesture.Tap()
+      .withTestId('expression-tap')
+      .runOnJS(true)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(({ x }) => onTap(findCursorIndex(layout, x))),
+  );
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        scrollX.current = nativeEvent.contentOffset.x;
+      }}
+      // The native view clamps a scroll to its content width, which it may receive after the effect.
+      onContentSizeChange={scrollToCursor}
+    >
+      <GestureDetector gesture={gesture} touchAction="pan-x">
+        <View style={[styles.content, { width: contentWidth }]}>
+          {segments.map(({ text, left }, index) => (
+            <Segment key={index} text={text} left={left} fontSize={fontSize} />
+          ))}
+          {/* A new key restarts the blink, so the cursor is visible after each move. */}
+          {showsCursor && <Cursor key={`cursor-${cursor}`} x={cursorX} height={fontSize} />}
+        </View>
+      </GestureDetector>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  segment: { position: 'absolute' },
+});

@@ -1,0 +1,88 @@
+import type { DisplaySegment } from '@/lib/expression/editor/formatExpression';
+
+/** Room for the cursor at both ends of the expression. */
+export const FIELD_PADDING = 6;
+
+const MAX_FONT_SIZE = 64;
+export const LINE_HEIGHT_RATIO = 1.25;
+
+/**
+ * Advance widths in em of Space Grotesk SemiBold with tabular figures. With them the font size,
+ * the cursor and the target of a tap are known in the render of a key press, without a measuring
+ * pass. Each segment is drawn at its calculated position, so an inexact width never accumulates.
+ */
+const DEFAULT_CHARACTER_WIDTH = 0.62;
+const CHARACTER_WIDTHS: Partial<Record<string, number>> = {
+  '.': 0.29,
+  ',': 0.29,
+  '!': 0.29,
+  '(': 0.39,
+  ')': 0.39,
+  '%': 0.76,
+  E: 0.56,
+  π: 0.58,
+  a: 0.58,
+  c: 0.59,
+  e: 0.58,
+  i: 0.26,
+  l: 0.26,
+  s: 0.53,
+  t: 0.46,
+};
+
+type PositionedSegment = DisplaySegment & { left: number; right: number };
+
+export type ExpressionLayout = {
+  fontSize: number;
+  /** At least the width of the field. */
+  contentWidth: number;
+  segments: PositionedSegment[];
+};
+
+function getEmWidth(text: string): number {
+  return [...text].reduce(
+    (width, character) => width + (CHARACTER_WIDTHS[character] ?? DEFAULT_CHARACTER_WIDTH),
+    0,
+  );
+}
+
+/** Aligns the segments to the right, in the largest font that fits but at least `minFontSize`. */
+export function layOutExpression(
+  segments: DisplaySegment[],
+  field: { width: number; height: number },
+  minFontSize: number,
+): ExpressionLayout {
+  const emWidth = getEmWidth(segments.map(({ text }) => text).join(''));
+  const fittingFontSize = Math.floor((field.width - 2 * FIELD_PADDING) / Math.max(emWidth, 1));
+  const maxFontSize = Math.min(MAX_FONT_SIZE, Math.floor(field.height / LINE_HEIGHT_RATIO));
+  const fontSize = Math.max(Math.min(fittingFontSize, maxFontSize), minFontSize);
+  const contentWidth = Math.max(field.width, emWidth * fontSize + 2 * FIELD_PADDING);
+
+  let right = contentWidth - FIELD_PADDING - emWidth * fontSize;
+  const positionedSegments = segments.map((segment) => {
+    const left = right;
+    right += getEmWidth(segment.text) * fontSize;
+    return { ...segment, left, right };
+  });
+  return { fontSize, contentWidth, segments: positionedSegments };
+}
+
+export function getCursorX({ segments, contentWidth }: ExpressionLayout, cursor: number): number {
+  const nextSegment = segments.find(({ startIndex }) => startIndex >= cursor);
+  return nextSegment?.left ?? contentWidth - FIELD_PADDING;
+}
+
+/** Returns the cursor index on the nearer side of the segment at `x`. */
+export function findCursorIndex({ segments }: ExpressionLayout, x: number): number {
+  const precedingSegments = segments.filter(({ left, right }) => (left + right) / 2 <= x);
+  return precedingSegments.pop()?.endIndex ?? 0;
+}
+
+const CURSOR_SCROLL_MARGIN = 40;
+
+/** Returns the scroll offset nearest to `scrollX` at which the cursor and its neighbors are visible. */
+export function getScrollXForCursor(cursorX: number, scrollX: number, fieldWidth: number): number {
+  const minScrollX = cursorX + CURSOR_SCROLL_MARGIN - fieldWidth;
+  const maxScrollX = cursorX - CURSOR_SCROLL_MARGIN;
+  return Math.max(Math.min(scrollX, maxScrollX), minScrollX, 0);
+}
