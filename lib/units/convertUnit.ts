@@ -1,9 +1,9 @@
-import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
+import { dropGuardDigits, SIGNIFICANT_DIGITS, type Decimal } from '@/lib/number/decimal';
 
 import type { Unit } from './unit';
 
-/** The leading digits that the rounding errors of a conversion and its inverse cannot reach. */
-const RELIABLE_DIGITS = Decimal.precision - 6;
+/** A value whose significant digits end in at least 8 zeros is a terminating decimal. */
+const MAX_TERMINATING_DIGITS = SIGNIFICANT_DIGITS - 8;
 
 /**
  * A factor such as 1/72 has no finite decimal form, so 1 pica comes out as 11.99…9 points.
@@ -11,7 +11,7 @@ const RELIABLE_DIGITS = Decimal.precision - 6;
  */
 function removeResidue(value: Decimal): Decimal {
   const roundedValue = dropGuardDigits(value);
-  return value.toSignificantDigits(RELIABLE_DIGITS).equals(roundedValue) ? roundedValue : value;
+  return roundedValue.precision() <= MAX_TERMINATING_DIGITS ? roundedValue : value;
 }
 
 /** Converts between two units of one quantity. Throws an InputError when `value` is impossible. */

@@ -7,7 +7,7 @@ import { convertUnit } from './convertUnit';
 import type { Unit } from './unit';
 
 /** The symbols that follow a number without a space. */
-const UNSPACED_SYMBOLS = ['°', '′', '″'];
+export const ANGLE_MARKS = ['°', '′', '″'];
 
 /** From this magnitude a number shows with an exponent, which leaves no digits for smaller parts. */
 const MIN_SCIENTIFIC_MAGNITUDE = new Decimal('1e21');
@@ -48,7 +48,7 @@ export function formatMeasurement(
   const texts = formatParts(value, unit, formatter, maxDecimals);
   return getUnitParts(unit)
     .map(({ symbol }, index) =>
-      [texts[index], symbol].join(UNSPACED_SYMBOLS.includes(symbol) ? '' : ' '),
+      [texts[index], symbol].join(ANGLE_MARKS.includes(symbol) ? '' : ' '),
     )
     .join(' ');
 }

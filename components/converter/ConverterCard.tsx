@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { RADII, SPACING } from '@/constants/theme';
+
+import { SwapButton } from './SwapButton';
+
+type ConverterCardProps = {
+  fromSide: ReactNode;
+  toSide: ReactNode;
+  /** The whole result, such as "1 mi = 5,280 ft", or undefined while the input is not valid. */
+  equation: string | undefined;
+  onSwap: () => void;
+  onCopy: () => void;
+  onReset: () => void;
+};
+
+export function ConverterCard({
+  fromSide,
+  toSide,
+  equation,
+  onSwap,
+  onCopy,
+  onReset,
+}: ConverterCardProps) {
+  return (
+    <Card style={styles.card}>
+      <View>
+        {fromSide}
+        <SwapButton onPress={onSwap} />
+        {toSide}
+      </View>
+      {equation !== undefined && (
+        <AppText
+          testID="primary-result"
+          aria-label={`Result: ${equation}`}
+          variant="strong"
+          style={styles.equation}
+        >
+          {equation}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        <AppButton
+          mode="contained-tonal"
+          icon="copy-outline"
+          label="Copy result"
+          disabled={equation === undefined}
+          onPress={onCopy}
+          style={styles.copyButton}
+        />
+        <AppButton mode="text" icon="refresh-outline" label="Reset" onPress={onReset} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs, borderRadius: RADII.xl },
+  equation: { textAlign: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  copyButton: { flexGrow: 1 },
+});

@@ -1,0 +1,107 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { FieldError } from '@/components/form/FieldError';
+import { GroupingHint } from '@/components/form/GroupingHint';
+import { Label } from '@/components/Label';
+import type { SelectionProps } from '@/components/option';
+import { PickerButton } from '@/components/PickerButton';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+
+import { AmountInput } from './AmountInput';
+
+const LEADING_BOX_WIDTH = 104;
+const LAST_BOX_WIDTH = 168;
+
+type ConverterSideProps = {
+  label: string;
+  /** The choice of a unit or a currency. */
+  picker: SelectionProps<string>;
+  /** One symbol for each number box. */
+  symbols: readonly string[];
+  /** One text, in the dot format, for each number box. */
+  texts: readonly string[];
+  /** True when this side is calculated from the other. */
+  isResult: boolean;
+  isSigned?: boolean;
+  error?: string;
+  onChangeTexts: (texts: string[]) => void;
+};
+
+/** One half of a ConverterCard: a picker above an editable amount. */
+export function ConverterSide({
+  label,
+  picker,
+  symbols,
+  texts,
+  isResult,
+  isSigned,
+  error,
+  onChangeTexts,
+}: ConverterSideProps) {
+  const selectedOption = picker.options.find(({ value }) => value === picker.value);
+
+  function changeText(boxIndex: number, newText: string) {
+    onChangeTexts(texts.map((text, index) => (index === boxIndex ? newText : text)));
+  }
+
+  return (
+    <View style={styles.side}>
+      <View style={styles.header}>
+        <Label>{label}</Label>
+        <PickerButton {...picker} style={styles.picker}>
+          <AppText variant="value" color="primary" style={styles.pickerText}>
+            {selectedOption?.label}
+          </AppText>
+        </PickerButton>
+      </View>
+      <View style={styles.boxes}>
+        {symbols.map((symbol, index) => {
+          const hasSignButton = isSigned && index === 0;
+          const boxWidth = index === symbols.length - 1 ? LAST_BOX_WIDTH : LEADING_BOX_WIDTH;
+          return (
+            <View
+              key={index}
+              style={[
+                styles.box,
+                { flexBasis: boxWidth + (hasSignButton ? TOUCH_TARGET_SIZE : 0) },
+              ]}
+            >
+              <AmountInput
+                label={symbols.length > 1 ? `${label} (${symbol})` : label}
+                value={texts[index]}
+                suffix={symbol}
+                isResult={isResult}
+                isSigned={hasSignButton}
+                isInvalid={error !== undefined}
+                onChangeText={(text) => changeText(index, text)}
+              />
+            </View>
+          );
+        })}
+      </View>
+      {texts.map((text, index) => (
+        <GroupingHint
+          key={index}
+          text={text}
+          onChangeText={(newText) => changeText(index, newText)}
+        />
+      ))}
+      <FieldError error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { gap: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: -SPACING.xs,
+  },
+  picker: { flex: 1, justifyContent: 'flex-end' },
+  pickerText: { flexShrink: 1, textAlign: 'right' },
+  boxes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  box: { flexGrow: 1 },
+});

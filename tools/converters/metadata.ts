@@ -1,0 +1,42 @@
+import type { Tool } from '@/lib/catalog/tool';
+
+export const CONVERTER_TOOLS: readonly Tool[] = [
+  {
+    id: 'unit-conversion',
+    categoryId: 'converters',
+    name: 'Unit converter',
+    description: 'Length, weight, temperature and more',
+    // Written out, so that the catalog does not load the unit tables.
+    keywords: [
+      'units conversion metric imperial',
+      'length distance height millimeters centimeters meters metres kilometers kilometres mm cm km',
+      'inches foot feet ft yards yd nautical miles light-years',
+      'weight mass milligrams grams kilograms mg kg tonnes tons ounces oz pounds lbs stones carats tola',
+      'temperature Celsius centigrade Fahrenheit Kelvin Rankine',
+      'area square sq acres hectares',
+      'volume milliliters liters litres ml cubic fluid cups pints quarts gallons barrels',
+      'speed velocity km/h kph mph knots',
+      'pressure pascals kPa bar psi atmospheres mmHg torr',
+      'energy joules kJ calories kcal kWh BTU therms electronvolts',
+      'power watts kilowatts kW horsepower hp',
+      'fuel economy consumption mileage mpg L/100 km kmpl',
+      'data rate bandwidth Mbps Gbps',
+      'frequency hertz Hz MHz GHz rpm',
+      'density',
+      'flow rate gpm cfm',
+      'voltage volts',
+      'current amperes amps',
+      'resistance ohms',
+      'capacitance farads',
+      'inductance henry',
+      'charge coulombs mAh',
+      'magnetic field tesla gauss',
+      'illuminance lux foot-candles',
+      'viscosity poise centipoise',
+      'radiation dose sieverts rem',
+    ],
+    icon: 'swap-horizontal-outline',
+    accent: 'teal',
+    screenLoader: () => import('./UnitConversionScreen'),
+  },
+];
