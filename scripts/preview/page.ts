@@ -15,7 +15,12 @@ export function addErrorListener(page: Page, listener: (message: string) => void
 export async function openScreen(page: Page, url: string): Promise<void> {
   // Sockets are never connected to Metro, so that a hot reload cannot reset the page.
   await page.routeWebSocket(/./, () => {});
-  await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
+
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/\.(bundle|js)\b/, { timeout: LOAD_TIMEOUT_MS }),
+    page.goto(url, { timeout: LOAD_TIMEOUT_MS }),
+  ]);
+  expect(bundleResponse.status(), 'HTTP status of the bundle').toBeLessThan(400);
 
   const visibleContent = page.getByTestId('screen-content').filter({ visible: true });
   await visibleContent.first().waitFor({ timeout: LOAD_TIMEOUT_MS });
