@@ -16,10 +16,12 @@ type ChipProps = Pick<ViewProps, 'onLayout'> & {
   label: string;
   icon?: IconName;
   isSelected: boolean;
+  /** Takes a share of the row's free width in place of padding. */
+  isStretched?: boolean;
   onPress: () => void;
 };
 
-export function Chip({ label, icon, isSelected, ...touchableProps }: ChipProps) {
+export function Chip({ label, icon, isSelected, isStretched, ...touchableProps }: ChipProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const color = isSelected ? 'onPrimary' : 'secondaryText';
@@ -29,9 +31,15 @@ export function Chip({ label, icon, isSelected, ...touchableProps }: ChipProps) 
       role="radio"
       label={label}
       aria-checked={isSelected}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
     >
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      <View
+        style={[
+          styles.pill,
+          isStretched && styles.stretchedPill,
+          isSelected && styles.selectedPill,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={colors[color]} />}
         <AppText variant="strong" color={color}>
           {label}
@@ -55,5 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedPill: { paddingHorizontal: SPACING.sm },
   selectedPill: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

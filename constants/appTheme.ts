@@ -5,7 +5,7 @@ import type { AccentName } from '@/lib/catalog/tool';
 
 import { ACCENTS, FONTS, PALETTES, type ColorScheme } from './theme';
 
-const TINT_RATIO = { light: 0.11, dark: 0.16 };
+const TINT_RATIO = { light: 0.11, dark: 0.28 };
 
 function getFontFamily(variantName: string): string {
   return /^(title|label|headline)/.test(variantName) ? FONTS.semiBold : FONTS.regular;
@@ -33,7 +33,7 @@ function createAppTheme(colorScheme: ColorScheme, accentName: AccentName) {
   const accent = ACCENTS[accentName];
   const primary = accent[colorScheme];
   const { card, onPrimary } = palette;
-  const tint = Color(card).mix(Color(primary), TINT_RATIO[colorScheme]).hex();
+  const tint = Color(card).mix(Color(accent.light), TINT_RATIO[colorScheme]).hex();
 
   return {
     ...baseTheme,

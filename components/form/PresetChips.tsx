@@ -16,6 +16,7 @@ export function PresetChips<Value extends string>({
       {options.map((option) => (
         <Chip
           key={option.value}
+          isStretched
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -1,4 +1,4 @@
-import { Suspense, use } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -9,20 +9,26 @@ import type { Tool, ToolScreenProps } from '@/lib/catalog/tool';
 
 import { FavoriteButton } from './FavoriteButton';
 
-/** `use` needs the same promise on every render. */
-const screenModules: Record<string, ReturnType<Tool['screenLoader']>> = {};
+type LoadState = { Screen?: ComponentType<ToolScreenProps>; error?: unknown };
 
-function loadScreenModule(tool: Tool) {
-  return (screenModules[tool.id] ??= tool.screenLoader());
-}
+/** Replaces React.lazy, whose Suspense fallback stays for 300 ms however fast the module loads. */
+function useToolScreen(tool: Tool) {
+  const [{ Screen, error }, setLoadState] = useState<LoadState>({});
 
-function LoadedScreen({ tool }: ToolScreenProps) {
-  const { default: Screen } = use(loadScreenModule(tool));
-  return <Screen tool={tool} />;
+  useEffect(() => {
+    tool.screenLoader().then(
+      (screenModule) => setLoadState({ Screen: screenModule.default }),
+      (loadError: unknown) => setLoadState({ error: loadError }),
+    );
+  }, [tool]);
+
+  if (error) throw error;
+  return { Screen };
 }
 
 /** Shows a tool's header at once, and its screen as soon as the code has loaded. */
 export function LazyToolScreen({ tool }: ToolScreenProps) {
+  const { Screen } = useToolScreen(tool);
   return (
     <AccentProvider accent={tool.accent}>
       <ScreenLayout
@@ -31,13 +37,11 @@ export function LazyToolScreen({ tool }: ToolScreenProps) {
         headerLeft={<BackButton />}
         headerRight={<FavoriteButton toolId={tool.id} />}
       >
-        <Suspense
-          fallback={
-            <ActivityIndicator testID="tool-loading" aria-label="Loading" style={styles.spinner} />
-          }
-        >
-          <LoadedScreen tool={tool} />
-        </Suspense>
+        {Screen ? (
+          <Screen tool={tool} />
+        ) : (
+          <ActivityIndicator testID="tool-loading" aria-label="Loading" style={styles.spinner} />
+        )}
       </ScreenLayout>
     </AccentProvider>
   );

@@ -40,7 +40,7 @@ const fields = {
 function getShareLabel(share: Share, personCount: number): string {
   return share.personCount === personCount
     ? 'Each pays'
-    : formatCount(share.personCount, 'pays', 'pay');
+    : formatCount(share.personCount, 'person', 'people');
 }
 
 function buildTipResult(

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/tests/renderApp';
+import { fillFields, selectOption } from '@/tests/toolScreen';
+
+beforeEach(() => renderApp({ route: '/tools' }));
+
+it('lists only the section of the chosen category', () => {
+  selectOption('Health');
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'Tools',
+    'Health',
+  ]);
+});
+
+it('searches every category while one is chosen', () => {
+  selectOption('Health');
+  fillFields({ 'Search tools': 'gratuity' });
+  expect(screen.getByTestId('tool-card')).toHaveAccessibleName('Tip & split');
+});
+
+it('shows the number of tools in a section', () => {
+  fillFields({ 'Search tools': 'gratuity' });
+  expect(screen.getByText('1 tool')).toBeOnTheScreen();
+});
+
+it('says so when no tool matches', () => {
+  fillFields({ 'Search tools': 'xyzzy' });
+  expect(screen.getByText('No tools found')).toBeOnTheScreen();
+});
