@@ -77,7 +77,7 @@ it('clears all entries', () => {
 it.each([
   { id: 7 },
   { expression: null },
-  { expression: '2+$' },
+  { expression: '2+[1E99999999999999999]' },
   { result: 'abc' },
   { result: 'NaN' },
   { result: 5 },

@@ -2,20 +2,20 @@ import * as v from 'valibot';
 
 import { ANGLE_UNITS } from '@/lib/expression/angleUnit';
 import { CALCULATOR_MODES } from '@/lib/expression/editor/calculatorMode';
-import { createEditorState } from '@/lib/expression/editor/editorState';
-import { editorStateSchema } from '@/lib/expression/editor/editorStateSchema';
 import { decimalTextSchema, timestampSchema } from '@/lib/storage/schemas';
 
 export const MAX_HISTORY_ENTRIES = 500;
 
-function isLoadableExpression(expression: string): boolean {
-  return v.is(editorStateSchema, createEditorState(expression));
-}
+/** The end of a value token that no calculation produces and that formatExpression may throw on. */
+const OUT_OF_RANGE_VALUE_PATTERN = /E\+?\d{5,}\]/;
 
 /** `expression` and `result` are in the dot format, whatever the number format setting is. */
 export const historyEntrySchema = v.object({
   id: v.string(),
-  expression: v.pipe(v.string(), v.check(isLoadableExpression)),
+  expression: v.pipe(
+    v.string(),
+    v.check((expression) => !OUT_OF_RANGE_VALUE_PATTERN.test(expression)),
+  ),
   result: decimalTextSchema,
   mode: v.picklist(CALCULATOR_MODES),
   angleUnit: v.picklist(ANGLE_UNITS),
