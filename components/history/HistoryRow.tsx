@@ -45,30 +45,32 @@ export function HistoryRow({ entry, uses24HourClock }: HistoryRowProps) {
 
   return (
     <SwipeToDelete onDelete={deleteEntry}>
-      <Touchable
-        label={`${expression} equals ${result}, ${detail}`}
-        accessibilityHint="Opens it in the calculator"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={deleteEntry}
-        onPress={loadEntry}
-      >
-        <Card style={styles.card}>
-          <View style={styles.row}>
-            <AppText color="secondaryText" numberOfLines={3} style={styles.expression}>
-              {expression}
+      {(isSwiping) => (
+        <Touchable
+          label={`${expression} equals ${result}, ${detail}`}
+          accessibilityHint="Opens it in the calculator"
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={deleteEntry}
+          onPress={isSwiping ? undefined : loadEntry}
+        >
+          <Card style={styles.card}>
+            <View style={styles.row}>
+              <AppText color="secondaryText" numberOfLines={3} style={styles.expression}>
+                {expression}
+              </AppText>
+              <AppText variant="caption" color="secondaryText">
+                {detail}
+              </AppText>
+            </View>
+            <AppText variant="title" style={styles.result}>
+              <AppText variant="title" color="primary" style={styles.result}>
+                {'=\u00A0'}
+              </AppText>
+              {result}
             </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {detail}
-            </AppText>
-          </View>
-          <AppText variant="title" style={styles.result}>
-            <AppText variant="title" color="primary" style={styles.result}>
-              {'=\u00A0'}
-            </AppText>
-            {result}
-          </AppText>
-        </Card>
-      </Touchable>
+          </Card>
+        </Touchable>
+      )}
     </SwipeToDelete>
   );
 }
@@ -76,6 +78,6 @@ export function HistoryRow({ entry, uses24HourClock }: HistoryRowProps) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  expression: { flex: 1, fontSize: 16 },
+  expression: { flex: 1, minWidth: 0, fontSize: 16 },
   result: { fontSize: 22 },
 });
