@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import { createHistoryEntry } from '@/tests/createHistoryEntry';
 import { createMemoryStorage } from '@/tests/createMemoryStorage';
+import { delayReads } from '@/tests/delayReads';
 import { loadStore } from '@/tests/loadStore';
 import { serializeSlice } from '@/tests/serializeSlice';
 
@@ -93,13 +94,9 @@ describe('working storage', () => {
 
 describe('slow read', () => {
   it('loads a slice that takes a minute to read', async () => {
-    const storage = createHistoryStorage();
-    const getItem = async (key: string) => {
-      await new Promise((resolve) => setTimeout(resolve, 60_000));
-      return storage.getItem(key);
-    };
+    const storage = delayReads(createHistoryStorage(), 60_000);
 
-    expect(getExpressions(await launchStore({ ...storage, getItem }))).toEqual(['2+3']);
+    expect(getExpressions(await launchStore(storage))).toEqual(['2+3']);
   });
 });
 
