@@ -112,6 +112,7 @@ describe.each([
     [
       [`${THIRD}|`, 'backspace', '0.333333333|'],
       ['2+[7]|', '5', '2+75|'],
+      [`${THIRD}|`, '.', `${THIRD}|`],
       ['2[78]|', 'backspace', '2×7|'],
       ['[7]|3', '5', '75|×3'],
       ['[-|35]^2', '0', '(-30|5)^2'],
@@ -133,6 +134,7 @@ describe('equals', () => {
     ['2 + 3 equals 7', '7'],
     ['2 + 3 equals .', '0.'],
     ['2 + 3 equals sin', 'sin('],
+    ['2 + 3 equals )', '5'],
     ['2 + 3 equals ! equals', '120'],
     ['2 + 3 equals equals', '8'],
     ['2 + 3 equals equals equals', '11'],

@@ -53,7 +53,9 @@ function discardResult(state: EditorState): EditorState {
 function pressInputKey(state: EditorState, key: InputKey, decimals: number): EditorState {
   const startState = CONTINUATION_KEYS.includes(key) ? state : discardResult(state);
   const buffer = splitAtCursor(startState, { editsDigits: NUMBER_KEYS.includes(key), decimals });
-  return joinBufferWithinLimits(applyInputKey(buffer, key));
+  const editedBuffer = applyInputKey(buffer, key);
+  // An ignored key must neither discard a result nor round a value token.
+  return editedBuffer.before === buffer.before ? state : joinBufferWithinLimits(editedBuffer);
 }
 
 function pressKey(
