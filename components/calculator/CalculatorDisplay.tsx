@@ -6,9 +6,11 @@ import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { describeValue } from '@/lib/expression/editor/describeValue';
+import { formatExpression } from '@/lib/expression/editor/formatExpression';
 import { selectAngleUnit, selectEditorState } from '@/store/calculatorSlice';
 import { editExpression } from '@/store/calculatorThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectDisplayOptions } from '@/store/settingsSlice';
 
 import { ClipboardMenu } from './ClipboardMenu';
 import { DisplayStatusRow } from './DisplayStatusRow';
@@ -19,6 +21,7 @@ export function CalculatorDisplay() {
   const dispatch = useAppDispatch();
   const editor = useAppSelector(selectEditorState);
   const angleUnit = useAppSelector(selectAngleUnit);
+  const displayOptions = useAppSelector(selectDisplayOptions);
   const formatter = useNumberFormatter();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // Holds the state and not a flag, so that the next edit hides the digits again.
@@ -29,7 +32,8 @@ export function CalculatorDisplay() {
   const isRounded = value !== null && value.roundedText !== value.exactText;
   const isExpanded = isRounded && expandedEditor === editor;
 
-  useAnnouncement(editor.errorMessage ?? (isResult && value ? `equals ${value.roundedText}` : ''));
+  const displayedText = formatExpression(editor.expression, displayOptions) || 'empty';
+  useAnnouncement(editor.errorMessage ?? (isResult ? `equals ${displayedText}` : displayedText));
 
   function selectPosition(index: number) {
     if (isResult && isRounded && !isExpanded) setExpandedEditor(editor);

@@ -2,14 +2,14 @@ import { selectionAsync } from 'expo-haptics';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { AppTheme } from '@/constants/appTheme';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/settingsSlice';
 
-import { KEY_DEFINITIONS, type KeyId, type KeyVariant } from './keyDefinitions';
+import { KEY_APPEARANCES, type KeySize } from './keyAppearances';
+import { KEY_DEFINITIONS, type KeyId } from './keyDefinitions';
 import { KeyLabel } from './KeyLabel';
 
 /** Half of the gap between two keys. It belongs to the touch target, so no tap is lost in a gap. */
@@ -17,24 +17,6 @@ export const KEY_INSET = SPACING.xs;
 
 const PRESSED_SCALE = 0.92;
 const RELEASE_DURATION_MS = 160;
-
-type KeySize = 'large' | 'small';
-type ColorName = Exclude<keyof AppTheme['colors'], 'elevation'>;
-type KeyAppearance = { background: ColorName; text: ColorName; fontSizes: Record<KeySize, number> };
-
-const SYMBOL_SIZES = { large: 30, small: 22 };
-const WORD_SIZES = { large: 24, small: 16 };
-
-const APPEARANCES: Record<KeyVariant, KeyAppearance> = {
-  digit: { background: 'card', text: 'text', fontSizes: SYMBOL_SIZES },
-  operator: { background: 'primaryContainer', text: 'primary', fontSizes: SYMBOL_SIZES },
-  equals: { background: 'primary', text: 'onPrimary', fontSizes: SYMBOL_SIZES },
-  clear: { background: 'errorContainer', text: 'error', fontSizes: WORD_SIZES },
-  function: { background: 'inputBackground', text: 'primary', fontSizes: WORD_SIZES },
-  memory: { background: 'inputBackground', text: 'secondaryText', fontSizes: WORD_SIZES },
-};
-
-const CHECKED_APPEARANCE: KeyAppearance = { ...APPEARANCES.equals, fontSizes: WORD_SIZES };
 
 type CalculatorKeyProps = {
   keyId: KeyId;
@@ -52,7 +34,7 @@ export function CalculatorKey({ keyId, size, isChecked, disabled, onPress }: Cal
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const { variant, spokenLabel } = KEY_DEFINITIONS[keyId];
-  const { background, text, fontSizes } = isChecked ? CHECKED_APPEARANCE : APPEARANCES[variant];
+  const { background, text, fontSizes } = KEY_APPEARANCES[isChecked ? 'checked' : variant];
 
   function handlePress() {
     if (hasHaptics) selectionAsync();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Option } from '@/components/option';
-import { ACCENTS, ON_GRADIENT, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { ACCENTS, FONTS, ON_GRADIENT, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import type { AngleUnit } from '@/lib/expression/angleUnit';
 import type { EditorState } from '@/lib/expression/editor/editorState';
@@ -80,5 +80,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: ON_GRADIENT.border,
   },
-  evaluatedExpression: { flex: 1, paddingRight: FIELD_PADDING, textAlign: 'right', opacity: 0.85 },
+  evaluatedExpression: {
+    flex: 1,
+    fontFamily: FONTS.medium,
+    fontSize: 18,
+    paddingRight: FIELD_PADDING,
+    textAlign: 'right',
+    opacity: 0.85,
+  },
 });

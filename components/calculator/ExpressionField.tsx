@@ -7,11 +7,12 @@ import { getLoneValue } from '@/lib/expression/editor/tokenQueries';
 import { useAppSelector } from '@/store/hooks';
 import { selectDisplayOptions } from '@/store/settingsSlice';
 
-import { layOutExpression } from './expressionLayout';
+import { CalculatorText } from './CalculatorText';
+import { FIELD_PADDING, layOutExpression } from './expressionLayout';
 import { ExpressionLine } from './ExpressionLine';
 
 const MIN_FONT_SIZE = 24;
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.3;
 
 /** Small enough for the longest result to fit, because a result that is cut reads as another number. */
 const MIN_RESULT_FONT_SIZE = 12;
@@ -38,6 +39,7 @@ export function ExpressionField({ editor, onSelectPosition, onLongPress }: Expre
   const minFontSize = getLoneValue(expression)
     ? MIN_RESULT_FONT_SIZE
     : MIN_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
+  const layout = layOutExpression(segments, fieldSize, minFontSize);
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     const previousSegment = segments.filter(({ startIndex }) => startIndex < cursor).pop();
@@ -48,28 +50,41 @@ export function ExpressionField({ editor, onSelectPosition, onLongPress }: Expre
   }
 
   return (
-    <View
-      testID="calculator-expression"
-      accessible
-      role="group"
-      aria-label={`Expression: ${segments.map(({ text }) => text).join('') || 'empty'}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      onLayout={({ nativeEvent }) => setFieldSize(nativeEvent.layout)}
-      style={styles.field}
-    >
-      <ExpressionLine
-        layout={layOutExpression(segments, fieldSize, minFontSize)}
-        fieldWidth={fieldSize.width}
-        cursor={cursor}
-        showsCursor={evaluatedExpression === null}
-        onTap={onSelectPosition}
-        onLongPress={onLongPress}
-      />
+    <View style={styles.container}>
+      {expression === '' && (
+        <CalculatorText
+          aria-hidden
+          allowFontScaling={false}
+          style={[styles.placeholder, { fontSize: layout.fontSize }]}
+        >
+          0
+        </CalculatorText>
+      )}
+      <View
+        testID="calculator-expression"
+        accessible
+        role="group"
+        aria-label={`Expression: ${segments.map(({ text }) => text).join('') || 'empty'}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLayout={({ nativeEvent }) => setFieldSize(nativeEvent.layout)}
+        style={styles.field}
+      >
+        <ExpressionLine
+          layout={layout}
+          fieldWidth={fieldSize.width}
+          cursor={cursor}
+          showsCursor={evaluatedExpression === null}
+          onTap={onSelectPosition}
+          onLongPress={onLongPress}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'center' },
+  placeholder: { position: 'absolute', right: FIELD_PADDING, opacity: 0.6 },
   field: { flex: 1 },
 });

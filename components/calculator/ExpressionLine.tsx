@@ -1,16 +1,18 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { CalculatorText } from './CalculatorText';
 import { Cursor } from './Cursor';
 import {
+  FIELD_PADDING,
   findCursorIndex,
   getCursorX,
   getScrollXForCursor,
   LINE_HEIGHT_RATIO,
   type ExpressionLayout,
 } from './expressionLayout';
+import { OverflowMarker } from './OverflowMarker';
 
 const MAX_TAP_DISTANCE = 12;
 
@@ -47,16 +49,18 @@ export function ExpressionLine({
   onLongPress,
 }: ExpressionLineProps) {
   const scrollView = useRef<ScrollView>(null);
-  const scrollX = useRef(0);
+  const [scrollX, setScrollX] = useState(0);
   const { segments, fontSize, contentWidth } = layout;
   const cursorX = getCursorX(layout, cursor);
+  const maxScrollX = contentWidth - fieldWidth;
 
   function scrollToCursor() {
-    const x = getScrollXForCursor(cursorX, scrollX.current, fieldWidth);
-    scrollView.current?.scrollTo({ x: Math.min(x, contentWidth - fieldWidth), animated: false });
+    const x = getScrollXForCursor(cursorX, scrollX, fieldWidth);
+    scrollView.current?.scrollTo({ x: Math.min(x, maxScrollX), animated: false });
   }
 
-  useEffect(scrollToCursor, [cursorX, contentWidth, fieldWidth]);
+  const handleCursorMove = useEffectEvent(scrollToCursor);
+  useEffect(() => handleCursorMove(), [cursorX, fieldWidth]);
 
   const gesture = Gesture.Race(
     Gesture.LongPress().withTestId('expression-long-press').runOnJS(true).onStart(onLongPress),
@@ -68,27 +72,29 @@ export function ExpressionLine({
   );
 
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        scrollX.current = nativeEvent.contentOffset.x;
-      }}
-      // The native view clamps a scroll to its content width, which it may receive after the effect.
-      onContentSizeChange={scrollToCursor}
-    >
-      <GestureDetector gesture={gesture} touchAction="pan-x">
-        <View style={[styles.content, { width: contentWidth }]}>
-          {segments.map(({ text, left }, index) => (
-            <Segment key={index} text={text} left={left} fontSize={fontSize} />
-          ))}
-          {/* A new key restarts the blink, so the cursor is visible after each move. */}
-          {showsCursor && <Cursor key={`cursor-${cursor}`} x={cursorX} height={fontSize} />}
-        </View>
-      </GestureDetector>
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setScrollX(nativeEvent.contentOffset.x)}
+        // The native view clamps a scroll to its content width, which it may receive after the effect.
+        onContentSizeChange={scrollToCursor}
+      >
+        <GestureDetector gesture={gesture} touchAction="pan-x">
+          <View style={[styles.content, { width: contentWidth }]}>
+            {segments.map(({ text, left }, index) => (
+              <Segment key={index} text={text} left={left} fontSize={fontSize} />
+            ))}
+            {/* A new key restarts the blink, so the cursor is visible after each move. */}
+            {showsCursor && <Cursor key={`cursor-${cursor}`} x={cursorX} height={fontSize} />}
+          </View>
+        </GestureDetector>
+      </ScrollView>
+      {Math.min(scrollX, maxScrollX) > FIELD_PADDING && <OverflowMarker side="left" />}
+      {fieldWidth > 0 && maxScrollX - scrollX > FIELD_PADDING && <OverflowMarker side="right" />}
+    </>
   );
 }
 

@@ -29,6 +29,7 @@ export function KeyLabel({ keyId, color, fontSize }: KeyLabelProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexDirection: 'row', alignItems: 'flex-start' },
-  raised: { top: -3, fontSize: 12 },
+  // Taller than any line of text, so that a short key centers its label and does not clip it.
+  label: { flexDirection: 'row', alignItems: 'center', height: 60, pointerEvents: 'none' },
+  raised: { top: -5, fontSize: 12 },
 });

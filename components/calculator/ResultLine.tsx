@@ -8,7 +8,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { CalculatorText } from './CalculatorText';
 import { FIELD_PADDING } from './expressionLayout';
 
-const MAX_LARGE_TEXT_LENGTH = 18;
+const MAX_LARGE_TEXT_LENGTH = 17;
 
 type ResultLineProps = {
   /** The preview, the fraction or all digits of the value. */
@@ -32,8 +32,7 @@ export function ResultLine({ text, isRounded, isExpanded, onToggle }: ResultLine
 
   return (
     <Touchable
-      label="All digits"
-      aria-valuetext={text ?? undefined}
+      label={text ? `${text}. All digits` : 'All digits'}
       aria-expanded={isExpanded}
       onPress={onToggle}
       style={styles.row}
@@ -75,10 +74,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
-    backgroundColor: ON_GRADIENT.tile,
+    backgroundColor: ON_GRADIENT.border,
   },
-  text: { flexShrink: 1, fontSize: 20, textAlign: 'right', opacity: 0.85 },
-  longText: { fontSize: 13 },
+  text: { flexShrink: 1, minWidth: 0, fontSize: 22, textAlign: 'right', opacity: 0.85 },
+  longText: { fontSize: 13, lineHeight: 18 },
   error: {
     flexShrink: 1,
     paddingHorizontal: SPACING.md,

@@ -4,7 +4,8 @@ type MemoryKey = 'memory-clear' | 'memory-recall' | 'memory-add' | 'memory-subtr
 export type ModifierKey = 'second' | 'hyperbolic';
 export type KeyId = EditorKey | MemoryKey | ModifierKey;
 
-export type KeyVariant = 'digit' | 'operator' | 'function' | 'memory' | 'clear' | 'equals';
+export type KeyVariant =
+  'digit' | 'operator' | 'symbol' | 'function' | 'memory' | 'clear' | 'equals';
 
 export type KeyDefinition = {
   variant: KeyVariant;
@@ -46,10 +47,10 @@ export const KEY_DEFINITIONS: Record<KeyId, KeyDefinition> = {
   '-': defineKey('operator', '−', 'minus'),
   '×': defineKey('operator', '×', 'multiply'),
   '÷': defineKey('operator', '÷', 'divide'),
-  '%': defineKey('operator', '%', 'percent'),
-  '(': defineKey('operator', '(', 'open parenthesis'),
-  ')': defineKey('operator', ')', 'close parenthesis'),
-  parentheses: defineKey('operator', '( )', 'parentheses'),
+  '%': defineKey('symbol', '%', 'percent'),
+  '(': defineKey('symbol', '(', 'open parenthesis'),
+  ')': defineKey('symbol', ')', 'close parenthesis'),
+  parentheses: defineKey('symbol', '( )', 'parentheses'),
 
   second: defineKey('function', '2nd', 'second functions'),
   hyperbolic: defineKey('function', 'hyp', 'hyperbolic functions'),
