@@ -18,6 +18,11 @@ type ConverterCardProps = {
   onReset: () => void;
 };
 
+/** Lets a long equation wrap only before its equals sign, never between a number and its unit. */
+function insertNoBreakSpaces(equation: string): string {
+  return equation.replace(/ (?!=)/g, '\u00a0');
+}
+
 export function ConverterCard({
   fromSide,
   toSide,
@@ -40,7 +45,7 @@ export function ConverterCard({
           variant="strong"
           style={styles.equation}
         >
-          {equation}
+          {insertNoBreakSpaces(equation)}
         </AppText>
       )}
       <View style={styles.actions}>

@@ -22,15 +22,7 @@ export function SwapButton({ onPress }: { onPress: () => void }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginTop: SPACING.md,
-    marginBottom: -SPACING.md,
-    zIndex: 1,
-    pointerEvents: 'box-none',
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.md },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   button: {
     width: TOUCH_TARGET_SIZE,

@@ -1,4 +1,3 @@
-import { ChipRow } from '@/components/ChipRow';
 import { MethodCard } from '@/components/results/MethodCard';
 import { ResultBar } from '@/components/results/ResultBar';
 import { ToolLayout } from '@/components/tool/ToolLayout';
@@ -6,7 +5,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { useToolInputs } from '@/hooks/useToolInputs';
-import type { IconName, Tool } from '@/lib/catalog/tool';
+import type { Tool } from '@/lib/catalog/tool';
 import { catchInputError } from '@/lib/InputError';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import {
@@ -23,10 +22,9 @@ import { formatMeasurement } from '@/lib/units/formatMeasurement';
 import { getUnit, type Quantity } from '@/lib/units/unit';
 
 import { ConverterCard } from './ConverterCard';
-import { EquivalentGrid } from './EquivalentGrid';
+import { EquivalentList } from './EquivalentList';
+import { QuantitySelector, type ConverterQuantity } from './QuantitySelector';
 import { UnitConverterSide } from './UnitConverterSide';
-
-export type ConverterQuantity = Quantity & { icon?: IconName };
 
 type UnitConverterProps = { tool: Tool; quantities: readonly ConverterQuantity[] };
 
@@ -61,9 +59,8 @@ export function UnitConverter({ tool, quantities }: UnitConverterProps) {
     <ToolLayout
       header={
         quantities.length > 1 && (
-          <ChipRow
-            label="Quantity"
-            options={quantities.map(({ id, name, icon }) => ({ value: id, label: name, icon }))}
+          <QuantitySelector
+            quantities={quantities}
             value={quantity.id}
             onChange={(quantityId) => saveInputs({ quantityId })}
           />
@@ -84,7 +81,7 @@ export function UnitConverter({ tool, quantities }: UnitConverterProps) {
       details={
         <>
           {value && (
-            <EquivalentGrid
+            <EquivalentList
               title="In other units"
               equivalents={quantity.units
                 .filter(({ id }) => id !== unitIds.from)

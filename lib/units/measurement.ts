@@ -23,6 +23,8 @@ export function parsePartTexts(texts: readonly string[], unit: Unit): Decimal {
   if (partValues.slice(1).some((partValue) => partValue.lessThan(0))) {
     throw new InputError('Put the minus sign on the first number');
   }
+  // The parser drops the sign of "-0", which −0° 30′ needs.
+  if (/^[-−–]/.test(partTexts[0])) partValues[0] = partValues[0].abs().negated();
   return joinParts(partValues, unit);
 }
 

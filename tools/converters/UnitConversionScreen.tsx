@@ -1,5 +1,10 @@
-import { UnitConverter, type ConverterQuantity } from '@/components/converter/UnitConverter';
+import { useLocalSearchParams } from 'expo-router';
+import { useLayoutEffect } from 'react';
+
+import type { ConverterQuantity } from '@/components/converter/QuantitySelector';
+import { UnitConverter } from '@/components/converter/UnitConverter';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
+import { findQuantity } from '@/lib/units/findQuantity';
 import { AREA } from '@/lib/units/quantities/area';
 import { CAPACITANCE } from '@/lib/units/quantities/capacitance';
 import { CHARGE } from '@/lib/units/quantities/charge';
@@ -24,6 +29,8 @@ import { TEMPERATURE } from '@/lib/units/quantities/temperature';
 import { VISCOSITY } from '@/lib/units/quantities/viscosity';
 import { VOLTAGE } from '@/lib/units/quantities/voltage';
 import { VOLUME } from '@/lib/units/quantities/volume';
+import { useAppDispatch } from '@/store/hooks';
+import { saveToolValues } from '@/store/toolInputsSlice';
 
 const QUANTITIES: readonly ConverterQuantity[] = [
   { ...LENGTH, icon: 'resize-outline' },
@@ -52,6 +59,16 @@ const QUANTITIES: readonly ConverterQuantity[] = [
   { ...RADIATION_DOSE, icon: 'nuclear-outline' },
 ];
 
+/** The route parameter `query` is a catalog search, such as "Fahrenheit". It selects a quantity. */
 export default function UnitConversionScreen({ tool }: ToolScreenProps) {
+  const { query = '' } = useLocalSearchParams<{ query?: string }>();
+  const dispatch = useAppDispatch();
+
+  useLayoutEffect(() => {
+    const quantity = findQuantity(QUANTITIES, query);
+    if (quantity)
+      dispatch(saveToolValues({ toolId: tool.id, values: { quantityId: quantity.id } }));
+  }, [dispatch, query, tool.id]);
+
   return <UnitConverter tool={tool} quantities={QUANTITIES} />;
 }
