@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CHIP_INSET } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Icon } from '@/components/Icon';
 import { PickerButton } from '@/components/PickerButton';
 import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { IconName } from '@/lib/catalog/tool';
 import { listUnitSpellings } from '@/lib/units/findQuantity';
 import type { Quantity } from '@/lib/units/unit';
@@ -20,6 +21,7 @@ type QuantitySelectorProps = {
 
 /** A chip for each quantity, and a searchable list that reaches the distant ones without scrolling. */
 export function QuantitySelector({ quantities, ...selection }: QuantitySelectorProps) {
+  const styles = useStyles();
   const options = useMemo(
     () =>
       quantities.map((quantity) => ({
@@ -42,8 +44,13 @@ export function QuantitySelector({ quantities, ...selection }: QuantitySelectorP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
-  chips: { flex: 1, paddingRight: SPACING.lg },
+  chips: {
+    flex: 1,
+    paddingRight: SPACING.lg,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
   picker: { justifyContent: 'flex-end', paddingLeft: SPACING.md, marginVertical: -CHIP_INSET },
-});
+}));

@@ -19,7 +19,7 @@ import {
 import { convertUnit } from '@/lib/units/convertUnit';
 import { formatEquation, formatFormula, formatSteps } from '@/lib/units/describeConversion';
 import { formatMeasurement } from '@/lib/units/formatMeasurement';
-import { getUnit, type Quantity } from '@/lib/units/unit';
+import { getUnit } from '@/lib/units/unit';
 
 import { ConverterCard } from './ConverterCard';
 import { EquivalentList } from './EquivalentList';
