@@ -4,7 +4,6 @@ import { Decimal, PI } from '@/lib/number/decimal';
 
 import { reduceAngle } from './reduceAngle';
 import { roundNearOne } from './roundNearOne';
-import { sumArctangentSeries, sumCosineSeries, sumSineSeries } from './taylorSeries';
 
 function convertToRadians(angle: Decimal, angleUnit: AngleUnit): Decimal {
   return angleUnit === 'deg' ? angle.times(PI).dividedBy(180) : angle;
@@ -21,7 +20,7 @@ function convertSineToCosine(sine: Decimal): Decimal {
 
 /** Returns sin(radians + rightAngleCount × π/2). */
 function calculateShiftedSine(radians: Decimal, rightAngleCount: number): Decimal {
-  const value = rightAngleCount % 2 === 0 ? sumSineSeries(radians) : sumCosineSeries(radians);
+  const value = rightAngleCount % 2 === 0 ? radians.sine() : radians.cosine();
   return rightAngleCount % 4 < 2 || value.isZero() ? value : value.negated();
 }
 
@@ -38,7 +37,7 @@ export function calculateCosine(angle: Decimal, angleUnit: AngleUnit): Decimal {
 /** Divides sine by cosine, because the tangent of decimal.js loses most digits near a pole. */
 export function calculateTangent(angle: Decimal, angleUnit: AngleUnit): Decimal {
   const { rightAngleCount, offset } = reduceAngle(angle, angleUnit);
-  const sine = sumSineSeries(convertToRadians(offset, angleUnit));
+  const sine = convertToRadians(offset, angleUnit).sine();
   const cosine = convertSineToCosine(sine);
   if (rightAngleCount % 2 === 0) return sine.dividedBy(cosine);
   if (sine.isZero()) throw new CalculationError('invalid-input');
@@ -65,5 +64,5 @@ export function calculateArccosine(value: Decimal, angleUnit: AngleUnit): Decima
 }
 
 export function calculateArctangent(value: Decimal, angleUnit: AngleUnit): Decimal {
-  return convertFromRadians(sumArctangentSeries(value), angleUnit);
+  return convertFromRadians(value.inverseTangent(), angleUnit);
 }
