@@ -9,7 +9,7 @@ type TokenNotation = { prefix: string; text: string; suffix: string };
 /** Whether the token is a negative value whose sign would be read as an operator. */
 export function needsParentheses(tokens: Token[], index: number): boolean {
   const isFirstInGroup = index === 0 || isGroupStart(tokens[index - 1]);
-  const precedesTighterOperator = ['^', '!'].includes(tokens[index + 1]?.text);
+  const precedesTighterOperator = ['^', '!', '%'].includes(tokens[index + 1]?.text);
   return tokens[index].text.startsWith('[-') && (!isFirstInGroup || precedesTighterOperator);
 }
 

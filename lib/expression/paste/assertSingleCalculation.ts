@@ -65,7 +65,8 @@ function lacksLeftOperand(tokens: PastedToken[], index: number): boolean {
     // The base in "3x^2" is the word, not the 3. And "2²!" would become "2^2!", another value.
     return !endsOperand(tokens[index - 1]) || isSuperscript(tokens[index - 1]);
   }
-  const needsOperand = hasKind(token, 'operator', 'close-parenthesis') && token.text !== '-';
+  const isSign = token.text === '-' || token.text === '+';
+  const needsOperand = hasKind(token, 'operator', 'close-parenthesis') && !isSign;
   return needsOperand && !endsOperand(tokens[findNeighborIndex(tokens, index, -1)]);
 }
 

@@ -74,10 +74,6 @@ function isWordOperator(tokens: PastedToken[], index: number): boolean {
   return !startsSignedOperand(tokens, findNeighborIndex(tokens, index, 1));
 }
 
-function isUnaryPlus(tokens: PastedToken[], index: number): boolean {
-  return tokens[index].text === '+' && !endsOperand(tokens[findNeighborIndex(tokens, index, -1)]);
-}
-
 function isTrailingOperator(tokens: PastedToken[], index: number): boolean {
   if (tokens[index].kind !== 'operator') return false;
   let nextIndex = index;
@@ -94,7 +90,6 @@ const PROSE_RULES: readonly (readonly [TokenPredicate, 'word' | 'ignored'])[] = 
   [isProseFunctionName, 'word'],
   [isProsePostfix, 'word'],
   [isWordOperator, 'ignored'],
-  [isUnaryPlus, 'ignored'],
   [isTrailingOperator, 'word'],
 ];
 
