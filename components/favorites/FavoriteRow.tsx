@@ -57,7 +57,8 @@ export function FavoriteRow({
       <Touchable
         label={`Drag to reorder ${tool.name}`}
         onPressIn={onDragStart}
-        onPressOut={onDragEnd}
+        // The press also ends when the list takes over the gesture, which must be granted first.
+        onPressOut={() => queueMicrotask(onDragEnd)}
         style={styles.handle}
       >
         <Icon name="reorder-three-outline" size={24} color={colors.secondaryText} />
