@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@/tests/renderApp';
-import { fillFields, selectOption } from '@/tests/toolScreen';
+import { flushPendingWork, renderApp } from '@/tests/renderApp';
+import { fillFields, pressButton, selectOption } from '@/tests/toolScreen';
 
 beforeEach(() => renderApp({ route: '/tools' }));
 
@@ -27,4 +27,11 @@ it('shows the number of tools in a section', () => {
 it('says so when no tool matches', () => {
   fillFields({ 'Search tools': 'xyzzy' });
   expect(screen.getByText('No tools found')).toBeOnTheScreen();
+});
+
+it('opens the unit converter on the quantity that the search names', async () => {
+  fillFields({ 'Search tools': 'fahrenheit' });
+  pressButton('Unit converter');
+  await flushPendingWork();
+  expect(screen.getByRole('radio', { name: 'Temperature' })).toBeChecked();
 });

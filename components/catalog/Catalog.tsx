@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import type { Option } from '@/components/option';
 import { SearchField } from '@/components/SearchField';
+import { openTool } from '@/components/tool/openTool';
 import { CATEGORIES } from '@/constants/categories';
 import { SPACING } from '@/constants/theme';
 import type { CatalogSection } from '@/lib/catalog/catalogRows';
@@ -32,6 +33,9 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CategoryFilter>('all');
   const searchTools = useMemo(() => createToolSearch(tools), [tools]);
+  // The cards read the query through a ref, so that typing does not render them again.
+  const queryRef = useRef(query);
+  const openFoundTool = useCallback((toolId: string) => openTool(toolId, queryRef.current), []);
 
   const isSearching = query.trim() !== '';
   const matches = searchTools(query);
@@ -40,12 +44,13 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
     : groupByCategory(tools, filter);
 
   function changeQuery(newQuery: string) {
+    queryRef.current = newQuery;
     setQuery(newQuery);
     setFilter('all');
   }
 
   function changeFilter(newFilter: CategoryFilter) {
-    setQuery('');
+    changeQuery('');
     setFilter(newFilter);
   }
 
@@ -57,7 +62,11 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
       </View>
       {matches.length > 0 ? (
         // A new key starts the list at its top.
-        <ToolGrid key={isSearching ? 'search' : filter} sections={sections} />
+        <ToolGrid
+          key={isSearching ? 'search' : filter}
+          sections={sections}
+          onOpenTool={openFoundTool}
+        />
       ) : (
         <EmptyState
           icon="search-outline"

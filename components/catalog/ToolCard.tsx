@@ -5,21 +5,22 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { openTool } from '@/components/tool/openTool';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { Tool } from '@/lib/catalog/tool';
 import { selectIsFavorite } from '@/store/favoritesSlice';
 import { useAppSelector } from '@/store/hooks';
 
-export const ToolCard = memo(function ToolCard({ tool }: { tool: Tool }) {
+type ToolCardProps = { tool: Tool; onOpen: (toolId: string) => void };
+
+export const ToolCard = memo(function ToolCard({ tool, onOpen }: ToolCardProps) {
   const isFavorite = useAppSelector((state) => selectIsFavorite(state, tool.id));
   return (
     <Touchable
       testID="tool-card"
       label={tool.name}
       accessibilityHint={isFavorite ? `Favorite. ${tool.description}` : tool.description}
-      onPress={() => openTool(tool.id)}
+      onPress={() => onOpen(tool.id)}
       style={styles.target}
     >
       <Card style={styles.card}>

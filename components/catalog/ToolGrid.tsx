@@ -12,7 +12,9 @@ function getColumnCount(windowWidth: number): number {
   return windowWidth >= BREAKPOINTS.medium ? 3 : 2;
 }
 
-export function ToolGrid({ sections }: { sections: readonly CatalogSection[] }) {
+type ToolGridProps = { sections: readonly CatalogSection[]; onOpenTool: (toolId: string) => void };
+
+export function ToolGrid({ sections, onOpenTool }: ToolGridProps) {
   const columnCount = getColumnCount(useWindowDimensions().width);
 
   function renderRow({ item: row }: { item: CatalogRow }) {
@@ -23,7 +25,9 @@ export function ToolGrid({ sections }: { sections: readonly CatalogSection[] }) 
       <View style={styles.row}>
         {Array.from({ length: columnCount }, (_, columnIndex) => (
           <View key={columnIndex} style={styles.cell}>
-            {columnIndex < row.tools.length && <ToolCard tool={row.tools[columnIndex]} />}
+            {columnIndex < row.tools.length && (
+              <ToolCard tool={row.tools[columnIndex]} onOpen={onOpenTool} />
+            )}
           </View>
         ))}
       </View>

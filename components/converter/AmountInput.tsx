@@ -3,8 +3,7 @@ import type { ComponentProps } from 'react';
 import { NumberInput } from '@/components/form/NumberInput';
 import { FONTS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-
-import { useFittingFontSize } from './useFittingFontSize';
+import { useFittingFontSize } from '@/hooks/useFittingFontSize';
 
 const FIT_OPTIONS = { minSize: 12, maxSize: 30, horizontalPadding: SPACING.md };
 

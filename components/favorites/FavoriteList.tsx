@@ -5,6 +5,7 @@ import DragList from 'react-native-draglist';
 import { EmptyState } from '@/components/EmptyState';
 import { SPACING } from '@/constants/theme';
 import type { Tool } from '@/lib/catalog/tool';
+import { clampNumber } from '@/lib/number/clampNumber';
 import { moveFavorite } from '@/store/favoritesSlice';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -14,7 +15,7 @@ export function FavoriteList({ tools }: { tools: Tool[] }) {
   const dispatch = useAppDispatch();
 
   function moveTool(fromIndex: number, toIndex: number) {
-    const targetIndex = Math.max(0, Math.min(tools.length - 1, toIndex));
+    const targetIndex = clampNumber(toIndex, 0, tools.length - 1);
     dispatch(moveFavorite({ toolId: tools[fromIndex].id, targetToolId: tools[targetIndex].id }));
   }
 

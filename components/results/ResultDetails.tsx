@@ -1,8 +1,8 @@
 import { Notice } from '@/components/Notice';
 
-import { DetailList } from './DetailList';
 import { MethodCard } from './MethodCard';
 import type { CopyItem, ToolResult } from './toolResult';
+import { ValueList } from './ValueList';
 
 /** The blocks of a result that follow the inputs. */
 export function ResultDetails({ result, onCopy }: { result: ToolResult; onCopy: CopyItem }) {
@@ -13,9 +13,10 @@ export function ResultDetails({ result, onCopy }: { result: ToolResult; onCopy: 
         <Notice key={note} text={note} />
       ))}
       {details.length > 0 && (
-        <DetailList
+        <ValueList
+          pressHint="Copies the value"
           items={details}
-          onCopy={(index) => onCopy((copied) => copied.details?.[index])}
+          onPressItem={(index) => onCopy((copied) => copied.details?.[index])}
         />
       )}
       {content}

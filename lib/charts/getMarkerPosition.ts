@@ -1,3 +1,5 @@
+import { clampNumber } from '@/lib/number/clampNumber';
+
 /** The part of a band at each end that the marker avoids, so that it never sits on a boundary. */
 const BAND_MARGIN = 0.08;
 
@@ -8,9 +10,6 @@ const BAND_MARGIN = 0.08;
 export function getMarkerPosition(value: number, boundaries: readonly number[]): number {
   const bandIndex = boundaries.slice(1, -1).filter((boundary) => value >= boundary).length;
   const [start, end] = boundaries.slice(bandIndex);
-  const positionInBand = Math.min(
-    1 - BAND_MARGIN,
-    Math.max(BAND_MARGIN, (value - start) / (end - start)),
-  );
+  const positionInBand = clampNumber((value - start) / (end - start), BAND_MARGIN, 1 - BAND_MARGIN);
   return (bandIndex + positionInBand) / (boundaries.length - 1);
 }

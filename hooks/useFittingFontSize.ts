@@ -1,6 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { clampNumber } from '@/lib/number/clampNumber';
+
+import { useLayoutSize } from './useLayoutSize';
 
 /** The width of a bold tabular digit, relative to the font size. */
 const CHARACTER_WIDTH = 0.63;
@@ -19,7 +21,7 @@ export function useFittingFontSize(
     textWidth / (Math.max(characterCount, 1) * CHARACTER_WIDTH * fontScale),
   );
   return {
-    fontSize: width === 0 ? maxSize : Math.max(minSize, Math.min(maxSize, fittingSize)),
+    fontSize: width === 0 ? maxSize : clampNumber(fittingSize, minSize, maxSize),
     onLayout,
   };
 }
