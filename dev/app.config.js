@@ -1,7 +1,14 @@
+const path = require('node:path');
+
 const appJson = require('../app.json');
 
-// Expo resolves asset paths against this directory, one level below app.json.
-const config = JSON.parse(JSON.stringify(appJson.expo).replaceAll('"./assets/', '"../assets/'));
+// Asset paths in app.json are relative to the parent directory.
+function resolveAssetPath(_key, value) {
+  const isAssetPath = typeof value === 'string' && value.startsWith('./assets/');
+  return isAssetPath ? path.resolve(__dirname, '..', value) : value;
+}
+
+const config = JSON.parse(JSON.stringify(appJson.expo), resolveAssetPath);
 
 // Separate identifiers give the dev app its own storage, so fake data never reaches the real app.
 module.exports = {
