@@ -7,7 +7,7 @@ const LOAD_TIMEOUT_MS = 120_000;
 export function addErrorListener(page: Page, listener: (message: string) => void): void {
   page.on('pageerror', (error) => listener(error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error') listener(message.text());
+    if (message.type() === 'error') listener(`${message.text()} (${message.location().url})`);
   });
 }
 
