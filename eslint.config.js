@@ -33,6 +33,7 @@ const assetPackageRootImport = {
 
 const frameworkImport = {
   regex: '^@?(react|expo|redux)',
+  allowTypeImports: true,
   message: 'lib runs on plain Node and Hermes, without React, React Native, Expo or Redux.',
 };
 
@@ -62,7 +63,11 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // The compiler reports redeclarations, and allows a type and a value to share a name.
+      '@typescript-eslint/no-redeclare': 'off',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
