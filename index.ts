@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 
 import { registerApp } from './registerApp';
+import { createHttpRatesSource } from './services/httpRatesSource';
 
-registerApp({ storage: AsyncStorage });
+registerApp({
+  storage: AsyncStorage,
+  ratesSource: createHttpRatesSource(Constants.expoConfig?.extra?.ratesUrl),
+});

@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
 
+import type { RatesSource } from '@/lib/currency/ratesSource';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
 /** The dependencies that an entry point passes to the app. */
 export type Services = {
   storage: KeyValueStorage;
+  ratesSource: RatesSource;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -2,4 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { registerApp } from '@/registerApp';
 
-registerApp({ storage: AsyncStorage });
+import { createFakeRatesSource } from './fakeRatesSource';
+
+registerApp({ storage: AsyncStorage, ratesSource: createFakeRatesSource() });

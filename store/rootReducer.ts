@@ -9,6 +9,7 @@ import { historySchema, historySlice } from './historySlice';
 import { memorySchema, memorySlice } from './memorySlice';
 import { messageSlice } from './messageSlice';
 import { persistSlice } from './persistSlice';
+import { ratesSchema, ratesSlice } from './ratesSlice';
 import { settingsSlice } from './settingsSlice';
 import type { StorageContext } from './sliceStorage';
 import { toolInputsSchema, toolInputsSlice } from './toolInputsSlice';
@@ -21,6 +22,7 @@ export function createRootReducer(context: StorageContext, deviceNumberFormat: N
     favorites: persistSlice(favoritesSlice, { schema: favoritesSchema, version: 1 }, context),
     history: persistSlice(historySlice, { schema: historySchema, version: 1 }, context),
     memory: persistSlice(memorySlice, { schema: memorySchema, version: 1 }, context),
+    rates: persistSlice(ratesSlice, { schema: ratesSchema, version: 1 }, context),
     settings: persistSlice(settingsSlice, { schema: settingsSchema, version: 1 }, context),
     toolInputs: persistSlice(toolInputsSlice, { schema: toolInputsSchema, version: 1 }, context),
     message: messageSlice.reducer,

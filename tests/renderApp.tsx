@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/context/ServicesContext';
+import { createFakeRatesSource } from '@/dev/fakeRatesSource';
 
 import { createMemoryStorage } from './createMemoryStorage';
 
@@ -23,7 +24,11 @@ export async function renderApp({
 } = {}) {
   jest.mocked(getLocales).mockReturnValue([{ ...DEFAULT_LOCALE, ...locale }]);
   jest.mocked(getCalendars).mockReturnValue([{ ...DEFAULT_CALENDAR, ...calendar }]);
-  const services = { storage: createMemoryStorage(), ...serviceOverrides };
+  const services = {
+    storage: createMemoryStorage(),
+    ratesSource: createFakeRatesSource(),
+    ...serviceOverrides,
+  };
 
   const { getPathname } = renderRouter('./app', {
     initialUrl: route,
