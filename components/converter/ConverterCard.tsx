@@ -18,9 +18,9 @@ type ConverterCardProps = {
   onReset: () => void;
 };
 
-/** Lets a long equation wrap only before its equals sign, never between a number and its unit. */
+/** Lets a long equation wrap only before = or ≈, never between a number and its unit. */
 function insertNoBreakSpaces(equation: string): string {
-  return equation.replace(/ (?!=)/g, '\u00a0');
+  return equation.replace(/ (?![=≈])/g, '\u00a0');
 }
 
 export function ConverterCard({

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -26,6 +27,8 @@ type ConverterSideProps = {
   isSigned?: boolean;
   error?: string;
   onChangeTexts: (texts: string[]) => void;
+  /** Controls below the amount. */
+  children?: ReactNode;
 };
 
 /** One half of a ConverterCard: a picker above an editable amount. */
@@ -38,6 +41,7 @@ export function ConverterSide({
   isSigned,
   error,
   onChangeTexts,
+  children,
 }: ConverterSideProps) {
   const selectedOption = picker.options.find(({ value }) => value === picker.value);
 
@@ -87,6 +91,7 @@ export function ConverterSide({
           onChangeText={(newText) => changeText(index, newText)}
         />
       ))}
+      {children}
       <FieldError error={error} />
     </View>
   );

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { createUnitOption } from '@/components/form/createUnitOption';
 import { getUnitParts } from '@/lib/units/compoundUnit';
 import {
@@ -14,12 +16,16 @@ import { ConverterSide } from './ConverterSide';
 
 const SIDE_LABELS: Record<Side, string> = { from: 'From', to: 'To' };
 
+/** Renders controls that edit the text of a one-box amount, such as fraction chips. */
+export type RenderShortcuts = (text: string, onChangeText: (text: string) => void) => ReactNode;
+
 type UnitConverterSideProps = {
   side: Side;
   quantity: Quantity;
   input: ConversionInput;
   /** The error of the source. Only the source side shows it. */
   error: string | undefined;
+  renderShortcuts?: RenderShortcuts;
   onChange: (input: ConversionInput) => void;
 };
 
@@ -28,12 +34,19 @@ export function UnitConverterSide({
   quantity,
   input,
   error,
+  renderShortcuts,
   onChange,
 }: UnitConverterSideProps) {
   const { decimals } = useAppSelector(selectDisplayOptions);
   const label = SIDE_LABELS[side];
   const unit = getUnit(quantity, input.unitIds[side]);
   const isSource = side === input.sourceSide;
+  const texts = getSideTexts(input, quantity, side, decimals);
+
+  function changeTexts(newTexts: string[]) {
+    onChange({ ...input, sourceSide: side, source: { texts: newTexts } });
+  }
+
   return (
     <ConverterSide
       label={label}
@@ -44,11 +57,13 @@ export function UnitConverterSide({
         onChange: (unitId) => onChange(changeSideUnit(input, quantity, side, unitId)),
       }}
       symbols={getUnitParts(unit).map(({ symbol }) => symbol)}
-      texts={getSideTexts(input, quantity, side, decimals)}
+      texts={texts}
       isResult={!isSource}
       isSigned={quantity.isSigned}
       error={isSource ? error : undefined}
-      onChangeTexts={(texts) => onChange({ ...input, sourceSide: side, source: { texts } })}
-    />
+      onChangeTexts={changeTexts}
+    >
+      {renderShortcuts?.(texts[0], (text) => changeTexts([text]))}
+    </ConverterSide>
   );
 }

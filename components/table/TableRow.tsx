@@ -20,6 +20,7 @@ export function TableRow({ columns, columnWidths, cells, isHighlighted = false }
       accessible
       testID={cells ? 'table-row' : 'table-header'}
       aria-label={cells?.map((cell, index) => `${columns[index]} ${cell}`).join(', ')}
+      aria-selected={isHighlighted}
       style={[styles.row, !cells && styles.headerRow, isHighlighted && styles.highlightedRow]}
     >
       {(cells ?? columns).map((text, index) => (

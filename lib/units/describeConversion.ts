@@ -90,6 +90,10 @@ export function formatFormula(fromUnit: Unit, toUnit: Unit, formatter: NumberFor
   return `${getVariableName(toPart)} ${isExact ? '=' : '≈'} ${text}`;
 }
 
+export function formatSource(value: Decimal, unit: Unit, formatter: NumberFormatter): string {
+  return formatMeasurement(value, unit, formatter, SOURCE_DECIMALS);
+}
+
 /** Returns text such as "1 mi = 5,280 ft". */
 export function formatEquation(
   value: Decimal,
@@ -97,9 +101,17 @@ export function formatEquation(
   toUnit: Unit,
   formatter: NumberFormatter,
 ): string {
-  const fromText = formatMeasurement(value, fromUnit, formatter, SOURCE_DECIMALS);
+  const fromText = formatSource(value, fromUnit, formatter);
   return `${fromText} = ${formatMeasurement(convertUnit(value, fromUnit, toUnit), toUnit, formatter)}`;
 }
+
+/** How a converter writes its result and the rows of its list. */
+export type Notation = {
+  formatEquation: typeof formatEquation;
+  formatMeasurement: typeof formatMeasurement;
+};
+
+export const DECIMAL_NOTATION: Notation = { formatEquation, formatMeasurement };
 
 /** Returns the formula with the user's numbers, and a further step for each compound unit. */
 export function formatSteps(

@@ -1,0 +1,34 @@
+import type { Decimal } from '@/lib/number/decimal';
+import { convertUnit } from '@/lib/units/convertUnit';
+import { formatSource, type Notation } from '@/lib/units/describeConversion';
+import { formatMeasurement } from '@/lib/units/formatMeasurement';
+import type { Unit } from '@/lib/units/unit';
+
+import { findKitchenFraction } from './kitchenFraction';
+
+function findMeasureFraction(value: Decimal, unit: Unit) {
+  const isCupOrSpoon = /(cup|spoon)$/.test(unit.id);
+  return isCupOrSpoon ? findKitchenFraction(value) : null;
+}
+
+/** Writes cups and spoons also as a fraction: "100 g = 0.8 US cup ≈ ¾ US cup". */
+export const KITCHEN_NOTATION: Notation = {
+  formatMeasurement(value, unit, formatter) {
+    const text = formatMeasurement(value, unit, formatter);
+    const fraction = findMeasureFraction(value, unit);
+    return fraction ? `${text} (${fraction.isExact ? '' : '≈ '}${fraction.text})` : text;
+  },
+
+  formatEquation(value, fromUnit, toUnit, formatter) {
+    const sourceFraction = findMeasureFraction(value, fromUnit);
+    const sourceText = sourceFraction?.isExact
+      ? `${sourceFraction.text} ${fromUnit.symbol}`
+      : formatSource(value, fromUnit, formatter);
+    const result = convertUnit(value, fromUnit, toUnit);
+    const equation = `${sourceText} = ${formatMeasurement(result, toUnit, formatter)}`;
+
+    const fraction = findMeasureFraction(result, toUnit);
+    if (!fraction) return equation;
+    return `${equation} ${fraction.isExact ? '=' : '≈'} ${fraction.text} ${toUnit.symbol}`;
+  },
+};
