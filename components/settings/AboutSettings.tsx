@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
+import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { APP_ACCENT, SPACING } from '@/constants/theme';
@@ -8,14 +10,20 @@ import { DATA_CREDITS } from './dataCredits';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
+// The router can evaluate this module at start-up, and the row needs the bundled rates.
+const RatesRow = lazy(() => import('./RatesRow'));
+
 export function AboutSettings() {
   return (
     <SettingsGroup title="About">
+      <Suspense fallback={<ActivityIndicator />}>
+        <RatesRow />
+      </Suspense>
       <SettingsRow
         icon="shield-checkmark-outline"
         accent="green"
         title="No data leaves your device"
-        description="Your calculations, history and settings stay here. There are no accounts, ads or analytics."
+        description="Your calculations, history and settings stay here. There are no accounts, ads or analytics. The app goes online only when you refresh exchange rates."
       />
       <SettingsRow
         icon="library-outline"

@@ -3,14 +3,21 @@ import type { Decimal } from '@/lib/number/decimal';
 
 import type { RateSet } from './rateSet';
 
-function getRate({ rates }: RateSet, code: string): number {
-  if (!(code in rates)) {
-    throw new InputError(`No rate for ${code}. Refresh rates or choose another currency.`);
-  }
-  return rates[code];
+export function hasRate({ rates }: RateSet, code: string): boolean {
+  return code in rates;
 }
 
-/** Returns the unrounded amount in `toCode`. Throws an InputError when `rateSet` lacks a rate. */
+function getRate(rateSet: RateSet, code: string): number {
+  if (!hasRate(rateSet, code)) {
+    throw new InputError(`No rate for ${code}. Refresh rates or choose another currency.`, code);
+  }
+  return rateSet.rates[code];
+}
+
+/**
+ * Returns the unrounded amount in `toCode`. When `rateSet` lacks a rate, throws an InputError whose
+ * `fieldName` is that currency's code.
+ */
 export function convertCurrency(
   amount: Decimal,
   fromCode: string,

@@ -6,7 +6,10 @@ import { parseFieldNumber } from '@/lib/number/parseFieldNumber';
 import { createFilteredArraySchema } from '@/lib/storage/schemas';
 import { getOppositeSide, type Side } from '@/lib/units/conversionInput';
 
+import { convertCurrency } from './convertCurrency';
 import { isCurrencyCode } from './currencies';
+import type { Exchange } from './describeExchange';
+import type { RateSet } from './rateSet';
 
 /** `amountText` is typed on `sourceSide`, in the dot format. The opposite side is calculated. */
 export type CurrencyConversion = {
@@ -50,6 +53,18 @@ export function parseAmount(amountText: string): Decimal {
   return amount;
 }
 
+/** Throws an InputError when the amount is not valid or `rateSet` lacks one of the currencies. */
+export function calculateExchange(
+  { codes, sourceSide, amountText }: CurrencyConversion,
+  rateSet: RateSet,
+): Exchange {
+  const amount = parseAmount(amountText);
+  const sourceCode = codes[sourceSide];
+  const resultCode = codes[getOppositeSide(sourceSide)];
+  const result = convertCurrency(amount, sourceCode, resultCode, rateSet);
+  return { amount, sourceCode, result, resultCode };
+}
+
 /** Reverses the direction. The typed amount stays on its side. */
 export function swapCurrencies(conversion: CurrencyConversion): CurrencyConversion {
   const { from, to } = conversion.codes;
@@ -64,4 +79,14 @@ export function changeSideCurrency(
 ): CurrencyConversion {
   if (code === conversion.codes[getOppositeSide(side)]) return swapCurrencies(conversion);
   return { ...conversion, codes: { ...conversion.codes, [side]: code } };
+}
+
+/** Converts the typed amount, from whichever side it is on, into `toCode`. */
+export function setTargetCurrency(
+  conversion: CurrencyConversion,
+  toCode: string,
+): CurrencyConversion {
+  const fromCode = conversion.codes[conversion.sourceSide];
+  if (toCode === fromCode) return conversion;
+  return { ...conversion, codes: { from: fromCode, to: toCode }, sourceSide: 'from' };
 }
