@@ -7,8 +7,20 @@ const TURN = new Decimal(360);
 const RADIAN = Decimal.div(180, PI);
 
 const degree = defineUnit('Degree', '°', 1, ['deg']);
-const arcminute = defineUnit('Arcminute', '′', Decimal.div(1, 60), ['arcmin', 'arc minute']);
-const arcsecond = defineUnit('Arcsecond', '″', Decimal.div(1, 3600), ['arcsec', 'arc second']);
+const arcminute = defineUnit('Arcminute', '′', Decimal.div(1, 60), [
+  'arcmin',
+  'arc minute',
+  'minute',
+  'min',
+  "'",
+]);
+const arcsecond = defineUnit('Arcsecond', '″', Decimal.div(1, 3600), [
+  'arcsec',
+  'arc second',
+  'second',
+  'sec',
+  '"',
+]);
 
 /** Base unit: degree. */
 export const ANGLE: Quantity = {

@@ -25,7 +25,7 @@ export const DATA_STORAGE: Quantity = {
     defineUnit('Exbibyte', 'EiB', BYTE.times(Decimal.pow(2, 60))),
     defineUnit('Bit', 'bit', 1, ['b']),
     defineUnit('Nibble', 'nibble', 4),
-    defineUnit('Kilobit', 'kbit', '1e3', ['kb', 'Kb']),
+    defineUnit('Kilobit', 'kbit', '1e3', ['Kb']),
     defineUnit('Megabit', 'Mbit', '1e6', ['Mb']),
     defineUnit('Gigabit', 'Gbit', '1e9', ['Gb']),
     defineUnit('Terabit', 'Tbit', '1e12', ['Tb']),

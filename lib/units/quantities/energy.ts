@@ -24,7 +24,7 @@ export const ENERGY: Quantity = {
     defineUnit('Therm', 'thm', BTU.times('1e5')),
     defineUnit('Foot-pound', 'ft·lbf', FOOT_POUND, ['foot pound', 'ft lb', 'ft-lb']),
     defineUnit('Millijoule', 'mJ', '1e-3'),
-    defineUnit('Megajoule', 'MJ', '1e6'),
+    defineUnit('Megajoule', 'MJ', '1e6', ['mj']),
     defineUnit('Gigajoule', 'GJ', '1e9'),
     defineUnit('Electronvolt', 'eV', ELECTRONVOLT, ['electron volt']),
     defineUnit('Megaelectronvolt', 'MeV', ELECTRONVOLT.times('1e6')),

@@ -11,8 +11,14 @@ export const FORCE: Quantity = {
   units: [
     defineUnit('Newton', 'N', 1),
     defineUnit('Kilonewton', 'kN', '1e3'),
-    defineUnit('Kilogram-force', 'kgf', KILOGRAM_FORCE, ['kilogram force', 'kilopond', 'kp']),
-    defineUnit('Pound-force', 'lbf', POUND_FORCE, ['pound force', 'pounds force']),
+    defineUnit('Kilogram-force', 'kgf', KILOGRAM_FORCE, [
+      'kilogram force',
+      'kilopond',
+      'kp',
+      'kilogram',
+      'kg',
+    ]),
+    defineUnit('Pound-force', 'lbf', POUND_FORCE, ['pound force', 'pounds force', 'pound', 'lb']),
     defineUnit('Micronewton', 'µN', '1e-6'),
     defineUnit('Millinewton', 'mN', '1e-3'),
     defineUnit('Meganewton', 'MN', '1e6'),

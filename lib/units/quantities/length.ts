@@ -20,7 +20,7 @@ export const LENGTH: Quantity = {
     defineUnit('Millimeter', 'mm', '1e-3'),
     defineUnit('Centimeter', 'cm', '1e-2'),
     defineUnit('Meter', 'm', 1),
-    defineUnit('Kilometer', 'km', '1e3'),
+    defineUnit('Kilometer', 'km', '1e3', ['k']),
     inch,
     foot,
     defineCompoundUnit('foot-inch', 'Feet and inches', [foot, inch]),

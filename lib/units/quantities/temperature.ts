@@ -31,8 +31,12 @@ export const TEMPERATURE: Quantity = {
   units: [
     defineScale('Celsius', '°C', { absoluteZero: '-273.15', degreesPerKelvin: '1' }, [
       'centigrade',
+      'celcius',
+      'c',
     ]),
-    defineScale('Fahrenheit', '°F', { absoluteZero: '-459.67', degreesPerKelvin: '1.8' }),
+    defineScale('Fahrenheit', '°F', { absoluteZero: '-459.67', degreesPerKelvin: '1.8' }, [
+      'farenheit',
+    ]),
     defineScale('Kelvin', 'K', { absoluteZero: '0', degreesPerKelvin: '1' }),
     defineScale('Rankine', '°R', { absoluteZero: '0', degreesPerKelvin: '1.8' }),
   ],
