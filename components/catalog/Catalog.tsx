@@ -2,7 +2,6 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
-import { EmptyState } from '@/components/EmptyState';
 import type { Option } from '@/components/option';
 import { SearchField } from '@/components/SearchField';
 import { openTool } from '@/components/tool/openTool';
@@ -12,6 +11,7 @@ import type { CatalogSection } from '@/lib/catalog/catalogRows';
 import { createToolSearch } from '@/lib/catalog/createToolSearch';
 import type { CategoryId, Tool } from '@/lib/catalog/tool';
 
+import { LazySearchResults } from './LazySearchResults';
 import { ToolGrid } from './ToolGrid';
 
 type CategoryFilter = CategoryId | 'all';
@@ -38,10 +38,6 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
   const openFoundTool = useCallback((toolId: string) => openTool(toolId, queryRef.current), []);
 
   const isSearching = query.trim() !== '';
-  const matches = searchTools(query);
-  const sections = isSearching
-    ? [{ title: 'Results', tools: matches }]
-    : groupByCategory(tools, filter);
 
   function changeQuery(newQuery: string) {
     queryRef.current = newQuery;
@@ -57,24 +53,25 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
   return (
     <>
       <View style={styles.controls}>
-        <SearchField label="Search tools" query={query} onChange={changeQuery} />
+        <SearchField
+          label="Search tools"
+          placeholder="Search tools, or “12 ft to m”"
+          query={query}
+          onChange={changeQuery}
+        />
         <ChipRow label="Category" options={FILTER_OPTIONS} value={filter} onChange={changeFilter} />
       </View>
-      {matches.length > 0 ? (
-        // A new key starts the list at its top.
-        <ToolGrid
-          key={isSearching ? 'search' : filter}
-          sections={sections}
+      {isSearching ? (
+        <LazySearchResults
+          query={query}
+          tools={tools}
+          matches={searchTools(query)}
           onOpenTool={openFoundTool}
+          onShowAll={() => changeFilter('all')}
         />
       ) : (
-        <EmptyState
-          icon="search-outline"
-          title="No tools found"
-          description="Check the spelling, or try another word."
-          actionLabel="Show all tools"
-          onAction={() => changeFilter('all')}
-        />
+        // A new key starts the list at its top.
+        <ToolGrid key={filter} sections={groupByCategory(tools, filter)} onOpenTool={openTool} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SectionHeading } from '@/components/SectionHeading';
@@ -12,9 +13,13 @@ function getColumnCount(windowWidth: number): number {
   return windowWidth >= BREAKPOINTS.medium ? 3 : 2;
 }
 
-type ToolGridProps = { sections: readonly CatalogSection[]; onOpenTool: (toolId: string) => void };
+type ToolGridProps = {
+  header?: ReactElement;
+  sections: readonly CatalogSection[];
+  onOpenTool: (toolId: string) => void;
+};
 
-export function ToolGrid({ sections, onOpenTool }: ToolGridProps) {
+export function ToolGrid({ header, sections, onOpenTool }: ToolGridProps) {
   const columnCount = getColumnCount(useWindowDimensions().width);
 
   function renderRow({ item: row }: { item: CatalogRow }) {
@@ -38,6 +43,8 @@ export function ToolGrid({ sections, onOpenTool }: ToolGridProps) {
     <FlatList
       data={buildCatalogRows(sections, columnCount)}
       renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       initialNumToRender={8}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
@@ -49,6 +56,7 @@ export function ToolGrid({ sections, onOpenTool }: ToolGridProps) {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  header: { paddingTop: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.md },
   cell: { flex: 1 },
 });

@@ -1,0 +1,59 @@
+import type { Currency } from '@/lib/currency/currencies';
+import { removeCurrencySign } from '@/lib/number/currencySign';
+import { VULGAR_FRACTION_CHARACTERS } from '@/lib/number/mixedNumber';
+
+import { findCurrencies } from './findCurrencies';
+import { findCompoundUnits, findUnits, type UnitMatch } from './findUnits';
+
+/** Everything that one side of a query can name: "pounds" is a weight, a force and a currency. */
+export type Operand = { units: UnitMatch[]; currencies: Currency[] };
+
+/** `numberTexts` has one text for each part of the unit, and none when no number was typed. */
+export type SourceOperand = Operand & { numberTexts: string[] };
+
+const DIGIT = `[\\d${VULGAR_FRACTION_CHARACTERS}]`;
+
+// Only delimits a number; parseDecimal reads it. An apostrophe is grouping in 1'000 but not in 5'9.
+const NUMBER_PATTERN = new RegExp(
+  `((?:^[-+] ?)?[.,]?${DIGIT}(?:[.,]|[ /]*${DIGIT}|'\\d{3})*(?:e[-+]?\\d+)?)`,
+  'i',
+);
+
+export function isKnownOperand({ units, currencies }: Operand): boolean {
+  return units.length > 0 || currencies.length > 0;
+}
+
+function findOperand(text: string): Operand {
+  return { units: findUnits(text), currencies: findCurrencies(text) };
+}
+
+export function parseTarget(text: string): Operand {
+  const operand = findOperand(text);
+  if (isKnownOperand(operand)) return operand;
+  return { units: findCompoundUnits(text.split(/ and |[ &+/]+/i)), currencies: [] };
+}
+
+/** Parses "km", "12 ft", "5 ft 9 in", "$100" or "$100 CAD". */
+export function parseSource(text: string): SourceOperand {
+  const [prefix, ...segments] = text.split(NUMBER_PATTERN);
+  const bareOperand = findOperand(text);
+  if (segments.length === 0 || isKnownOperand(bareOperand)) {
+    return { ...bareOperand, numberTexts: [] };
+  }
+
+  const [numberText, ...suffixSegments] = segments;
+  const suffix = suffixSegments.join('');
+  if (prefix !== '') {
+    const hasRedundantSign = suffix !== '' && removeCurrencySign(prefix) === '';
+    const currencies = findCurrencies(hasRedundantSign ? suffix : `${prefix} ${suffix}`);
+    return { units: [], currencies, numberTexts: [numberText] };
+  }
+
+  const operand = findOperand(suffix);
+  if (isKnownOperand(operand)) return { ...operand, numberTexts: [numberText] };
+  return {
+    units: findCompoundUnits(segments.filter((_, index) => index % 2 === 1)),
+    currencies: [],
+    numberTexts: segments.filter((_, index) => index % 2 === 0),
+  };
+}
