@@ -92,6 +92,7 @@ describe('numbers', () => {
     ['3/4 in to mm', '0.75 in = 19.05 mm'],
     ['1 1/2 cups to ml', '1.5 US cup = 354.8824 mL'],
     ['½ cup ml', '0.5 US cup = 118.2941 mL'],
+    ['half a cup to ml', '0.5 US cup = 118.2941 mL'],
     ['-40 c f', '−40 °C = −40 °F'],
   ])('answers "%s" with %s', (query, expected) => {
     expect(getAnswerText(query)).toBe(expected);
@@ -114,6 +115,7 @@ describe('units', () => {
     ['5 in cm', '5 in = 12.7 cm'],
     ['70f in c', '70 °F = 21.1111 °C'],
     ['70°F to °C', '70 °F = 21.1111 °C'],
+    ['70℉ to ℃', '70 °F = 21.1111 °C'],
     ['70 degrees f to c', '70 °F = 21.1111 °C'],
     ['5 ft 9 in to cm', '5 ft 9 in = 175.26 cm'],
     ['5\'9" in cm', '5 ft 9 in = 175.26 cm'],
@@ -130,6 +132,8 @@ describe('units', () => {
     ['m^2 to square cm', '1 m² = 10,000 cm²'],
     ['30 mpg to l/100km', '30 US mpg = 7.8405 L/100 km'],
     ['1 oz to ml', '1 US fl oz = 29.5735 mL'],
+    ['2 cups to ml', '2 US cup = 473.1765 mL'],
+    ['5 KG TO LB', '5 kg = 11.0231 lb'],
     ['1 oz to g', '1 oz = 28.3495 g'],
     ['10 pounds to kg', '10 lb = 4.5359 kg'],
     ['10 kg to newtons', '10 kgf = 98.0665 N'],
@@ -170,6 +174,8 @@ describe('currencies', () => {
     ['100 dollars to euros', '100 USD = 80.00 EUR'],
     ['100€ in $', '100 EUR = 125.00 USD'],
     ['$100 cad to usd', '100 CAD = 80.00 USD'],
+    ['Rs.400 to usd', '400 INR = 5.00 USD'],
+    ['$.50 to eur', '0.5 USD = 0.40 EUR'],
     ['10 pounds to usd', '10 GBP = 20.00 USD'],
     ['₹1,60,000 to yen', '160,000 INR = 300,000 JPY'],
   ])('answers "%s" with %s', (query, expected) => {
@@ -214,6 +220,7 @@ describe('impossible conversions', () => {
     ['0 mpg to l/100km', 'Fuel economy must be more than 0'],
     ['5 kg to m', "Can't convert weight (kg) to length (m)"],
     ['5 usd to km', "Can't convert money (USD) to length (km)"],
+    ['-$5 to eur', 'Enter an amount of 0 or more'],
     ['5 usd to chf', 'No rate for CHF. Refresh rates or choose another currency.'],
     ['5 krone to usd', 'Several currencies have that name. Use a code: DKK, NOK'],
     ['1.2.3 kg to lb', 'This is not a number'],

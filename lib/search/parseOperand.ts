@@ -14,8 +14,9 @@ export type SourceOperand = Operand & { numberTexts: string[] };
 const DIGIT = `[\\d${VULGAR_FRACTION_CHARACTERS}]`;
 
 // Only delimits a number; parseDecimal reads it. An apostrophe is grouping in 1'000 but not in 5'9.
+// A leading period is part of the number in $.50 but not in Rs.50.
 const NUMBER_PATTERN = new RegExp(
-  `((?:^[-+] ?)?[.,]?${DIGIT}(?:[.,]|[ /]*${DIGIT}|'\\d{3})*(?:e[-+]?\\d+)?)`,
+  `((?:^[-+] ?)?(?:\\B[.,])?${DIGIT}(?:[.,]|[ /]*${DIGIT}|'\\d{3})*(?:e[-+]?\\d+)?)`,
   'i',
 );
 
@@ -44,9 +45,10 @@ export function parseSource(text: string): SourceOperand {
   const [numberText, ...suffixSegments] = segments;
   const suffix = suffixSegments.join('');
   if (prefix !== '') {
-    const hasRedundantSign = suffix !== '' && removeCurrencySign(prefix) === '';
-    const currencies = findCurrencies(hasRedundantSign ? suffix : `${prefix} ${suffix}`);
-    return { units: [], currencies, numberTexts: [numberText] };
+    const hasRedundantSymbol = suffix !== '' && removeCurrencySign(prefix) === '';
+    const currencies = findCurrencies(hasRedundantSymbol ? suffix : `${prefix} ${suffix}`);
+    const sign = prefix.includes('-') ? '-' : '';
+    return { units: [], currencies, numberTexts: [sign + numberText] };
   }
 
   const operand = findOperand(suffix);

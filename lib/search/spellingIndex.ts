@@ -8,6 +8,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\^?[3³]/g, '3'],
   // The micro sign and the Greek letter
   [/[\u00b5\u03bc]/g, 'u'],
+  [/℃/g, '°C'],
+  [/℉/g, '°F'],
   [/[“”]|''/g, '"'],
   [/[\s.,·*-]+/g, ' '],
   [/ ?\/ ?| per /gi, '/'],

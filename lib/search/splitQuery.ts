@@ -15,11 +15,14 @@ const CONNECTOR_SIGN_PATTERN = /[-=]*>|[=→]/g;
 const CONNECTOR_PHRASE_PATTERN = / (?:(?:is|are) (?:there )?in|(?:is|are|equals?|to) how many) /i;
 const OPENING_PATTERN = /^(?:convert(?: from)?|from|what is|what'?s|how much (?:is|are)) /i;
 const TARGET_FIRST_PATTERN = /^how (?:many|much) /i;
+const HALF_PATTERN = /^(?:a )?half (?:an? )?/i;
 const ARTICLE_PATTERN = /^(?:an?|one) /i;
 const LEADING_NUMBER_PATTERN = new RegExp(`^[^a-z]*[\\d${VULGAR_FRACTION_CHARACTERS}]`, 'i');
 
 function createSplit(sides: string[][], hasConnector: boolean, isTargetFirst: boolean): QuerySplit {
-  const [left, right] = sides.map((words) => words.join(' ').replace(ARTICLE_PATTERN, '1 '));
+  const [left, right] = sides.map((words) =>
+    words.join(' ').replace(HALF_PATTERN, '1/2 ').replace(ARTICLE_PATTERN, '1 '),
+  );
   const hasNumberOnRightOnly =
     hasConnector && LEADING_NUMBER_PATTERN.test(right) && !LEADING_NUMBER_PATTERN.test(left);
   return isTargetFirst || hasNumberOnRightOnly
@@ -31,7 +34,7 @@ function createSplit(sides: string[][], hasConnector: boolean, isTargetFirst: bo
 export function splitQuery(query: string): QuerySplit[] {
   const text = query
     .replace(CONNECTOR_SIGN_PATTERN, ' to ')
-    .replace(/[\s?]+/g, ' ')
+    .replace(/[\s?!]+/g, ' ')
     .trim()
     .replace(OPENING_PATTERN, '')
     .replace(CONNECTOR_PHRASE_PATTERN, ' to ');
