@@ -16,6 +16,9 @@ import { ConverterSide } from './ConverterSide';
 
 const SIDE_LABELS: Record<Side, string> = { from: 'From', to: 'To' };
 
+/** Angle marks are too small to tell apart at the end of a box. */
+const BOX_SYMBOLS: Record<string, string> = { '°': 'deg', '′': 'min', '″': 'sec' };
+
 /** Renders controls that edit the text of a one-box amount, such as fraction chips. */
 export type RenderShortcuts = (text: string, onChangeText: (text: string) => void) => ReactNode;
 
@@ -56,7 +59,7 @@ export function UnitConverterSide({
         value: unit.id,
         onChange: (unitId) => onChange(changeSideUnit(input, quantity, side, unitId)),
       }}
-      symbols={getUnitParts(unit).map(({ symbol }) => symbol)}
+      symbols={getUnitParts(unit).map(({ symbol }) => BOX_SYMBOLS[symbol] ?? symbol)}
       texts={texts}
       isResult={!isSource}
       isSigned={quantity.isSigned}

@@ -18,7 +18,8 @@ const GLYPHS_BY_NUMERATOR: Record<number, string> = {
 const NUMERATORS = [...Object.keys(GLYPHS_BY_NUMERATOR).map(Number), DENOMINATOR];
 
 const MAX_AMOUNT = 100;
-const MAX_RELATIVE_ERROR = '0.1';
+/** Wide enough for every amount between ⅜ and ½, such as 100 mL in cups. */
+const MAX_RELATIVE_ERROR = '0.15';
 
 type KitchenFraction = { text: string; isExact: boolean };
 
