@@ -38,19 +38,19 @@ export function RefreshRatesButton({ capturedAt }: { capturedAt: string }) {
 
   return (
     <>
+      {/* Below the button, the message could be outside the viewport. */}
+      {status === 'failed' && (
+        <AppText role="alert" color="error">
+          {failureMessage}
+        </AppText>
+      )}
       <AppButton
-        mode="contained-tonal"
         icon="cloud-download-outline"
         label={isPending ? 'Refreshing…' : 'Refresh rates'}
         loading={isPending}
         disabled={isPending}
         onPress={refreshRates}
       />
-      {status === 'failed' && (
-        <AppText role="alert" color="error">
-          {failureMessage}
-        </AppText>
-      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { RATES_TIMEOUT_MS, type LatestRates, type RatesSource } from '@/lib/currency/ratesSource';
+import { Decimal } from '@/lib/number/decimal';
 
 const RESPONSE_KINDS = ['complete', 'incomplete', 'timeout', 'error'] as const;
 const LATENCY_MS = 600;
@@ -15,7 +16,10 @@ async function createCannedRates(rateCount?: number): Promise<LatestRates> {
   const { base, rates } = BUNDLED_RATE_SET;
   const entries = Object.entries(rates)
     .slice(0, rateCount)
-    .map(([code, rate]) => [code, code === base ? rate : rate * CANNED_RATE_FACTOR]);
+    .map(([code, rate]) => [
+      code,
+      code === base ? rate : Decimal.mul(rate, CANNED_RATE_FACTOR).toNumber(),
+    ]);
   const [capturedAt] = new Date().toISOString().split('T');
   return { base, capturedAt, rates: Object.fromEntries(entries) };
 }

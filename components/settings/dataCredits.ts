@@ -5,7 +5,7 @@ export const DATA_CREDITS = [
   { subject: 'Currencies', source: 'ISO 4217 and Unicode CLDR 48 (Unicode License v3)' },
   {
     subject: 'Ingredient weights',
-    source: 'USDA National Nutrient Database, Standard Reference 28',
+    source: 'USDA National Nutrient Database, SR28',
   },
   { subject: 'BMI bands', source: 'World Health Organization' },
 ];

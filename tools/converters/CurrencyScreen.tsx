@@ -89,7 +89,7 @@ export default function CurrencyScreen({ tool }: ToolScreenProps) {
             onSelect={(code) => saveConversion(setTargetCurrency(conversion, code))}
           />
           <MethodCard
-            formula="Result = amount × target rate ÷ source rate"
+            formula="Amount × target rate ÷ source rate"
             steps={exchange && formatExchangeSteps(exchange, rateSet, formatter)}
             explanation="Each rate is the value of 1 US dollar in that currency. Banks and cards add their own margin or fee."
           />
