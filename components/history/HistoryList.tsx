@@ -3,11 +3,11 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SPACING } from '@/constants/theme';
+import { useDeviceClock } from '@/hooks/useDeviceClock';
 import { groupEntriesByDay } from '@/lib/history/groupEntriesByDay';
 import type { HistoryEntry } from '@/lib/history/historyEntry';
 
 import { HistoryRow } from './HistoryRow';
-import { useDeviceClock } from './useDeviceClock';
 
 /** In screen heights. Each row has gesture handlers, so fewer stay mounted than by default. */
 const WINDOW_SIZE = 7;
