@@ -1,6 +1,11 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const expoPreset = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['react-redux', 'immer', 'color'];
+// Name prefixes of the packages that ship only ES modules, which Babel has to transform.
+const ES_MODULE_PACKAGES = ['react-redux', 'immer', 'color', 'd3-', 'internmap'];
+
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+);
 
 const importAlias = { '^@/(.*)$': '<rootDir>/$1' };
 
@@ -15,9 +20,8 @@ function createScreenProject(platform, testMatch) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
-    ),
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns,
   };
 }
 
@@ -30,6 +34,8 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       moduleNameMapper: importAlias,
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transformIgnorePatterns,
     },
     createScreenProject('android', ['<rootDir>/**/*.test.tsx']),
     createScreenProject('ios', ['<rootDir>/tests/acceptance/**/*.test.tsx']),
