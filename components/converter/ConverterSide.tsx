@@ -8,6 +8,7 @@ import { Label } from '@/components/Label';
 import type { SelectionProps } from '@/components/option';
 import { PickerButton } from '@/components/PickerButton';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { replaceItem } from '@/lib/replaceItem';
 
 import { AmountInput } from './AmountInput';
 
@@ -46,7 +47,7 @@ export function ConverterSide({
   const selectedOption = picker.options.find(({ value }) => value === picker.value);
 
   function changeText(boxIndex: number, newText: string) {
-    onChangeTexts(texts.map((text, index) => (index === boxIndex ? newText : text)));
+    onChangeTexts(replaceItem(texts, boxIndex, newText));
   }
 
   return (

@@ -10,6 +10,7 @@ const LARGE_FONT_SCALE = 1.3;
 
 type FormFieldProps = {
   name: string;
+  label: string;
   field: Field<unknown>;
   savedInput: unknown;
   error: string | undefined;
@@ -19,6 +20,7 @@ type FormFieldProps = {
 /** A field inside a FieldGrid. */
 export const FormField = memo(function FormField({
   name,
+  label,
   field,
   savedInput,
   error,
@@ -27,7 +29,12 @@ export const FormField = memo(function FormField({
   const width = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 'full' : field.width;
   return (
     <View testID={`field-${name}`} style={[styles.cell, styles[width]]}>
-      {field.render({ input: savedInput, error, onChange: (input) => onSave({ [name]: input }) })}
+      {field.render({
+        label,
+        input: savedInput,
+        error,
+        onChange: (input) => onSave({ [name]: input }),
+      })}
     </View>
   );
 });

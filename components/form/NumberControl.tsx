@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { AppText } from '@/components/AppText';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { roundToCents } from '@/lib/finance/money';
@@ -7,15 +9,16 @@ import type { ControlProps } from './field';
 import { FieldFrame } from './FieldFrame';
 import { GroupingHint } from './GroupingHint';
 import { NumberInput } from './NumberInput';
+import type { NumberKind } from './numberKind';
 import { PresetChips } from './PresetChips';
-
-export type NumberKind = 'decimal' | 'integer' | 'money' | 'percent';
 
 type NumberControlProps = ControlProps<string> & {
   kind: NumberKind;
   isSigned: boolean;
   suffix?: string;
   presets?: readonly string[];
+  /** Controls inside the right end of the box. */
+  children?: ReactNode;
 };
 
 function RoundingHint({ text }: { text: string }) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { replaceItem } from '@/lib/replaceItem';
 import { getUnitParts } from '@/lib/units/compoundUnit';
 import { changeInputUnit, type QuantityInput } from '@/lib/units/quantityInput';
 import { getUnit, type Quantity } from '@/lib/units/unit';
@@ -30,7 +31,7 @@ export function QuantityControl({
   function changeText(partIndex: number, newText: string) {
     onChange({
       ...input,
-      texts: texts.map((text, index) => (index === partIndex ? newText : text)),
+      texts: replaceItem(texts, partIndex, newText),
     });
   }
 

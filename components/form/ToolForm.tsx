@@ -11,7 +11,6 @@ import type { Tool } from '@/lib/catalog/tool';
 
 import type { Fields } from './field';
 import { FieldGrid } from './FieldGrid';
-import { FormField } from './FormField';
 import { InputCard } from './InputCard';
 import { ModeSelector } from './ModeSelector';
 import { createMode, type FormDefinition, type ToolMode } from './toolMode';
@@ -31,10 +30,8 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
       ? props.modes
       : [createMode({ ...props, id: 'default', label: props.tool.name })];
   const mode = modes.find(({ id }) => id === savedInputs.modeId) ?? modes[0];
-  const { result, visibleFieldNames, fieldErrors, formError } = mode.evaluate(
-    savedInputs,
-    formatter,
-  );
+  const evaluation = mode.evaluate(savedInputs, formatter);
+  const { result, fieldErrors, formError } = evaluation;
   const errorText = formError ?? Object.values(fieldErrors).join('. ');
   useAnnouncement(result ? getItemDescription(result.primary) : errorText);
 
@@ -60,18 +57,12 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
       resultBar={<ResultBar item={result?.primary ?? { label: 'No result', value: message }} />}
       inputs={
         <InputCard onReset={() => resetInputs(Object.keys(mode.fields))}>
-          <FieldGrid>
-            {visibleFieldNames.map((name) => (
-              <FormField
-                key={name}
-                name={name}
-                field={mode.fields[name]}
-                savedInput={savedInputs[name]}
-                error={fieldErrors[name]}
-                onSave={saveInputs}
-              />
-            ))}
-          </FieldGrid>
+          <FieldGrid
+            fields={mode.fields}
+            state={evaluation}
+            savedInputs={savedInputs}
+            onSave={saveInputs}
+          />
         </InputCard>
       }
       details={result && <ResultDetails result={result} onCopy={copyItem} />}

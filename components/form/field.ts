@@ -17,12 +17,13 @@ export type ControlProps<Input> = {
 
 /** A form field. Its input is the JSON that the user edits, and `Value` is what that parses to. */
 export type Field<Value> = {
+  label: string;
   width: FieldWidth;
   /** Receives the values of the fields declared before this one. */
   isVisible: (previousValues: Record<string, unknown>) => boolean;
   /** Throws an InputError whose message is shown under the field. */
   parse: (savedInput: unknown, formatter: NumberFormatter) => Value;
-  render: (props: Omit<ControlProps<unknown>, 'label'>) => ReactNode;
+  render: (props: ControlProps<unknown>) => ReactNode;
 };
 
 export type Fields = Record<string, Field<unknown>>;
@@ -59,10 +60,22 @@ export function createField<Input, Value>(definition: FieldDefinition<Input, Val
   }
 
   return {
+    label,
     width,
     isVisible: () => true,
     parse: (savedInput, formatter) => parseInput(restoreInput(savedInput), formatter),
-    render: (props) => renderControl({ ...props, label, input: restoreInput(props.input) }),
+    render: (props) => renderControl({ ...props, input: restoreInput(props.input) }),
+  };
+}
+
+/** Passes the value of `field` through `convert`, whose InputError shows under the field. */
+export function mapField<Value, Result>(
+  field: Field<Value>,
+  convert: (value: Value, formatter: NumberFormatter) => Result,
+): Field<Result> {
+  return {
+    ...field,
+    parse: (savedInput, formatter) => convert(field.parse(savedInput, formatter), formatter),
   };
 }
 

@@ -4,6 +4,7 @@ import { catchInputError } from '@/lib/InputError';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import type { Fields, FieldValues } from './field';
+import { parseFields, type FieldsState } from './parseFields';
 
 export type FormDefinition<FormFields extends Fields> = {
   /** Inputs are saved by field name, so modes that use the same name share that input. */
@@ -12,10 +13,8 @@ export type FormDefinition<FormFields extends Fields> = {
   buildResult: (values: FieldValues<FormFields>, formatter: NumberFormatter) => ToolResult;
 };
 
-type FormEvaluation = {
+type FormEvaluation = FieldsState & {
   result?: ToolResult;
-  visibleFieldNames: string[];
-  fieldErrors: Record<string, string>;
   /** An error that belongs to no single field. */
   formError?: string;
 };
@@ -27,23 +26,6 @@ export type ToolMode = {
   evaluate: (savedInputs: SavedInputs, formatter: NumberFormatter) => FormEvaluation;
 };
 
-function parseFields(fields: Fields, savedInputs: SavedInputs, formatter: NumberFormatter) {
-  const values: Record<string, unknown> = {};
-  const fieldErrors: Record<string, string> = {};
-  const visibleFieldNames: string[] = [];
-
-  for (const [name, field] of Object.entries(fields)) {
-    values[name] = null;
-    if (!field.isVisible(values)) continue;
-
-    visibleFieldNames.push(name);
-    const { value, error } = catchInputError(() => field.parse(savedInputs[name], formatter));
-    if (error) fieldErrors[name] = error.message;
-    else values[name] = value;
-  }
-  return { values, fieldErrors, visibleFieldNames };
-}
-
 export function createMode<FormFields extends Fields>({
   id,
   label,
@@ -52,12 +34,9 @@ export function createMode<FormFields extends Fields>({
 }: FormDefinition<FormFields> & { id: string; label: string }): ToolMode {
   function evaluate(savedInputs: SavedInputs, formatter: NumberFormatter): FormEvaluation {
     const { values, ...form } = parseFields(fields, savedInputs, formatter);
-    if (Object.keys(form.fieldErrors).length > 0) return form;
+    if (!values) return form;
 
-    // Without a field error, `values` holds the parsed value of every field.
-    const { value: result, error } = catchInputError(() =>
-      buildResult(values as FieldValues<FormFields>, formatter),
-    );
+    const { value: result, error } = catchInputError(() => buildResult(values, formatter));
     if (!error) return { ...form, result };
 
     const { fieldName, message } = error;

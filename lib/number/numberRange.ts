@@ -19,6 +19,8 @@ const MIN_MAGNITUDE = new Decimal('1e-100');
 
 /** Throws an InputError for a non-zero `value` outside the magnitudes that any field accepts. */
 export function assertMagnitude(value: Decimal): void {
+  // The exponent settles almost every case, which matters for a list of 10,000 values.
+  if (value.e >= MIN_MAGNITUDE.e && value.e < MAX_MAGNITUDE.e) return;
   if (value.abs().greaterThan(MAX_MAGNITUDE)) {
     throw new InputError('This number is too large. The limit is 1E100.');
   }

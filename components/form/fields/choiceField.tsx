@@ -34,9 +34,14 @@ export function createChoiceField<const Value extends string>({
     inputSchema: v.picklist(options.map(({ value }) => value)),
     getInitialInput: () => initialValue,
     parseInput: (value) => value,
-    renderControl: ({ input, error, onChange }) => (
-      <FieldFrame label={label} error={error}>
-        <Control label={label} options={options} value={input} onChange={onChange} />
+    renderControl: (props) => (
+      <FieldFrame label={props.label} error={props.error}>
+        <Control
+          label={props.label}
+          options={options}
+          value={props.input}
+          onChange={props.onChange}
+        />
       </FieldFrame>
     ),
   });

@@ -1,15 +1,12 @@
 import * as v from 'valibot';
 
-import { InputError } from '@/lib/InputError';
-import { MAX_MONEY_AMOUNT, roundToCents } from '@/lib/finance/money';
-import { Decimal } from '@/lib/number/decimal';
-import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { allowsNegativeValues, assertInRange, type NumberRange } from '@/lib/number/numberRange';
-import { parsePercent } from '@/lib/number/parseDecimal';
-import { parseFieldNumber } from '@/lib/number/parseFieldNumber';
+import { MAX_MONEY_AMOUNT } from '@/lib/finance/money';
+import type { Decimal } from '@/lib/number/decimal';
+import { allowsNegativeValues, type NumberRange } from '@/lib/number/numberRange';
 
-import { createField, type Field, type FieldWidth } from '../field';
-import { NumberControl, type NumberKind } from '../NumberControl';
+import { createField, mapField, type Field, type FieldWidth } from '../field';
+import { NumberControl } from '../NumberControl';
+import { parseNumberOfKind, type NumberKind } from '../numberKind';
 
 type NumberFieldOptions = NumberRange & {
   label: string;
@@ -21,19 +18,6 @@ type NumberFieldOptions = NumberRange & {
   width?: FieldWidth;
 };
 
-function parseInteger(text: string): Decimal {
-  const value = parseFieldNumber(text);
-  if (!value.isInteger()) throw new InputError('Enter a whole number');
-  return value;
-}
-
-const PARSERS: Record<NumberKind, (text: string) => Decimal> = {
-  decimal: parseFieldNumber,
-  integer: parseInteger,
-  money: (text) => roundToCents(parseFieldNumber(text)),
-  percent: (text) => parseFieldNumber(text, parsePercent),
-};
-
 function createFieldOfKind(kind: NumberKind, options: NumberFieldOptions): Field<Decimal> {
   const { label, initialValue = '', presets, suffix, width, ...range } = options;
   return createField({
@@ -41,12 +25,7 @@ function createFieldOfKind(kind: NumberKind, options: NumberFieldOptions): Field
     width,
     inputSchema: v.string(),
     getInitialInput: () => initialValue,
-    parseInput(text, { formatExact }: NumberFormatter) {
-      const value = PARSERS[kind](text);
-      assertInRange(value, range, formatExact);
-      // Typed "-0" would otherwise count as negative.
-      return value.isZero() ? new Decimal(0) : value;
-    },
+    parseInput: (text, formatter) => parseNumberOfKind(text, kind, range, formatter),
     renderControl: (props) => (
       <NumberControl
         {...props}
@@ -77,9 +56,5 @@ export function createPercentField(options: NumberFieldOptions): Field<Decimal> 
 export function createIntegerField(
   options: NumberFieldOptions & { min: number; max: number },
 ): Field<number> {
-  const field = createFieldOfKind('integer', options);
-  return {
-    ...field,
-    parse: (savedInput, formatter) => field.parse(savedInput, formatter).toNumber(),
-  };
+  return mapField(createFieldOfKind('integer', options), (value) => value.toNumber());
 }

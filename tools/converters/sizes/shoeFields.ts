@@ -1,4 +1,4 @@
-import { showWhen, type Field } from '@/components/form/field';
+import { mapField, showWhen, type Field } from '@/components/form/field';
 import { createChoiceField } from '@/components/form/fields/choiceField';
 import { createNumberField } from '@/components/form/fields/numberFields';
 import { InputError } from '@/lib/InputError';
@@ -10,7 +10,7 @@ import {
   type ShoeSystem,
 } from '@/lib/sizes/shoeSize';
 
-import { createMillimeterField, mapField } from './sizeFields';
+import { createMillimeterField } from './sizeFields';
 
 export const systemField = createChoiceField({
   label: 'Convert from',

@@ -1,21 +1,9 @@
-import type { Field } from '@/components/form/field';
+import { mapField, type Field } from '@/components/form/field';
 import { createQuantityField } from '@/components/form/fields/quantityField';
 import type { Decimal } from '@/lib/number/decimal';
-import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { LENGTH } from '@/lib/units/quantities/length';
 
 const MILLIMETERS_PER_METER = 1000;
-
-/** Passes the value of `field` through `convert`, whose InputError shows under the field. */
-export function mapField<Value, Result>(
-  field: Field<Value>,
-  convert: (value: Value, formatter: NumberFormatter) => Result,
-): Field<Result> {
-  return {
-    ...field,
-    parse: (savedInput, formatter) => convert(field.parse(savedInput, formatter), formatter),
-  };
-}
 
 type MillimeterFieldOptions = { label: string; initialValue: string; min: Decimal; max: Decimal };
 

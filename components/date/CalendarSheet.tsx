@@ -1,0 +1,64 @@
+import { getCalendars } from 'expo-localization';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+
+import { AppButton } from '@/components/AppButton';
+import { BottomSheet } from '@/components/BottomSheet';
+import { SPACING } from '@/constants/theme';
+import { getLocalCalendarDate, type CalendarDate } from '@/lib/datetime/calendarDate';
+
+registerTranslation('en', en);
+
+const SUNDAY = 1;
+const FIRST_LISTED_YEAR = 1900;
+const LAST_LISTED_YEAR = 2200;
+/** Midnight does not exist on some days on which daylight saving starts. */
+const NOON = 12;
+
+type CalendarSheetProps = {
+  title: string;
+  date: CalendarDate | undefined;
+  onChange: (date: CalendarDate) => void;
+  onClose: () => void;
+};
+
+export function CalendarSheet({ title, date, onChange, onClose }: CalendarSheetProps) {
+  const isListed =
+    date && date.getFullYear() >= FIRST_LISTED_YEAR && date.getFullYear() <= LAST_LISTED_YEAR;
+
+  function selectDate(localDate: Date | undefined) {
+    onClose();
+    onChange(getLocalCalendarDate(localDate));
+  }
+
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <View style={styles.calendar}>
+        <Calendar
+          locale="en"
+          mode="single"
+          date={
+            isListed
+              ? new Date(date.getFullYear(), date.getMonth(), date.getDate(), NOON)
+              : undefined
+          }
+          startYear={FIRST_LISTED_YEAR}
+          endYear={LAST_LISTED_YEAR}
+          startWeekOnMonday={getCalendars()[0].firstWeekday !== SUNDAY}
+          onChange={(selection) => selectDate(selection.date)}
+        />
+      </View>
+      <AppButton
+        mode="contained-tonal"
+        label="Today"
+        onPress={() => selectDate(new Date())}
+        style={styles.todayButton}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { height: 420, flexShrink: 1 },
+  todayButton: { margin: SPACING.lg, marginTop: 0 },
+});

@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+
+import { catchInputError } from '@/lib/InputError';
+
+import { convertSeparators, NUMBER_FORMATS, type NumberFormat } from './numberFormat';
+import { splitListText } from './splitListText';
+
+/** A comma also separates values, so a list is stored as typed, with the format it was typed in. */
+export const listInputSchema = v.object({
+  text: v.string(),
+  numberFormat: v.picklist(NUMBER_FORMATS),
+});
+
+export type ListInput = v.InferOutput<typeof listInputSchema>;
+
+/** Returns text that has the values of `input` when it is read in `numberFormat`. */
+export function convertListText(input: ListInput, numberFormat: NumberFormat): string {
+  if (input.numberFormat === numberFormat) return input.text;
+  const { value: list } = catchInputError(() => splitListText(input.text, input.numberFormat));
+  if (!list) return input.text;
+
+  const body = list.items.map((item) => convertSeparators(item, 'comma')).join('; ');
+  return list.header === undefined ? body : `${list.header}\n${body}`;
+}

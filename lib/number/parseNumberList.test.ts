@@ -1,0 +1,51 @@
+import { convertListText } from './listInput';
+import { parseNumberList } from './parseNumberList';
+
+it.each([
+  ['1,2,3', 'dot', ['1', '2', '3']],
+  ['1,2,3,', 'comma', ['1', '2', '3']],
+  ['100,200,300', 'dot', ['100', '200', '300']],
+  ['100 200 300', 'dot', ['100', '200', '300']],
+  ['1.5, 2.5, 3', 'dot', ['1.5', '2.5', '3']],
+  ['-10,000, 3,000', 'dot', ['-10000', '3000']],
+  ['1,5; 2,5; 3', 'comma', ['1.5', '2.5', '3']],
+  ['1,5 2,5', 'comma', ['1.5', '2.5']],
+  ['1,5', 'comma', ['1.5']],
+  ['Sales\r\n1,200.50\r\n\r\n980\r\n', 'dot', ['1200.5', '980']],
+  ['Sales\n1,200.50', 'dot', ['1200.5']],
+  ['-10,000, ', 'dot', ['-10000']],
+  ['\ufeffSales 2026\n"1,200"\n"980"', 'dot', ['1200', '980']],
+  ['4\t5\t6', 'dot', ['4', '5', '6']],
+  ['1 2 3\n4 5 6', 'dot', ['1', '2', '3', '4', '5', '6']],
+  ['1 200,50 €\n980 €', 'comma', ['1200.5', '980']],
+  ['1\u00a0200 3\u202f400', 'comma', ['1200', '3400']],
+  ['5 € 6 €', 'dot', ['5', '6']],
+  ['1 1/2; ¾', 'dot', ['1.5', '0.75']],
+  ['($10,000)\n$3,000', 'dot', ['-10000', '3000']],
+  ['[1, 2, 3]', 'dot', ['1', '2', '3']],
+])('reads %j in the %s format', (text, numberFormat, expected) => {
+  expect(parseNumberList(text, numberFormat).values.map(String)).toEqual(expected);
+});
+
+it('returns the header that it skipped', () => {
+  expect(parseNumberList('Sales 2026\n1\n2', 'dot').header).toBe('Sales 2026');
+});
+
+it.each([
+  ['1, 2, x, 4', 'Item 3, “x”, is not a number'],
+  ['12abc\n3', 'Item 1, “12abc”, is not a number'],
+  ['100 200\n300', '“100 200” could be one value or several'],
+  [' \n ', 'Enter some numbers'],
+])('rejects %j', (text, expected) => {
+  expect(() => parseNumberList(text, 'dot')).toThrow(expected);
+});
+
+it('rejects more than 10,000 values', () => {
+  expect(() => parseNumberList('1\n'.repeat(10_001), 'dot')).toThrow('Enter at most 10,000 values');
+});
+
+it('rewrites a stored list for the other number format', () => {
+  expect(convertListText({ text: '1,200, 1.200', numberFormat: 'dot' }, 'comma')).toBe(
+    '1.200; 1,200',
+  );
+});

@@ -1,0 +1,74 @@
+import { InputError } from '@/lib/InputError';
+
+import { removeCurrencySign } from './currencySign';
+import type { NumberFormat } from './numberFormat';
+import { parseDecimal } from './parseDecimal';
+
+const CELL_DELIMITER_PATTERN = /[\r\n\t;、；]|,(?:\s|$)/;
+const HEADER_PATTERN = /^([^\r\n]*)[\r\n]([^]*)$/;
+/** "100 200" is two values as plausibly as one, unlike "1 200", "100 000" and "100 200,50". */
+const AMBIGUOUS_GROUPING_PATTERN = /^[1-9]\d\d(?: [1-9]\d\d)+$/;
+
+/** Removes the quotes of a CSV cell, and reads the accounting form "(500)" as negative. */
+function unwrapCell(cell: string): string {
+  return cell
+    .trim()
+    .replace(/^"(.*)"$/, '$1')
+    .replace(/^\((.+)\)$/, '-$1');
+}
+
+function splitCells(text: string, delimiter: RegExp | string = CELL_DELIMITER_PATTERN): string[] {
+  return text
+    .split(delimiter)
+    .map(unwrapCell)
+    .filter((cell) => cell !== '');
+}
+
+function splitAtSpaces(cell: string): string[] {
+  return splitCells(cell, ' ').filter((item) => removeCurrencySign(item) !== '');
+}
+
+/** A first line is a header when none of its cells starts like a number. */
+function separateHeader(text: string): { header?: string; body: string } {
+  const [, firstLine, otherLines] = HEADER_PATTERN.exec(text) ?? [];
+  const startsLikeNumber = (cell: string) =>
+    /^\W*\d/.test(cell) || parseDecimal(cell, 'dot') !== null;
+  if (firstLine === undefined || splitCells(firstLine).some(startsLikeNumber))
+    return { body: text };
+  return { header: firstLine.trim(), body: otherLines };
+}
+
+function splitAtBareCommas(text: string, numberFormat: NumberFormat): string[] {
+  const items = splitCells(text, /[,，]/);
+  return numberFormat === 'comma' && items.length === 2 ? [text] : items;
+}
+
+/** Spaces group digits when every cell that has one is a number; otherwise they separate values. */
+function splitSpacedCells(cells: string[], numberFormat: NumberFormat): string[] {
+  const spacedCells = cells.filter((cell) => cell.includes(' '));
+  if (cells.length === 1 || spacedCells.some((cell) => parseDecimal(cell, numberFormat) === null)) {
+    return cells.flatMap(splitAtSpaces);
+  }
+  if (
+    spacedCells.length > 0 &&
+    spacedCells.every((cell) => AMBIGUOUS_GROUPING_PATTERN.test(cell))
+  ) {
+    throw new InputError(
+      `“${spacedCells[0]}” could be one value or several. Remove the spaces, or use semicolons.`,
+    );
+  }
+  return cells;
+}
+
+/** Splits typed or pasted text, such as a spreadsheet column, into the texts of its values. */
+export function splitListText(
+  text: string,
+  numberFormat: NumberFormat,
+): { items: string[]; header?: string } {
+  const listText = text.trim().replace(/^[[{]\s*([^]*)[\]}]$/, '$1');
+  if (!/[\s;、；]/.test(listText) && !/,\s/.test(text)) {
+    return { items: splitAtBareCommas(listText, numberFormat) };
+  }
+  const { header, body } = separateHeader(listText);
+  return { items: splitSpacedCells(splitCells(body), numberFormat), header };
+}
