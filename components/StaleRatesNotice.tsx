@@ -1,6 +1,6 @@
+import { useDeviceClock } from '@/hooks/useDeviceClock';
 import { isCaptureDateStale, MAX_FRESH_AGE_DAYS } from '@/lib/currency/captureDate';
 
-import { useDeviceClock } from './history/useDeviceClock';
 import { Notice } from './Notice';
 
 export function StaleRatesNotice({ capturedAt }: { capturedAt: string }) {
