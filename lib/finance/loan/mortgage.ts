@@ -1,0 +1,46 @@
+import { InputError } from '@/lib/InputError';
+import { Decimal, sumDecimals } from '@/lib/number/decimal';
+
+import { calculatePercentAmount, roundToCents } from '../money';
+import { MONTHS_PER_YEAR } from './annuity';
+import { solveForPayment } from './solveLoan';
+
+/** An amount, or a percentage of the price. */
+type PriceShare = { value: Decimal; unitId: 'amount' | 'percent' };
+
+type MortgageInput = {
+  price: Decimal;
+  downPayment: PriceShare;
+  annualRatePercent: Decimal;
+  termMonths: number;
+  yearlyTax: PriceShare | null;
+  yearlyInsurance: Decimal | null;
+  monthlyFees: Decimal | null;
+};
+
+function resolveAmount({ value, unitId }: PriceShare, price: Decimal): Decimal {
+  return unitId === 'percent' ? calculatePercentAmount(price, value) : value;
+}
+
+function convertToMonthly(yearlyAmount: Decimal | null): Decimal {
+  return roundToCents(Decimal.div(yearlyAmount ?? 0, MONTHS_PER_YEAR));
+}
+
+export function calculateMortgage(input: MortgageInput) {
+  const { price, annualRatePercent, termMonths, yearlyTax } = input;
+  const downPayment = resolveAmount(input.downPayment, price);
+  if (downPayment.greaterThanOrEqualTo(price)) {
+    throw new InputError('The down payment must be less than the price', 'downPayment');
+  }
+
+  const loan = solveForPayment({
+    principal: price.minus(downPayment),
+    annualRatePercent,
+    termMonths,
+  });
+  const monthlyTax = convertToMonthly(yearlyTax && resolveAmount(yearlyTax, price));
+  const monthlyInsurance = convertToMonthly(input.yearlyInsurance);
+  const monthlyFees = input.monthlyFees ?? new Decimal(0);
+  const monthlyCosts = sumDecimals([monthlyTax, monthlyInsurance, monthlyFees]);
+  return { loan, downPayment, monthlyTax, monthlyInsurance, monthlyFees, monthlyCosts };
+}

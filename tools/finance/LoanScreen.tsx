@@ -1,0 +1,107 @@
+import { makeOptional } from '@/components/form/field';
+import { createMoneyField, createPercentField } from '@/components/form/fields/numberFields';
+import { ToolForm } from '@/components/form/ToolForm';
+import { createMode } from '@/components/form/toolMode';
+import type { ToolScreenProps } from '@/lib/catalog/tool';
+import { calculateAprPercent } from '@/lib/finance/loan/apr';
+import { MONTHS_PER_YEAR } from '@/lib/finance/loan/annuity';
+import { formatYearsAndMonths } from '@/lib/finance/loan/describeLoan';
+import { calculateRepayment } from '@/lib/finance/loan/repayment';
+import { solveForPayment, solveForPrincipal, solveForTerm } from '@/lib/finance/loan/solveLoan';
+
+import { createTermField, repaymentFields } from './loan/loanFields';
+import {
+  buildPrincipalSteps,
+  buildRateStep,
+  PRINCIPAL_FORMULA,
+  TERM_FORMULA,
+} from './loan/loanMethod';
+import { buildLoanResult } from './loan/loanResult';
+
+const APR_DECIMALS = 3;
+const APR_EXPLANATION =
+  'Fees are paid at the start. The APR is 12 times the monthly rate at which the payments, without any extra payment, are worth the loan less the fees. This is the US convention; a UK or EU APR compounds that rate and is higher.';
+
+const principal = createMoneyField({ label: 'Loan amount', initialValue: '25000', greaterThan: 0 });
+const payment = createMoneyField({ label: 'Monthly payment', initialValue: '500', greaterThan: 0 });
+const annualRatePercent = createPercentField({
+  label: 'Interest rate',
+  initialValue: '7.5',
+  presets: ['5', '7.5', '10', '12', '15'],
+});
+const termMonths = createTermField({
+  initialValue: '60',
+  initialUnitId: 'months',
+  presetYears: [1, 2, 3, 5, 10],
+});
+const fees = makeOptional(createMoneyField({ label: 'Fees' }));
+
+const paymentMode = createMode({
+  id: 'payment',
+  label: 'Payment',
+  fields: { principal, annualRatePercent, termMonths, fees, ...repaymentFields },
+  buildResult(values, formatter) {
+    const repayment = calculateRepayment(solveForPayment(values), values.extraPayment);
+    const result = buildLoanResult(repayment, values.firstPaymentDate, formatter);
+    if (!values.fees || values.fees.isZero()) return result;
+
+    const aprPercent = calculateAprPercent(repayment, values.fees);
+    const financeCharge = repayment.schedule.totalInterest.plus(values.fees);
+    return {
+      ...result,
+      tiles: [
+        ...result.tiles,
+        { label: 'APR', value: `${formatter.formatFixed(aprPercent, APR_DECIMALS)}%` },
+      ],
+      details: [
+        ...result.details,
+        { label: 'Interest and fees', value: formatter.formatMoney(financeCharge) },
+      ],
+      explanation: `${result.explanation}\n\n${APR_EXPLANATION}`,
+    };
+  },
+});
+
+const amountMode = createMode({
+  id: 'amount',
+  label: 'Amount',
+  fields: { payment, annualRatePercent, termMonths, ...repaymentFields },
+  buildResult(values, formatter) {
+    const loan = solveForPrincipal(values);
+    const repayment = calculateRepayment(loan, values.extraPayment);
+    return {
+      ...buildLoanResult(repayment, values.firstPaymentDate, formatter),
+      primary: { label: 'You can borrow', value: formatter.formatMoney(loan.principal) },
+      caption: undefined,
+      formula: PRINCIPAL_FORMULA,
+      steps: buildPrincipalSteps(loan, formatter),
+    };
+  },
+});
+
+const termMode = createMode({
+  id: 'term',
+  label: 'Payoff time',
+  fields: { principal, annualRatePercent, payment, ...repaymentFields },
+  buildResult(values, formatter) {
+    const repayment = calculateRepayment(solveForTerm(values, formatter), values.extraPayment);
+    const monthCount = repayment.schedule.rows.length;
+    return {
+      ...buildLoanResult(repayment, values.firstPaymentDate, formatter),
+      primary: {
+        label: 'Paid off in',
+        value: formatter.formatInteger(monthCount),
+        unit: monthCount === 1 ? 'month' : 'months',
+      },
+      caption: monthCount < MONTHS_PER_YEAR ? undefined : formatYearsAndMonths(monthCount),
+      formula: TERM_FORMULA,
+      steps: [buildRateStep(repayment.loan, formatter)],
+    };
+  },
+});
+
+const modes = [paymentMode, amountMode, termMode];
+
+export default function LoanScreen({ tool }: ToolScreenProps) {
+  return <ToolForm tool={tool} modes={modes} />;
+}
