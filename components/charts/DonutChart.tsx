@@ -48,6 +48,7 @@ export function DonutChart({
   const summary = slices.map((slice) => `${slice.label} ${formatShare(slice)}`).join(', ');
 
   const tapGesture = Gesture.Tap()
+    .withTestId('donut-tap')
     .runOnJS(true)
     .onStart(({ x, y }) => {
       const angleFromTop = (Math.atan2(x - RADIUS, RADIUS - y) + FULL_TURN) % FULL_TURN;
@@ -87,6 +88,7 @@ export function DonutChart({
             <Touchable
               key={slice.label}
               label={`${slice.label}, ${slice.valueText}`}
+              aria-selected={slice === selectedSlice}
               onPress={() => setSelectedLabel(slice.label)}
               style={styles.legendRow}
             >

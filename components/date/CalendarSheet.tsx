@@ -1,10 +1,13 @@
 import { getCalendars } from 'expo-localization';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import { AppButton } from '@/components/AppButton';
 import { BottomSheet } from '@/components/BottomSheet';
+import type { AppTheme } from '@/constants/appTheme';
 import { SPACING } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { getLocalCalendarDate, type CalendarDate } from '@/lib/datetime/calendarDate';
 
 registerTranslation('en', en);
@@ -15,6 +18,13 @@ const LAST_LISTED_YEAR = 2200;
 /** Midnight does not exist on some days on which daylight saving starts. */
 const NOON = 12;
 
+/** Calendar fills its header with elevation level 3, and draws the month name at 70% opacity. */
+function createCalendarTheme(theme: AppTheme): AppTheme {
+  const { colors } = theme;
+  const elevation = { ...colors.elevation, level3: colors.surface };
+  return { ...theme, colors: { ...colors, elevation, onSurfaceVariant: colors.text } };
+}
+
 type CalendarSheetProps = {
   title: string;
   date: CalendarDate | undefined;
@@ -23,6 +33,7 @@ type CalendarSheetProps = {
 };
 
 export function CalendarSheet({ title, date, onChange, onClose }: CalendarSheetProps) {
+  const theme = useAppTheme();
   const isListed =
     date && date.getFullYear() >= FIRST_LISTED_YEAR && date.getFullYear() <= LAST_LISTED_YEAR;
 
@@ -33,20 +44,22 @@ export function CalendarSheet({ title, date, onChange, onClose }: CalendarSheetP
 
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <View style={styles.calendar}>
-        <Calendar
-          locale="en"
-          mode="single"
-          date={
-            isListed
-              ? new Date(date.getFullYear(), date.getMonth(), date.getDate(), NOON)
-              : undefined
-          }
-          startYear={FIRST_LISTED_YEAR}
-          endYear={LAST_LISTED_YEAR}
-          startWeekOnMonday={getCalendars()[0].firstWeekday !== SUNDAY}
-          onChange={(selection) => selectDate(selection.date)}
-        />
+      <View testID="calendar" style={styles.calendar}>
+        <ThemeProvider theme={createCalendarTheme(theme)}>
+          <Calendar
+            locale="en"
+            mode="single"
+            date={
+              isListed
+                ? new Date(date.getFullYear(), date.getMonth(), date.getDate(), NOON)
+                : undefined
+            }
+            startYear={FIRST_LISTED_YEAR}
+            endYear={LAST_LISTED_YEAR}
+            startWeekOnMonday={getCalendars()[0].firstWeekday !== SUNDAY}
+            onChange={(selection) => selectDate(selection.date)}
+          />
+        </ThemeProvider>
       </View>
       <AppButton
         mode="contained-tonal"
