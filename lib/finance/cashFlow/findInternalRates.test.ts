@@ -1,0 +1,36 @@
+import { Decimal } from '@/lib/number/decimal';
+
+import { findInternalRates } from './findInternalRates';
+
+function findRates(flows) {
+  return findInternalRates(flows.map((flow) => new Decimal(flow))).ratePercents.map((percent) =>
+    percent.toFixed(),
+  );
+}
+
+it.each([
+  ['an ordinary rate', [-10000, 3000, 4200, 6800], ['16.34']],
+  ['a rate of 0', [-0.3, 0.1, 0.2], ['0']],
+  ['a negative rate', [-1000, 1], ['-99.9']],
+  ['a rate with more digits than a float', [-0.03, 1e12], ['3333333333333233.33']],
+  ['a rate on a rounding tie', [-100000, 112345], ['12.35']],
+  ['a rate between zero flows', [0, 0, -100, 0, 121, 0], ['10']],
+  ['two rates', [-100, 230, -132], ['10', '20']],
+  ['two close rates', [-100000, 220010, -121011], ['10', '10.01']],
+  ['three rates', [-1, 6, -11, 6], ['0', '100', '200']],
+  ['a double root', [-100, 220, -121], ['10']],
+  ['a triple root', [-1000, 3300, -3630, 1331], ['10']],
+  ['no rate without a sign change', [100, 200], []],
+  ['no rate for zeros', [0, 0], []],
+  ['no rate when the NPV misses 0 by a cent', [-4e11, 8e11, '-400000000000.01'], []],
+])('finds %s', (_, flows, expected) => {
+  expect(findRates(flows)).toEqual(expected);
+});
+
+it('finds the rate of 10,000 flows', () => {
+  expect(findRates([-1000, ...Array(9999).fill(100)])).toEqual(['10']);
+});
+
+it('finds both rates of 10,000 flows that end with a cost', () => {
+  expect(findRates([-1000, ...Array(9998).fill(100), -400])).toEqual(['-20', '10']);
+});

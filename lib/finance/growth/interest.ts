@@ -1,0 +1,77 @@
+import { dropGuardDigits, type Decimal } from '@/lib/number/decimal';
+
+import { calculateFutureValue, getPeriodicRate } from './futureValue';
+import { buildGrowthSchedule, listYearEnds, type GrowthSchedule } from './growthSchedule';
+import { calculateAnnualizedRate } from './investment';
+
+export const PERIODS_PER_YEAR = {
+  yearly: 1,
+  semiannual: 2,
+  quarterly: 4,
+  monthly: 12,
+  weekly: 52,
+  daily: 365,
+};
+
+export type Compounding = keyof typeof PERIODS_PER_YEAR | 'continuous';
+
+type InterestInput = { principal: Decimal; annualRatePercent: Decimal; years: Decimal };
+
+function getCompoundingTerms(annualRatePercent: Decimal, compounding: Compounding) {
+  if (compounding === 'continuous') {
+    // Continuous compounding at r equals yearly compounding at e^r − 1.
+    return { periodicRate: annualRatePercent.dividedBy(100).exp().minus(1), periodsPerYear: 1 };
+  }
+  const periodsPerYear = PERIODS_PER_YEAR[compounding];
+  return { periodicRate: getPeriodicRate(annualRatePercent, periodsPerYear), periodsPerYear };
+}
+
+function buildInterestSchedule(
+  input: InterestInput,
+  calculateBalance: (years: Decimal) => Decimal,
+): GrowthSchedule {
+  return buildGrowthSchedule(
+    listYearEnds(input.years).map((years) => ({
+      years,
+      balance: calculateBalance(years),
+      contributions: input.principal,
+    })),
+  );
+}
+
+export function calculateCompoundInterest(
+  input: InterestInput & { compounding: Compounding },
+): GrowthSchedule {
+  const { principal, annualRatePercent, compounding } = input;
+  const { periodicRate, periodsPerYear } = getCompoundingTerms(annualRatePercent, compounding);
+  return buildInterestSchedule(input, (years) =>
+    calculateFutureValue({
+      presentValue: principal,
+      periodicRate,
+      periodCount: dropGuardDigits(years.times(periodsPerYear)),
+    }),
+  );
+}
+
+export function calculateSimpleInterest(input: InterestInput): GrowthSchedule {
+  const yearlyInterest = input.principal.times(input.annualRatePercent).dividedBy(100);
+  return buildInterestSchedule(input, (years) => input.principal.plus(yearlyInterest.times(years)));
+}
+
+/** Returns the percentage by which a balance grows in one year. */
+export function calculateEffectiveRate(
+  annualRatePercent: Decimal,
+  compounding: Compounding,
+): Decimal {
+  const { periodicRate, periodsPerYear } = getCompoundingTerms(annualRatePercent, compounding);
+  return calculateFutureValue({
+    presentValue: 100,
+    periodicRate,
+    periodCount: periodsPerYear,
+  }).minus(100);
+}
+
+/** Returns the percentage that, compounded yearly, earns as much as simple interest over `years`. */
+export function calculateSimpleEffectiveRate(annualRatePercent: Decimal, years: Decimal): Decimal {
+  return calculateAnnualizedRate(annualRatePercent.dividedBy(100).times(years).plus(1), years);
+}

@@ -1,0 +1,74 @@
+import { roundToCents } from '@/lib/finance/money';
+import { Decimal, dropGuardDigits, subtractWithoutResidue } from '@/lib/number/decimal';
+
+import { UNITS_PER_YEAR } from './duration';
+import { calculateFutureValue, getPeriodicRate, type PaymentTiming } from './futureValue';
+import { buildGrowthSchedule, listYearEnds, type GrowthSchedule } from './growthSchedule';
+
+export type InvestmentTerms = {
+  initialAmount: Decimal;
+  /** Nominal, compounded monthly. */
+  annualReturnPercent: Decimal;
+  monthCount: number;
+  paymentTiming: PaymentTiming;
+};
+
+export function calculateInvestmentGrowth({
+  initialAmount,
+  monthlyDeposit,
+  annualReturnPercent,
+  monthCount,
+  paymentTiming,
+}: InvestmentTerms & { monthlyDeposit: Decimal }): GrowthSchedule {
+  const periodicRate = getPeriodicRate(annualReturnPercent, UNITS_PER_YEAR.months);
+  const snapshots = listYearEnds(Decimal.div(monthCount, UNITS_PER_YEAR.months)).map((years) => {
+    const periodCount = years.times(UNITS_PER_YEAR.months).round();
+    const balance = calculateFutureValue({
+      presentValue: initialAmount,
+      payment: monthlyDeposit,
+      paymentTiming,
+      periodicRate,
+      periodCount,
+    });
+    return { years, balance, contributions: initialAmount.plus(monthlyDeposit.times(periodCount)) };
+  });
+  return buildGrowthSchedule(snapshots);
+}
+
+/** Returns the monthly deposit that reaches `goalAmount`, rounded up to cents; 0 if none is needed. */
+export function calculateRequiredDeposit({
+  goalAmount,
+  initialAmount,
+  annualReturnPercent,
+  monthCount,
+  paymentTiming,
+}: InvestmentTerms & { goalAmount: Decimal }): Decimal {
+  const terms = {
+    periodicRate: getPeriodicRate(annualReturnPercent, UNITS_PER_YEAR.months),
+    periodCount: monthCount,
+    paymentTiming,
+  };
+  const balanceWithoutDeposits = calculateFutureValue({ ...terms, presentValue: initialAmount });
+  if (roundToCents(balanceWithoutDeposits).greaterThanOrEqualTo(goalAmount)) return new Decimal(0);
+
+  const deposit = goalAmount
+    .minus(balanceWithoutDeposits)
+    .dividedBy(calculateFutureValue({ ...terms, payment: 1 }));
+  return dropGuardDigits(deposit).toDecimalPlaces(2, Decimal.ROUND_UP);
+}
+
+/** Returns the compound annual growth rate in percent. `years` must be at least one day. */
+export function calculateAnnualizedRate(growthFactor: Decimal, years: Decimal): Decimal {
+  return subtractWithoutResidue(growthFactor.pow(Decimal.div(1, years)), new Decimal(1)).times(100);
+}
+
+type ReturnInput = { startValue: Decimal; endValue: Decimal; years: Decimal };
+
+export function calculateReturn({ startValue, endValue, years }: ReturnInput) {
+  const gain = endValue.minus(startValue);
+  return {
+    gain,
+    totalReturnPercent: gain.dividedBy(startValue).times(100),
+    annualReturnPercent: calculateAnnualizedRate(endValue.dividedBy(startValue), years),
+  };
+}
