@@ -36,6 +36,8 @@ type RowsFieldOptions<RowFields extends Fields> = {
 function RowsControl(props: ControlProps<SavedInputs[]> & RowsFieldOptions<Fields>) {
   const { input: rows, error, onChange, rowName, fields, minRowCount, maxRowCount } = props;
   const formatter = useNumberFormatter();
+  const rowStates = rows.map((row) => getRowState(fields, row, formatter));
+  const hasRowError = rowStates.some(({ fieldErrors }) => Object.keys(fieldErrors).length > 0);
   return (
     <View style={styles.rows}>
       {rows.map((row, index) => (
@@ -43,7 +45,7 @@ function RowsControl(props: ControlProps<SavedInputs[]> & RowsFieldOptions<Field
           <View style={styles.fields}>
             <FieldGrid
               fields={fields}
-              state={getRowState(fields, row, formatter)}
+              state={rowStates[index]}
               savedInputs={row}
               labelSuffix={` ${index + 1}`}
               onSave={(inputs) => onChange(replaceItem(rows, index, { ...row, ...inputs }))}
@@ -59,7 +61,7 @@ function RowsControl(props: ControlProps<SavedInputs[]> & RowsFieldOptions<Field
           </View>
         </View>
       ))}
-      <FieldError error={error} />
+      {!hasRowError && <FieldError error={error} />}
       {rows.length < maxRowCount && (
         <AppButton
           mode="contained-tonal"
