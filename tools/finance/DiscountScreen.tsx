@@ -5,7 +5,12 @@ import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { MAX_MONEY_AMOUNT } from '@/lib/finance/money';
-import { applyDiscounts, findOriginalPrice, type Discount } from '@/lib/finance/pricing/discount';
+import {
+  applyDiscounts,
+  findOriginalPrice,
+  type Discount,
+  type Saving,
+} from '@/lib/finance/pricing/discount';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 const DISCOUNT_UNITS = [
@@ -31,6 +36,13 @@ function formatDiscount({ value, unitId }: Discount, formatter: NumberFormatter)
   return unitId === 'percent' ? `${formatter.formatExact(value)}%` : formatter.formatMoney(value);
 }
 
+function createSavingTiles({ saving, savingPercent }: Saving, formatter: NumberFormatter) {
+  return [
+    { label: 'You save', value: formatter.formatMoney(saving) },
+    { label: 'Total off', value: formatter.formatPercent(savingPercent, 2) },
+  ];
+}
+
 const finalPriceMode = createMode({
   id: 'final-price',
   label: 'Final price',
@@ -44,13 +56,9 @@ const finalPriceMode = createMode({
   },
   buildResult(values, formatter) {
     const { price, discount, secondDiscount, taxRatePercent } = values;
-    const { formatMoney, formatPercent, formatExact } = formatter;
-    const { firstSalePrice, salePrice, tax, finalPrice, saving, savingPercent } =
-      applyDiscounts(values);
-    const tiles = [
-      { label: 'You save', value: formatMoney(saving) },
-      { label: 'Total off', value: formatPercent(savingPercent, 2) },
-    ];
+    const { formatMoney, formatExact } = formatter;
+    const { firstSalePrice, salePrice, tax, finalPrice, ...saving } = applyDiscounts(values);
+    const tiles = createSavingTiles(saving, formatter);
     const steps = [
       `${formatMoney(price)} − ${formatDiscount(discount, formatter)} = ${formatMoney(firstSalePrice)}`,
     ];
@@ -84,16 +92,13 @@ const originalPriceMode = createMode({
     discount: discountField,
   },
   buildResult({ salePrice, discount }, formatter) {
-    const { formatMoney, formatPercent } = formatter;
-    const { price, saving, savingPercent } = findOriginalPrice(salePrice, discount);
+    const { formatMoney } = formatter;
+    const { price, ...saving } = findOriginalPrice(salePrice, discount);
     const formatOperation = (operand: string) =>
       discount.unitId === 'percent' ? `÷ (1 − ${operand})` : `+ ${operand}`;
     return {
       primary: { label: 'Original price', value: formatMoney(price) },
-      tiles: [
-        { label: 'You save', value: formatMoney(saving) },
-        { label: 'Total off', value: formatPercent(savingPercent, 2) },
-      ],
+      tiles: createSavingTiles(saving, formatter),
       formula: `Original = sale price ${formatOperation('discount')}`,
       steps: [
         `${formatMoney(salePrice)} ${formatOperation(formatDiscount(discount, formatter))} = ${formatMoney(price)}`,

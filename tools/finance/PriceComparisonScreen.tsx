@@ -1,12 +1,13 @@
 import { mapField, type Field } from '@/components/form/field';
 import { createChoiceField } from '@/components/form/fields/choiceField';
-import { createMoneyField, createNumberField } from '@/components/form/fields/numberFields';
+import { createNumberField } from '@/components/form/fields/numberFields';
 import { createQuantityField } from '@/components/form/fields/quantityField';
 import { createRowsField } from '@/components/form/fields/rowsField';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { SavedInputs } from '@/hooks/useToolInputs';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
+import { MAX_MONEY_AMOUNT } from '@/lib/finance/money';
 import {
   ITEM_REFERENCE,
   LENGTH_MEASURE,
@@ -24,7 +25,13 @@ function createOffersField(quantityField: Field<Decimal>, initialRows: SavedInpu
   return createRowsField({
     rowName: 'offer',
     fields: {
-      price: createMoneyField({ label: 'Price', greaterThan: 0, width: 'third' }),
+      // A money field would round a price such as 3.459 for a gallon of fuel.
+      price: createNumberField({
+        label: 'Price',
+        greaterThan: 0,
+        max: MAX_MONEY_AMOUNT,
+        width: 'third',
+      }),
       quantity: quantityField,
     },
     initialRows,
@@ -38,6 +45,7 @@ function createReferenceField({ references }: OfferMeasure) {
   return mapField(
     createChoiceField({
       label: 'Show price per',
+      control: 'chips',
       options: labels.map((label) => ({ value: label, label })),
     }),
     (label) => references[labels.indexOf(label)],

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/lib/number/clampNumber';
 import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
 
 import { calculatePercentRatio } from './percentChange';
@@ -36,17 +37,13 @@ export function compareOffers(offers: readonly Offer[], referenceQuantity: Decim
 
 /**
  * Returns the fewest decimals that show UNIT_PRICE_DIGITS significant digits of each of
- * `unitPrices` and keep unequal ones distinct.
+ * `unitPrices` and the first digit of each difference between them.
  */
 export function getUnitPriceDecimals(unitPrices: readonly Decimal[]): number {
-  const countDistinct = (decimalCount: number) =>
-    new Set(unitPrices.map((price) => price.toFixed(decimalCount))).size;
-
-  let decimals = Math.max(
-    MIN_DECIMALS,
-    ...unitPrices.map((price) => price.toSignificantDigits(UNIT_PRICE_DIGITS).decimalPlaces()),
-  );
-  while (decimals < MAX_DECIMALS && countDistinct(decimals) < countDistinct(MAX_DECIMALS))
-    decimals += 1;
-  return decimals;
+  const leadingDigits = unitPrices.flatMap((price) => [
+    price.toSignificantDigits(UNIT_PRICE_DIGITS),
+    ...unitPrices.map((other) => price.minus(other).toSignificantDigits(1, Decimal.ROUND_DOWN)),
+  ]);
+  const decimals = Math.max(...leadingDigits.map((value) => value.decimalPlaces()));
+  return clampNumber(decimals, MIN_DECIMALS, MAX_DECIMALS);
 }

@@ -7,6 +7,8 @@ import { calculateTax } from './tax';
 
 export type Discount = { value: Decimal; unitId: 'percent' | 'amount' };
 
+export type Saving = { saving: Decimal; savingPercent: Decimal };
+
 type DiscountInput = {
   /** Greater than 0. */
   price: Decimal;
@@ -25,7 +27,7 @@ function subtractDiscount(price: Decimal, { value, unitId }: Discount, fieldName
   return price.minus(amount);
 }
 
-function calculateSaving(price: Decimal, salePrice: Decimal) {
+function calculateSaving(price: Decimal, salePrice: Decimal): Saving {
   const saving = price.minus(salePrice);
   return { saving, savingPercent: calculatePercentRatio(saving, price) };
 }

@@ -14,7 +14,7 @@ import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 function formatPriceDifference(percent: Decimal, { formatPercent }: NumberFormatter): string {
-  if (percent.isZero()) return 'The same';
+  if (percent.abs().lessThan(1)) return 'About the same';
   return `${formatPercent(percent.abs(), 0)} ${percent.lessThan(0) ? 'lower' : 'higher'}`;
 }
 
