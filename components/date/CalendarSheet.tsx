@@ -17,6 +17,8 @@ const FIRST_LISTED_YEAR = 1900;
 const LAST_LISTED_YEAR = 2200;
 /** Midnight does not exist on some days on which daylight saving starts. */
 const NOON = 12;
+/** Fits a month that spans six weeks. */
+const CALENDAR_HEIGHT = 440;
 
 /** Calendar fills its header with elevation level 3, and draws the month name at 70% opacity. */
 function createCalendarTheme(theme: AppTheme): AppTheme {
@@ -72,6 +74,6 @@ export function CalendarSheet({ title, date, onChange, onClose }: CalendarSheetP
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 420, flexShrink: 1 },
+  calendar: { height: CALENDAR_HEIGHT, flexShrink: 1 },
   todayButton: { margin: SPACING.lg, marginTop: 0 },
 });
