@@ -34,7 +34,7 @@ const PRICE_SHARE_UNITS = [
 ] as const;
 
 const COSTS_EXPLANATION =
-  'The monthly payment adds a twelfth of the yearly tax and insurance, and the monthly fees, such as HOA dues or mortgage insurance. They stay constant and are no part of the schedule. The total cost is the down payment plus every monthly payment until the loan is repaid.';
+  'The monthly payment adds a twelfth of the yearly tax and insurance, and the monthly fees, such as HOA dues or mortgage insurance. They stay constant. The schedule, the last payment and the total repaid leave them out. The total cost is the down payment plus every monthly payment until the loan is repaid.';
 
 const fields = {
   price: createMoneyField({ label: 'Home price', initialValue: '400000', greaterThan: 0 }),
