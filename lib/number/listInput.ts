@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { catchInputError } from '@/lib/InputError';
 
 import { convertSeparators, NUMBER_FORMATS, type NumberFormat } from './numberFormat';
+import { parseNumberList } from './parseNumberList';
 import { splitListText } from './splitListText';
 
 /** A comma also separates values, so a list is stored as typed, with the format it was typed in. */
@@ -13,12 +14,13 @@ export const listInputSchema = v.object({
 
 export type ListInput = v.InferOutput<typeof listInputSchema>;
 
-/** Returns text that has the values of `input` when it is read in `numberFormat`. */
+/** Returns text that has the values of `input` when it is read in `numberFormat`. An invalid list stays as typed. */
 export function convertListText(input: ListInput, numberFormat: NumberFormat): string {
   if (input.numberFormat === numberFormat) return input.text;
-  const { value: list } = catchInputError(() => splitListText(input.text, input.numberFormat));
-  if (!list) return input.text;
+  if (catchInputError(() => parseNumberList(input.text, input.numberFormat)).error)
+    return input.text;
 
-  const body = list.items.map((item) => convertSeparators(item, 'comma')).join('; ');
-  return list.header === undefined ? body : `${list.header}\n${body}`;
+  const { items, header } = splitListText(input.text, input.numberFormat);
+  const body = items.map((item) => convertSeparators(item, 'comma')).join('; ');
+  return header === undefined ? body : `${header}\n${body}`;
 }

@@ -49,3 +49,18 @@ it('rewrites a stored list for the other number format', () => {
     '1.200; 1,200',
   );
 });
+
+it('leaves an invalid list as typed when the number format changes', () => {
+  expect(convertListText({ text: '2,5\n3.000', numberFormat: 'dot' }, 'comma')).toBe('2,5\n3.000');
+});
+
+it.each([
+  ['-10,000,3,000', 'dot', '“-10” and “000” could be one value'],
+  ['-10 000 3 000', 'dot', '“-10” and “000” could be one value'],
+  ['1.200,50\n3.000', 'dot', '“1.200,50” is in another number format, so “3.000” is unclear'],
+  ['1,5\n2,125', 'dot', '“1,5” is in another number format, so “2,125” is unclear'],
+  ['1,250,000\n3,000', 'comma', '“1,250,000” is in another number format, so “3,000” is unclear'],
+  ['- 100\n- 200', 'dot', 'The dashes could be bullets or minus signs'],
+])('names the ambiguity of %j in the %s format', (text, numberFormat, expected) => {
+  expect(() => parseNumberList(text, numberFormat)).toThrow(expected);
+});

@@ -3,12 +3,30 @@ import { truncateText } from '@/lib/text/truncateText';
 
 import type { Decimal } from './decimal';
 import { localizePlainText } from './formatDecimal';
-import type { NumberFormat } from './numberFormat';
+import { convertSeparators, type NumberFormat } from './numberFormat';
 import { assertMagnitude } from './numberRange';
 import { parseDecimal } from './parseDecimal';
 import { splitListText } from './splitListText';
 
 const MAX_LIST_LENGTH = 10_000;
+
+/** One separator and three digits, as in "3.000": the value depends on the number format. */
+const AMBIGUOUS_NUMBER_PATTERN = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
+/** A decimal comma or repeated grouping dots: "2,5", "1.200,50" or "1.250.000". */
+const COMMA_FORMAT_PATTERN = /\d,(?:\d\d?|\d{4,})\D*$|\.\d{3}[.,]\d/;
+
+/** Throws when a list shows the other number format, and a value would differ in that format. */
+function assertUnambiguousFormat(items: string[], numberFormat: NumberFormat): void {
+  const ambiguousItem = items.find((item) => AMBIGUOUS_NUMBER_PATTERN.test(item));
+  if (ambiguousItem === undefined) return;
+  const foreignItem = items.find((item) =>
+    COMMA_FORMAT_PATTERN.test(convertSeparators(item, numberFormat)),
+  );
+  if (foreignItem === undefined) return;
+  throw new InputError(
+    `“${truncateText(foreignItem)}” is in another number format, so “${ambiguousItem}” is unclear. Retype it, or change the number format in Settings.`,
+  );
+}
 
 /** Returns the values of a list and the header that it skipped, or throws an InputError. */
 export function parseNumberList(
@@ -29,5 +47,6 @@ export function parseNumberList(
     assertMagnitude(value);
     return value;
   });
+  assertUnambiguousFormat(items, numberFormat);
   return { values, header };
 }

@@ -1,4 +1,5 @@
 import { InputError } from '@/lib/InputError';
+import { truncateText } from '@/lib/text/truncateText';
 
 import { removeCurrencySign } from './currencySign';
 import type { NumberFormat } from './numberFormat';
@@ -8,6 +9,8 @@ const CELL_DELIMITER_PATTERN = /[\r\n\t;、；]|,(?:\s|$)/;
 const HEADER_PATTERN = /^([^\r\n]*)[\r\n]([^]*)$/;
 /** "100 200" is two values as plausibly as one, unlike "1 200", "100 000" and "100 200,50". */
 const AMBIGUOUS_GROUPING_PATTERN = /^[1-9]\d\d(?: [1-9]\d\d)+$/;
+const ZERO_PADDED_GROUP_PATTERN = /^0\d\d(?:\D|$)/;
+const BULLET_PATTERN = /^- /;
 
 /** Removes the quotes of a CSV cell, and reads the accounting form "(500)" as negative. */
 function unwrapCell(cell: string): string {
@@ -24,8 +27,29 @@ function splitCells(text: string, delimiter: RegExp | string = CELL_DELIMITER_PA
     .filter((cell) => cell !== '');
 }
 
+/** An item such as "000" shows that a split went through the digit groups of one number. */
+function assertNoSplitGroups(items: string[]): void {
+  const index = items.findIndex(
+    (item, itemIndex) => itemIndex > 0 && ZERO_PADDED_GROUP_PATTERN.test(item),
+  );
+  if (index === -1) return;
+  throw new InputError(
+    `“${truncateText(items[index - 1])}” and “${truncateText(items[index])}” could be one value. Put semicolons between the values.`,
+  );
+}
+
+function assertNoBullets(cells: string[]): void {
+  if (cells.length > 1 && cells.every((cell) => BULLET_PATTERN.test(cell))) {
+    throw new InputError(
+      'The dashes could be bullets or minus signs. Remove them, or the spaces after them.',
+    );
+  }
+}
+
 function splitAtSpaces(cell: string): string[] {
-  return splitCells(cell, ' ').filter((item) => removeCurrencySign(item) !== '');
+  const items = splitCells(cell, ' ').filter((item) => removeCurrencySign(item) !== '');
+  assertNoSplitGroups(items);
+  return items;
 }
 
 /** A first line is a header when none of its cells starts like a number. */
@@ -40,7 +64,9 @@ function separateHeader(text: string): { header?: string; body: string } {
 
 function splitAtBareCommas(text: string, numberFormat: NumberFormat): string[] {
   const items = splitCells(text, /[,，]/);
-  return numberFormat === 'comma' && items.length === 2 ? [text] : items;
+  if (numberFormat === 'comma' && items.length === 2) return [text];
+  assertNoSplitGroups(items);
+  return items;
 }
 
 /** Spaces group digits when every cell that has one is a number; otherwise they separate values. */
@@ -70,5 +96,7 @@ export function splitListText(
     return { items: splitAtBareCommas(listText, numberFormat) };
   }
   const { header, body } = separateHeader(listText);
-  return { items: splitSpacedCells(splitCells(body), numberFormat), header };
+  const cells = splitCells(body);
+  assertNoBullets(cells);
+  return { items: splitSpacedCells(cells, numberFormat), header };
 }

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { SPACING } from '@/constants/theme';
+import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { catchInputError } from '@/lib/InputError';
 import type { Decimal } from '@/lib/number/decimal';
 import { convertListText, listInputSchema, type ListInput } from '@/lib/number/listInput';
+import type { NumberFormat } from '@/lib/number/numberFormat';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { parseNumberList } from '@/lib/number/parseNumberList';
-import { formatCount } from '@/lib/text/formatCount';
 import { truncateText } from '@/lib/text/truncateText';
-import { useAppSelector } from '@/store/hooks';
-import { selectNumberFormat } from '@/store/settingsSlice';
 
 import { createField, type ControlProps, type Field } from '../field';
 import { FieldFrame } from '../FieldFrame';
@@ -21,14 +21,31 @@ const MAX_LIST_TEXT_LENGTH = 200_000;
 
 // The form and the control both read a list on every render, and a form can have two lists.
 const parseCachedList = lruMemoize(parseNumberList, { maxSize: 4 });
+const convertCachedText = lruMemoize(
+  (text: string, inputFormat: NumberFormat, numberFormat: NumberFormat) =>
+    convertListText({ text, numberFormat: inputFormat }, numberFormat),
+  { maxSize: 4 },
+);
 
-function describeList({ text, numberFormat }: ListInput): string | undefined {
+function describeList(
+  text: string,
+  { numberFormat, formatInteger }: NumberFormatter,
+): string | undefined {
   const { value: list } = catchInputError(() => parseCachedList(text, numberFormat));
   if (!list) return undefined;
-  const count = formatCount(list.values.length, 'value');
-  return list.header === undefined
-    ? count
-    : `${count}. Skipped the header “${truncateText(list.header)}”.`;
+
+  const valueCount = list.values.length;
+  const lineCount = text.split(/[\r\n]/).filter((line) => line.trim() !== '').length;
+  const rowCount = list.header === undefined ? lineCount : lineCount - 1;
+  const countText = `${formatInteger(valueCount)} ${valueCount === 1 ? 'value' : 'values'}`;
+  // Reveals a second column, such as the years, that was pasted with the values.
+  const rowText =
+    rowCount > 1 && rowCount < valueCount
+      ? ` from ${formatInteger(rowCount)} rows, read left to right`
+      : '';
+  const headerText =
+    list.header === undefined ? '' : `. Skipped the header “${truncateText(list.header)}”.`;
+  return countText + rowText + headerText;
 }
 
 function ListControl({
@@ -38,14 +55,16 @@ function ListControl({
   placeholder = 'Type or paste numbers',
   onChange,
 }: ControlProps<ListInput>) {
-  const numberFormat = useAppSelector(selectNumberFormat);
-  const description = describeList(input);
+  const formatter = useNumberFormatter();
+  const { numberFormat } = formatter;
+  const displayText = convertCachedText(input.text, input.numberFormat, numberFormat);
+  const description = describeList(displayText, formatter);
   return (
     <FieldFrame label={label} error={error}>
       <TextBox
         multiline
         label={label}
-        value={convertListText(input, numberFormat)}
+        value={displayText}
         onChangeText={(text) => onChange({ text, numberFormat })}
         characterLimit={MAX_LIST_TEXT_LENGTH}
         placeholder={placeholder}
@@ -85,7 +104,9 @@ export function createListField({
     label,
     inputSchema: listInputSchema,
     getInitialInput: () => ({ text: initialValue, numberFormat: 'dot' }),
-    parseInput: ({ text, numberFormat }) => parseCachedList(text, numberFormat).values,
+    parseInput: (input, { numberFormat }) =>
+      parseCachedList(convertCachedText(input.text, input.numberFormat, numberFormat), numberFormat)
+        .values,
     renderControl: (props) => <ListControl {...props} />,
   });
 }
