@@ -45,7 +45,7 @@ function getRateNotes(
   const finding =
     ratePercents.length === 1 ? 'there may be more than one IRR' : 'there are several IRRs';
   return [
-    `The cash flows change sign ${formatInteger(signChangeCount)} times, and ${finding}. Judge them by the NPV.`,
+    `The cash flows change sign ${formatInteger(signChangeCount)} times, and ${finding}. Go by the NPV instead.`,
   ];
 }
 

@@ -95,7 +95,7 @@ function buildCompoundResult(
       calculateEffectiveRate(annualRatePercent, compounding),
       formatter,
     ),
-    formula: `Balance = principal × ${formatGrowthFactor('rate', 'years')}`,
+    formula: `Balance = principal × G\nG = ${formatGrowthFactor('rate', 'years')}`,
     steps: [
       `${formatExact(principal)} × ${formatGrowthFactor(rateText, formatNumber(years, 10))} = ${formatMoney(schedule.finalBalance)}`,
     ],

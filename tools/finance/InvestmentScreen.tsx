@@ -16,15 +16,13 @@ import {
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { createDurationField } from './growth/durationField';
+import { getFactorFormulas } from './growth/getFactorFormulas';
 import { GrowthChart } from './growth/GrowthChart';
 import { GrowthTable } from './growth/GrowthTable';
 import { returnMode } from './growth/returnMode';
 
 const CONVENTIONS =
   'The annual return is a steady nominal rate, compounded monthly, before tax, fees and inflation.';
-
-const FACTOR_FORMULA = 'i = annual return ÷ 12\nG = (1 + i)^months';
-const ANNUITY_FORMULAS = { end: 'A = (G − 1) ÷ i', start: 'A = (1 + i) × (G − 1) ÷ i' };
 
 const initialAmount = createMoneyField({
   label: 'Starting amount',
@@ -95,10 +93,6 @@ function describeSchedule(
   };
 }
 
-function getFactorFormulas({ annualReturnPercent, paymentTiming }: InvestmentTerms): string {
-  return `${FACTOR_FORMULA}\n${annualReturnPercent.isZero() ? 'A = months' : ANNUITY_FORMULAS[paymentTiming]}`;
-}
-
 function buildGrowthResult(
   values: FieldValues<typeof growthFields>,
   formatter: NumberFormatter,
@@ -107,7 +101,7 @@ function buildGrowthResult(
   return {
     ...describeSchedule(schedule, values, formatter),
     primary: { label: 'Final balance', value: formatter.formatMoney(schedule.finalBalance) },
-    formula: `Balance = start × G + deposit × A\n${getFactorFormulas(values)}`,
+    formula: `Balance = start × G + deposit × A\n${getFactorFormulas(values.paymentTiming)}`,
     explanation: `${CONVENTIONS} Only the amounts shown are rounded, as with a spreadsheet’s FV().`,
   };
 }
@@ -125,7 +119,7 @@ function buildGoalResult(
     caption: monthlyDeposit.isZero()
       ? `The starting amount alone meets the goal: it ends at ${balanceText}`
       : `Ends at ${balanceText}`,
-    formula: `Deposit = (goal − start × G) ÷ A\n${getFactorFormulas(values)}`,
+    formula: `Deposit = (goal − start × G) ÷ A\n${getFactorFormulas(values.paymentTiming)}`,
     explanation: `${CONVENTIONS} The deposit is rounded up so that it reaches the goal, and can be one cent above a spreadsheet’s PMT().`,
   };
 }

@@ -13,14 +13,14 @@ import { formatYearsAndMonths } from '@/lib/finance/loan/describeLoan';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatCount } from '@/lib/text/formatCount';
 
+import { getFactorFormulas } from './growth/getFactorFormulas';
 import { durationFields, incomeFields } from './growth/retirementFields';
 import { RetirementTimeline } from './growth/RetirementTimeline';
 
 const METHOD = {
   formula: [
-    'Savings = current savings × G + deposit × (G − 1) ÷ i',
-    'i = annual return ÷ 12',
-    'G = (1 + i)^months',
+    'Savings = start × G + deposit × A',
+    getFactorFormulas('end'),
     'Today’s money = amount ÷ (1 + inflation)^years',
   ].join('\n'),
   explanation:
@@ -36,12 +36,13 @@ function buildIncomeResult(
   return {
     ...METHOD,
     primary: { label: 'Savings at retirement', value: formatMoney(savingSchedule.finalBalance) },
+    caption: `The income uses them up at age ${values.endAge}`,
     tiles: [
       { label: 'In today’s money', value: formatMoney(realSavings) },
       { label: 'First monthly income', value: formatMoney(firstWithdrawal) },
     ],
     details: [
-      { label: 'Monthly income in today’s money', value: formatMoney(realIncome) },
+      { label: 'Income in today’s money', value: formatMoney(realIncome) },
       { label: 'Paid in', value: formatMoney(savingSchedule.totalContributions) },
       { label: 'Growth until retirement', value: formatMoney(savingSchedule.totalInterest) },
     ],

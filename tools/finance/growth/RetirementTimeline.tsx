@@ -28,7 +28,7 @@ export function RetirementTimeline({ currentAge, projection }: RetirementTimelin
         title="Savings by age"
         summary={[0, retirementIndex, rows.length - 1].map(describeRow).join('. ')}
         series={[
-          { label: 'Saving', accent: 'green', shape: 'line', points },
+          { label: 'Saving', accent: 'green', shape: 'area', points },
           {
             label: 'Retired',
             accent: 'indigo',

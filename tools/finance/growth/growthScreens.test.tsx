@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { flushPendingWork } from '@/tests/renderApp';
@@ -111,6 +112,6 @@ it.each([
     nativeEvent: { layout: { width: 300, height: 220 } },
   });
   await flushPendingWork();
-  act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 299 }]));
+  act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 299 }]));
   expect(screen.getByTestId('chart-readout')).toHaveTextContent(expected);
 });
