@@ -1,8 +1,9 @@
-import { dropGuardDigits, type Decimal } from '@/lib/number/decimal';
+import type { Decimal } from '@/lib/number/decimal';
 
 import { calculateFutureValue, getPeriodicRate } from './futureValue';
 import { buildGrowthSchedule, listYearEnds, type GrowthSchedule } from './growthSchedule';
 import { calculateAnnualizedRate } from './investment';
+import { projectGrowth } from './projectGrowth';
 
 export const PERIODS_PER_YEAR = {
   yearly: 1,
@@ -26,36 +27,32 @@ function getCompoundingTerms(annualRatePercent: Decimal, compounding: Compoundin
   return { periodicRate: getPeriodicRate(annualRatePercent, periodsPerYear), periodsPerYear };
 }
 
-function buildInterestSchedule(
-  input: InterestInput,
-  calculateBalance: (years: Decimal) => Decimal,
-): GrowthSchedule {
+export function calculateCompoundInterest({
+  principal,
+  annualRatePercent,
+  years,
+  compounding,
+}: InterestInput & { compounding: Compounding }): GrowthSchedule {
+  return projectGrowth({
+    ...getCompoundingTerms(annualRatePercent, compounding),
+    presentValue: principal,
+    years,
+  });
+}
+
+export function calculateSimpleInterest({
+  principal,
+  annualRatePercent,
+  years,
+}: InterestInput): GrowthSchedule {
+  const yearlyInterest = principal.times(annualRatePercent).dividedBy(100);
   return buildGrowthSchedule(
-    listYearEnds(input.years).map((years) => ({
-      years,
-      balance: calculateBalance(years),
-      contributions: input.principal,
+    listYearEnds(years).map((yearEnd) => ({
+      years: yearEnd,
+      balance: principal.plus(yearlyInterest.times(yearEnd)),
+      contributions: principal,
     })),
   );
-}
-
-export function calculateCompoundInterest(
-  input: InterestInput & { compounding: Compounding },
-): GrowthSchedule {
-  const { principal, annualRatePercent, compounding } = input;
-  const { periodicRate, periodsPerYear } = getCompoundingTerms(annualRatePercent, compounding);
-  return buildInterestSchedule(input, (years) =>
-    calculateFutureValue({
-      presentValue: principal,
-      periodicRate,
-      periodCount: dropGuardDigits(years.times(periodsPerYear)),
-    }),
-  );
-}
-
-export function calculateSimpleInterest(input: InterestInput): GrowthSchedule {
-  const yearlyInterest = input.principal.times(input.annualRatePercent).dividedBy(100);
-  return buildInterestSchedule(input, (years) => input.principal.plus(yearlyInterest.times(years)));
 }
 
 /** Returns the percentage by which a balance grows in one year. */

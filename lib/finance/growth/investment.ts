@@ -3,7 +3,8 @@ import { Decimal, dropGuardDigits, subtractWithoutResidue } from '@/lib/number/d
 
 import { UNITS_PER_YEAR } from './duration';
 import { calculateFutureValue, getPeriodicRate, type PaymentTiming } from './futureValue';
-import { buildGrowthSchedule, listYearEnds, type GrowthSchedule } from './growthSchedule';
+import type { GrowthSchedule } from './growthSchedule';
+import { projectGrowth } from './projectGrowth';
 
 export type InvestmentTerms = {
   initialAmount: Decimal;
@@ -20,19 +21,14 @@ export function calculateInvestmentGrowth({
   monthCount,
   paymentTiming,
 }: InvestmentTerms & { monthlyDeposit: Decimal }): GrowthSchedule {
-  const periodicRate = getPeriodicRate(annualReturnPercent, UNITS_PER_YEAR.months);
-  const snapshots = listYearEnds(Decimal.div(monthCount, UNITS_PER_YEAR.months)).map((years) => {
-    const periodCount = years.times(UNITS_PER_YEAR.months).round();
-    const balance = calculateFutureValue({
-      presentValue: initialAmount,
-      payment: monthlyDeposit,
-      paymentTiming,
-      periodicRate,
-      periodCount,
-    });
-    return { years, balance, contributions: initialAmount.plus(monthlyDeposit.times(periodCount)) };
+  return projectGrowth({
+    presentValue: initialAmount,
+    payment: monthlyDeposit,
+    paymentTiming,
+    periodicRate: getPeriodicRate(annualReturnPercent, UNITS_PER_YEAR.months),
+    periodsPerYear: UNITS_PER_YEAR.months,
+    years: Decimal.div(monthCount, UNITS_PER_YEAR.months),
   });
-  return buildGrowthSchedule(snapshots);
 }
 
 /** Returns the monthly deposit that reaches `goalAmount`, rounded up to cents; 0 if none is needed. */
