@@ -52,7 +52,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.inputBackground,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, padding: SPACING.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: SPACING.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
