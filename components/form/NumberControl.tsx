@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { KeyboardTypeOptions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
@@ -15,6 +16,7 @@ import { PresetChips } from './PresetChips';
 type NumberControlProps = ControlProps<string> & {
   kind: NumberKind;
   isSigned: boolean;
+  keyboardType?: KeyboardTypeOptions;
   suffix?: string;
   presets?: readonly string[];
   /** Controls inside the right end of the box. */
@@ -50,12 +52,12 @@ export function NumberControl({
   return (
     <FieldFrame label={label} error={error}>
       <NumberInput
+        keyboardType={kind === 'integer' ? 'number-pad' : 'decimal-pad'}
         {...inputProps}
         label={label}
         value={input}
         onChangeText={onChange}
         isInvalid={error !== undefined}
-        keyboardType={kind === 'integer' ? 'number-pad' : 'decimal-pad'}
       />
       {kind !== 'percent' && <GroupingHint text={input} onChangeText={onChange} />}
       {kind === 'money' && <RoundingHint text={input} />}

@@ -38,7 +38,8 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
   const copyItem: CopyItem = (selectItem) =>
     copyText((clipboardFormatter) => {
       const clipboardResult = mode.evaluate(savedInputs, clipboardFormatter).result;
-      return (clipboardResult && selectItem(clipboardResult)?.value) ?? '';
+      const item = clipboardResult && selectItem(clipboardResult);
+      return item?.copyText ?? item?.value ?? '';
     });
 
   const message = formError ?? 'Check the marked input';

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
-/** Copying an item copies `value` without `unit`, so a unit that the app chose belongs in `value`. */
-export type ResultItem = { label: string; value: string; unit?: string };
+export type ResultItem = {
+  label: string;
+  value: string;
+  /** Shown after `value` and not copied, so a unit that the app chose belongs in `value`. */
+  unit?: string;
+  /** Copied in place of `value`. */
+  copyText?: string;
+};
 
 /** The blocks of a result, in the order in which they are shown. Its numbers are already formatted. */
 export type ToolResult = {

@@ -8,11 +8,20 @@ function parseStoredText(text: string): Decimal | null {
   return parseDecimal(text, 'dot');
 }
 
-/** Parses the text of a number field, which is stored in the dot format, or throws an InputError. */
-export function parseFieldNumber(text: string, parseText = parseStoredText): Decimal {
+/** Returns the result of `parseText`, or throws an InputError for empty text or a null result. */
+export function parseRequiredText<Value>(
+  text: string,
+  parseText: (text: string) => Value | null,
+): Value {
   if (text.trim() === '') throw new EmptyInputError('Enter a number');
   const value = parseText(text);
-  if (!value) throw new InputError('This is not a number');
+  if (value === null) throw new InputError('This is not a number');
+  return value;
+}
+
+/** Parses the text of a number field, which is stored in the dot format, or throws an InputError. */
+export function parseFieldNumber(text: string, parseText = parseStoredText): Decimal {
+  const value = parseRequiredText(text, parseText);
   assertMagnitude(value);
   return value;
 }

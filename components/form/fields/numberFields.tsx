@@ -58,3 +58,8 @@ export function createIntegerField(
 ): Field<number> {
   return mapField(createFieldOfKind('integer', options), (value) => value.toNumber());
 }
+
+/** A whole number with every digit, up to 1E100. */
+export function createBigIntegerField(options: NumberFieldOptions): Field<bigint> {
+  return mapField(createFieldOfKind('integer', options), (value) => BigInt(value.toFixed()));
+}

@@ -1,0 +1,23 @@
+import type Fraction from 'fraction.js';
+
+import { dropGuardDigits } from '@/lib/number/decimal';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+
+import { convertToDecimal, convertToFraction } from './fraction';
+
+/** Returns text such as "−7/12", or an integer. */
+export function formatFraction(
+  { s: sign, n: numerator, d: denominator }: Fraction,
+  { formatInteger }: NumberFormatter,
+): string {
+  const numeratorText = formatInteger(sign * numerator);
+  return denominator === 1n ? numeratorText : `${numeratorText}/${formatInteger(denominator)}`;
+}
+
+/** Returns a decimal when one is exact ("0.25"), and a fraction otherwise ("1/3"). */
+export function formatDecimalOrFraction(fraction: Fraction, formatter: NumberFormatter): string {
+  const decimal = dropGuardDigits(convertToDecimal(fraction));
+  return convertToFraction(decimal).equals(fraction)
+    ? formatter.formatExact(decimal)
+    : formatFraction(fraction, formatter);
+}
