@@ -10,7 +10,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { CopyResultButton } from './CopyResultButton';
 import { PrimaryValue } from './PrimaryValue';
 import { ResultTiles } from './ResultTiles';
-import type { CopyItem, ToolResult } from './toolResult';
+import { getItemDescription, type CopyItem, type ToolResult } from './toolResult';
 
 type ResultPanelProps = {
   result: ToolResult | undefined;
@@ -34,7 +34,7 @@ export function ResultPanel({ result, message, onCopy }: ResultPanelProps) {
     );
   }
 
-  const { primary, caption, tiles = [] } = result;
+  const { primary, primaryContent, caption, tiles = [] } = result;
   return (
     <GradientCard onLayout={onLayout} style={styles.panel}>
       <View style={styles.header}>
@@ -43,7 +43,13 @@ export function ResultPanel({ result, message, onCopy }: ResultPanelProps) {
         </Label>
         <CopyResultButton onPress={() => onCopy((copied) => copied.primary)} />
       </View>
-      <PrimaryValue item={primary} />
+      {primaryContent ? (
+        <View accessible aria-label={getItemDescription(primary)}>
+          {primaryContent}
+        </View>
+      ) : (
+        <PrimaryValue item={primary} />
+      )}
       {caption !== undefined && <AppText color="onGradient">{caption}</AppText>}
       {tiles.length > 0 && (
         <ResultTiles items={tiles} onCopy={(index) => onCopy((copied) => copied.tiles?.[index])} />

@@ -12,6 +12,8 @@ export type ResultItem = {
 /** The blocks of a result, in the order in which they are shown. Its numbers are already formatted. */
 export type ToolResult = {
   primary: ResultItem;
+  /** Drawn in the result panel in place of the text of `primary`, which is still announced and copied. */
+  primaryContent?: ReactNode;
   /** A short line under the primary value. */
   caption?: string;
   /** Up to three values inside the result panel. */
