@@ -1,0 +1,69 @@
+import Fraction from 'fraction.js';
+
+import { InputError } from '@/lib/InputError';
+
+import { createMatrix, formatMatrixSize, getMatrixSize, type Matrix } from './matrix';
+import { reduceRows, type RowOperation, type RowReduction } from './reduceRows';
+
+/** Bounds the length of the intermediate fractions, which Hermes is slow to reduce. */
+const MAX_RESULT_DIGITS = 120;
+
+/** Returns the digit count of the longest entry, after `row` is scaled to integers. */
+function countRowDigits(row: readonly Fraction[]): number {
+  const commonDenominator = row.reduce(
+    (multiple, entry) => multiple.lcm(entry.d),
+    new Fraction(1),
+  ).n;
+  return Math.max(...row.map((entry) => String(entry.n * (commonDenominator / entry.d)).length));
+}
+
+function assertSquare(matrix: Matrix, resultName: string): void {
+  if (matrix.length !== matrix[0].length) {
+    throw new InputError(
+      `A is ${formatMatrixSize(matrix)}. Only a square matrix has ${resultName}.`,
+    );
+  }
+}
+
+/** Runs `reduceRows`, or throws an InputError when its fractions could exceed MAX_RESULT_DIGITS. */
+export function reduceRowsWithinLimit(matrix: Matrix): RowReduction {
+  const digitCount = matrix.reduce((sum, row) => sum + countRowDigits(row), 0);
+  if (digitCount > MAX_RESULT_DIGITS) {
+    throw new InputError(
+      `The exact result could need more than ${MAX_RESULT_DIGITS} digits. Use shorter numbers.`,
+    );
+  }
+  return reduceRows(matrix);
+}
+
+/** Returns the determinant before `operation`, given the determinant after it. */
+function revertDeterminant(determinant: Fraction, operation: RowOperation): Fraction {
+  if (operation.kind === 'swap') return determinant.neg();
+  return operation.kind === 'scale' ? determinant.div(operation.factor) : determinant;
+}
+
+export function calculateDeterminant(matrix: Matrix): {
+  determinant: Fraction;
+  operations: RowOperation[];
+} {
+  assertSquare(matrix, 'a determinant');
+  const { pivotColumnIndices, operations } = reduceRowsWithinLimit(matrix);
+  const reducedDeterminant = new Fraction(pivotColumnIndices.length === matrix.length ? 1 : 0);
+  return { determinant: operations.reduce(revertDeterminant, reducedDeterminant), operations };
+}
+
+/** Reduces [A | I] to [I | inverse]. */
+export function invertMatrix(matrix: Matrix): { inverse: Matrix; operations: RowOperation[] } {
+  assertSquare(matrix, 'an inverse');
+  const identity = createMatrix(
+    getMatrixSize(matrix),
+    (rowIndex, columnIndex) => new Fraction(rowIndex === columnIndex ? 1 : 0),
+  );
+  const { reducedMatrix, pivotColumnIndices, operations } = reduceRowsWithinLimit(
+    matrix.map((row, rowIndex) => [...row, ...identity[rowIndex]]),
+  );
+  if (pivotColumnIndices.some((columnIndex) => columnIndex >= matrix.length)) {
+    throw new InputError('Matrix is singular');
+  }
+  return { inverse: reducedMatrix.map((row) => row.slice(matrix.length)), operations };
+}

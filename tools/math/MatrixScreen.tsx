@@ -1,0 +1,80 @@
+import { createChoiceField } from '@/components/form/fields/choiceField';
+import { ToolForm } from '@/components/form/ToolForm';
+import { createMode } from '@/components/form/toolMode';
+import type { ToolScreenProps } from '@/lib/catalog/tool';
+
+import { createMatrixField } from './matrix/matrixField';
+import {
+  buildDeterminantResult,
+  buildDifferenceResult,
+  buildEchelonResult,
+  buildInverseResult,
+  buildProductResult,
+  buildRankResult,
+  buildSumResult,
+  buildTransposeResult,
+} from './matrix/matrixResults';
+
+const matrixA = createMatrixField('Matrix A', [
+  ['4', '7'],
+  ['2', '6'],
+]);
+const matrixB = createMatrixField('Matrix B', [
+  ['1', '2'],
+  ['3', '4'],
+]);
+const notation = createChoiceField({
+  label: 'Show result as',
+  options: [
+    { value: 'fractions', label: 'Fractions' },
+    { value: 'decimals', label: 'Decimals' },
+  ],
+});
+
+const unaryFields = { matrixA, notation };
+const binaryFields = { matrixA, matrixB, notation };
+
+const modes = [
+  createMode({
+    id: 'determinant',
+    label: 'Determinant',
+    fields: unaryFields,
+    buildResult: buildDeterminantResult,
+  }),
+  createMode({
+    id: 'inverse',
+    label: 'Inverse',
+    fields: unaryFields,
+    buildResult: buildInverseResult,
+  }),
+  createMode({
+    id: 'transpose',
+    label: 'Transpose',
+    fields: unaryFields,
+    buildResult: buildTransposeResult,
+  }),
+  createMode({ id: 'add', label: 'Add', fields: binaryFields, buildResult: buildSumResult }),
+  createMode({
+    id: 'subtract',
+    label: 'Subtract',
+    fields: binaryFields,
+    buildResult: buildDifferenceResult,
+  }),
+  createMode({
+    id: 'multiply',
+    label: 'Multiply',
+    fields: binaryFields,
+    buildResult: buildProductResult,
+  }),
+  createMode({ id: 'rank', label: 'Rank', fields: { matrixA }, buildResult: buildRankResult }),
+  createMode({
+    id: 'rref',
+    label: 'Row reduce',
+    fields: unaryFields,
+    buildResult: buildEchelonResult,
+  }),
+];
+
+export default function MatrixScreen({ tool }: ToolScreenProps) {
+  return <ToolForm tool={tool} modes={modes} />;
+}

@@ -1,0 +1,31 @@
+import { AppText } from '@/components/AppText';
+import { PickerButton } from '@/components/PickerButton';
+import { createRange } from '@/lib/createRange';
+import { MAX_DIMENSION } from '@/lib/matrix/matrixInput';
+import { formatCount } from '@/lib/text/formatCount';
+
+type DimensionPickerProps = {
+  matrixLabel: string;
+  dimension: 'row' | 'column';
+  count: number;
+  onChange: (count: number) => void;
+};
+
+export function DimensionPicker({ matrixLabel, dimension, count, onChange }: DimensionPickerProps) {
+  const options = createRange(MAX_DIMENSION, 1).map((optionCount) => ({
+    value: String(optionCount),
+    label: formatCount(optionCount, dimension),
+  }));
+  return (
+    <PickerButton
+      label={`${matrixLabel} ${dimension}s`}
+      options={options}
+      value={String(count)}
+      onChange={(value) => onChange(Number(value))}
+    >
+      <AppText variant="strong" color="primary">
+        {formatCount(count, dimension)}
+      </AppText>
+    </PickerButton>
+  );
+}

@@ -1,0 +1,45 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ON_GRADIENT, SPACING } from '@/constants/theme';
+import type { Matrix } from '@/lib/matrix/matrix';
+
+const MAX_LARGE_TEXT_DIMENSION = 3;
+
+/** A matrix in brackets for the result panel. It scrolls sideways when it is wider than the panel. */
+export function ResultMatrix({ cells }: { cells: Matrix<string> }) {
+  const isLarge = Math.max(cells.length, cells[0].length) <= MAX_LARGE_TEXT_DIMENSION;
+  return (
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      indicatorStyle="white"
+      contentContainerStyle={styles.matrix}
+    >
+      <View style={[styles.bracket, styles.leftBracket]} />
+      {cells[0].map((_, columnIndex) => (
+        <View key={columnIndex} style={styles.column}>
+          {cells.map((row, rowIndex) => (
+            <AppText key={rowIndex} variant={isLarge ? 'title' : 'strong'} color="onGradient">
+              {row[columnIndex]}
+            </AppText>
+          ))}
+        </View>
+      ))}
+      <View style={[styles.bracket, styles.rightBracket]} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  matrix: { paddingVertical: SPACING.sm },
+  column: {
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  bracket: { width: SPACING.sm, borderWidth: 2, borderColor: ON_GRADIENT.text },
+  leftBracket: { borderRightWidth: 0 },
+  rightBracket: { borderLeftWidth: 0 },
+});
