@@ -1,0 +1,11 @@
+import { ToolForm } from '@/components/form/ToolForm';
+import type { ToolScreenProps } from '@/lib/catalog/tool';
+
+import { binomialMode, poissonMode } from './probability/discreteModes';
+import { inverseNormalMode, normalMode } from './probability/normalModes';
+
+const modes = [normalMode, binomialMode, poissonMode, inverseNormalMode];
+
+export default function ProbabilityScreen({ tool }: ToolScreenProps) {
+  return <ToolForm tool={tool} modes={modes} />;
+}
