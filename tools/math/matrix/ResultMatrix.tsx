@@ -14,6 +14,7 @@ export function ResultMatrix({ cells }: { cells: Matrix<string> }) {
       horizontal
       persistentScrollbar
       indicatorStyle="white"
+      style={styles.scrollView}
       contentContainerStyle={styles.matrix}
     >
       <View style={[styles.bracket, styles.leftBracket]} />
@@ -32,7 +33,9 @@ export function ResultMatrix({ cells }: { cells: Matrix<string> }) {
 }
 
 const styles = StyleSheet.create({
-  matrix: { paddingVertical: SPACING.sm },
+  // A number clipped inside the panel's padding would look complete, so it scrolls to the edges.
+  scrollView: { marginHorizontal: -SPACING.lg },
+  matrix: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   column: {
     alignItems: 'flex-end',
     gap: SPACING.xs,

@@ -159,8 +159,9 @@ export function buildEchelonResult(
 ): ToolResult {
   const { reducedMatrix, operations } = reduceRowsWithinLimit(matrixA);
   return {
-    ...buildPrimaryMatrix('Reduced row echelon form', reducedMatrix, notation, formatter),
-    formula: 'Each nonzero row starts with a 1, the only nonzero entry of its column',
+    ...buildPrimaryMatrix('Reduced form (RREF)', reducedMatrix, notation, formatter),
+    formula:
+      'Reduced row echelon form: each nonzero row starts with a 1, the only nonzero entry of its column',
     steps: describeOperations(operations, formatter),
   };
 }
