@@ -1,3 +1,4 @@
+import { CalculationError } from '@/lib/CalculationError';
 import { addWithoutResidue, Decimal, subtractWithoutResidue } from '@/lib/number/decimal';
 
 import type { AngleUnit } from './angleUnit';
@@ -23,11 +24,16 @@ const BINARY_OPERATIONS: Record<BinaryOperator, (left: Decimal, right: Decimal) 
   '^': calculateCachedPower,
 };
 
-function evaluateBinaryNode({ operator, left, right }: BinaryNode, angleUnit: AngleUnit): Decimal {
+/** Whether `node` has the form `a+b%` or `a-b%`, which takes b percent of a. */
+export function isPercentOfLeft({ operator, right }: BinaryNode): boolean {
+  return right.kind === 'percent' && (operator === '+' || operator === '-');
+}
+
+function evaluateBinaryNode(node: BinaryNode, angleUnit: AngleUnit): Decimal {
+  const { operator, left, right } = node;
   const leftValue = evaluateTree(left, angleUnit);
   const rightValue = evaluateTree(right, angleUnit);
-  const isPercentOfLeft = right.kind === 'percent' && (operator === '+' || operator === '-');
-  const operand = isPercentOfLeft ? leftValue.times(rightValue) : rightValue;
+  const operand = isPercentOfLeft(node) ? leftValue.times(rightValue) : rightValue;
   return BINARY_OPERATIONS[operator](leftValue, operand);
 }
 
@@ -38,6 +44,9 @@ function evaluateNode(node: ExpressionNode, angleUnit: AngleUnit): Decimal {
       return node.value.precision() > Decimal.precision
         ? node.value.toSignificantDigits()
         : node.value;
+    case 'variable':
+      // A variable has no value until the caller substitutes a number node for it.
+      throw new CalculationError('invalid-input');
     case 'group':
       return evaluateTree(node.operand, angleUnit);
     case 'negation':

@@ -6,7 +6,7 @@
  *   unary   = ("+" | "-") unary | power
  *   power   = postfix ("^" unary)?
  *   postfix = operand ("!" | "%")*
- *   operand = number | value | constant | function group | "(" group
+ *   operand = number | value | constant | variable | function group | "(" group
  *   group   = sum (")" | end of input)
  */
 import { CalculationError } from '@/lib/CalculationError';
@@ -34,6 +34,7 @@ export type BinaryNode = {
 
 export type ExpressionNode =
   | { kind: 'number'; value: Decimal }
+  | { kind: 'variable' }
   | { kind: 'group' | 'negation' | 'factorial' | 'percent'; operand: ExpressionNode }
   | { kind: 'function'; name: FunctionName; argument: ExpressionNode }
   | BinaryNode;
@@ -46,6 +47,7 @@ const OPERAND_START_KINDS = new Set<TokenKind>([
   'number',
   'value',
   'constant',
+  'variable',
   'function',
   'open-parenthesis',
 ]);
@@ -129,6 +131,8 @@ function parseOperand(stream: TokenStream): ExpressionNode {
       return { kind: 'number', value: parseValueToken(text) };
     case 'constant':
       return { kind: 'number', value: text === 'π' ? PI : EULER_NUMBER };
+    case 'variable':
+      return { kind: 'variable' };
     case 'function':
       return {
         kind: 'function',
@@ -150,10 +154,13 @@ function parseGroup(stream: TokenStream): ExpressionNode {
   return sum;
 }
 
-/** Returns the syntax tree. Throws a CalculationError for a syntax error or an exceeded limit. */
-export function parseExpression(expression: string): ExpressionNode {
+/**
+ * Returns the syntax tree, in which the letter `variableName` is an operand.
+ * Throws a CalculationError for a syntax error or an exceeded limit.
+ */
+export function parseExpression(expression: string, variableName?: string): ExpressionNode {
   assertWithinLimits(expression);
-  const stream = { tokens: tokenizeExpression(expression), index: 0 };
+  const stream = { tokens: tokenizeExpression(expression, variableName), index: 0 };
   const tree = parseSum(stream);
   if (peekToken(stream)) throw new CalculationError('invalid-input');
   return tree;

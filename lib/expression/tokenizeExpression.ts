@@ -29,6 +29,8 @@ export type TokenKind =
   | 'value'
   /** `π` or `e`. */
   | 'constant'
+  /** The `x` of a graphed function. */
+  | 'variable'
   /** A function name with its opening parenthesis, such as `sin(`. */
   | 'function'
   /** `+`, `-`, `×`, `÷` or `^`. */
@@ -76,13 +78,14 @@ function getTokenKind(text: string): TokenKind {
 }
 
 /** Splits `expression` into tokens that cover it without gaps. Never throws. */
-export function tokenizeExpression(expression: string): Token[] {
+export function tokenizeExpression(expression: string, variableName?: string): Token[] {
   const texts = expression.replace(/−/g, '-').match(TOKEN_PATTERN) ?? [];
   let endIndex = 0;
   return texts.map((text) => {
     const startIndex = endIndex;
     endIndex += text.length;
-    return { kind: getTokenKind(text), text, startIndex, endIndex };
+    const kind = text === variableName ? 'variable' : getTokenKind(text);
+    return { kind, text, startIndex, endIndex };
   });
 }
 

@@ -5,7 +5,7 @@ import { enforceRange } from './range';
 
 /** Digits of a numerator and its denominator together. At 34, some fraction matches any number. */
 const MAX_FRACTION_DIGITS = 24;
-const MAX_FACTORIAL_OPERAND = 170;
+export const MAX_FACTORIAL_OPERAND = 170;
 
 export function calculateQuotient(dividend: Decimal, divisor: Decimal): Decimal {
   if (divisor.isZero()) throw new CalculationError('division-by-zero');

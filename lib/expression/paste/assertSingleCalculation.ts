@@ -71,18 +71,18 @@ function lacksLeftOperand(tokens: PastedToken[], index: number): boolean {
 }
 
 /** Throws an InputError that names the cause. Parentheses may be left open, as on the keypad. */
-export function assertSingleCalculation(tokens: PastedToken[]): void {
-  if (!tokens.some(isNumeric)) throw new InputError(PASTE_MESSAGES.noNumber);
+export function assertSingleCalculation(tokens: PastedToken[], messages = PASTE_MESSAGES): void {
+  if (!tokens.some(isNumeric)) throw new InputError(messages.noNumber);
 
   let depth = 0;
   tokens.forEach((token, index) => {
     depth += getDepthChange(token);
     if (isUnknownFunction(token, tokens[index + 1])) {
-      throw new InputError(PASTE_MESSAGES.describeUnknownFunction(token.source));
+      throw new InputError(messages.describeUnknownFunction(token.source));
     }
-    if (startsSeparateNumber(tokens, index)) throw new InputError(PASTE_MESSAGES.separateNumbers);
+    if (startsSeparateNumber(tokens, index)) throw new InputError(messages.separateNumbers);
     if (depth < 0 || lacksLeftOperand(tokens, index)) {
-      throw new InputError(PASTE_MESSAGES.describeUnexpectedText(token.source));
+      throw new InputError(messages.describeUnexpectedText(token.source));
     }
   });
 }

@@ -12,7 +12,7 @@ type ProseKind =
 
 export type PastedToken = {
   /** Unlike in a stored expression, a 'function' token does not include its parenthesis. */
-  kind: Exclude<TokenKind, 'value' | 'unknown'> | ProseKind;
+  kind: Exclude<TokenKind, 'value' | 'variable' | 'unknown'> | ProseKind;
   /** The characters that were pasted. */
   source: string;
   /** The same token in the syntax of a stored expression. */

@@ -4,14 +4,14 @@ import { splitMixedNumber, VULGAR_FRACTION_CHARACTERS } from '@/lib/number/mixed
 import { normalizeNumberLiteral } from '@/lib/number/numberLiteral';
 
 import { FUNCTION_NAMES, type FunctionName } from '../tokenizeExpression';
-import { PASTE_MESSAGES } from './pasteMessages';
+import type { SyntaxMessages } from './pasteMessages';
 import type { PastedToken } from './pastedToken';
 
-type TokenRule = {
+export type TokenRule = {
   kind: PastedToken['kind'];
   pattern: RegExp;
   /** Returns the match in the syntax of a stored expression, or null to try the next rule. */
-  convertSource: (source: string) => string | null;
+  convertSource: (source: string, messages: SyntaxMessages) => string | null;
 };
 
 const FUNCTION_ALIASES = new Map<string, FunctionName>([
@@ -47,9 +47,9 @@ const MATH_NAMES = `${NAME_SEQUENCE}(?:(?!${WORD_JOINER}?${LETTER})|${WORD_JOINE
 /** Includes compounds ("km/h"), a unit's exponent ("m^2") and an abbreviation's period ("Rs."). */
 const WORD = String.raw`(?!${MATH_NAMES})${LETTER}(?:${WORD_JOINER}?${LETTER}|[₀-₉]|${SUPERSCRIPT}|\^-?\d+)*(?:[.,](?=\d))?`;
 
-function convertNumber(source: string): string {
+function convertNumber(source: string, messages: SyntaxMessages): string {
   const plainText = normalizeNumberLiteral(source.replace(/ e/i, 'e'));
-  if (plainText === null) throw new InputError(PASTE_MESSAGES.invalidNumber);
+  if (plainText === null) throw new InputError(messages.invalidNumber);
   return plainText;
 }
 
@@ -74,12 +74,12 @@ function convertInverseFunction(source: string): string {
   return `a${source.toLowerCase().replace(/[^a-z]/g, '')}`;
 }
 
-function rejectFunction(source: string): never {
-  throw new InputError(PASTE_MESSAGES.describeUnknownFunction(source));
+function rejectFunction(source: string, messages: SyntaxMessages): never {
+  throw new InputError(messages.describeUnknownFunction(source));
 }
 
-function rejectSymbol(source: string): never {
-  throw new InputError(PASTE_MESSAGES.describeUnexpectedText(source));
+function rejectSymbol(source: string, messages: SyntaxMessages): never {
+  throw new InputError(messages.describeUnexpectedText(source));
 }
 
 function createRule(
@@ -115,4 +115,14 @@ export const TOKEN_RULES: readonly TokenRule[] = [
   createRule('delimiter', '[.,]+|[:;?…•。、\\s]'),
   // Leaving one of these out would change the value.
   createRule('operator', '[|±∓∞∜⌊⌋⌈⌉₀-₉⁺⁻⁽⁾ⁿ]', rejectSymbol),
+];
+
+/**
+ * The rules for a function of x. The variable stands wherever a constant can, and a word is a run
+ * of letters that does not split into known names, as "xsinx" does.
+ */
+export const VARIABLE_TOKEN_RULES: readonly TokenRule[] = [
+  createRule('word', `(?!(?:${FUNCTION_NAME}|pi|[πex])+(?!${LETTER}))${LETTER}+`),
+  createRule('constant', 'x', () => 'x'),
+  ...TOKEN_RULES.filter(({ kind }) => kind !== 'word'),
 ];
