@@ -1,0 +1,34 @@
+import type { Decimal } from '@/lib/number/decimal';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+
+import { MAX_ZERO_COUNT, type Zero } from './findZeros';
+import { getBounds, type Viewport } from './viewport';
+
+const MIN_DIGIT_COUNT = 6;
+
+/** A narrow view far from the origin gets more digits, so that its positions still differ. */
+function formatRange(start: number, end: number, span: number, formatter: NumberFormatter): string {
+  const extraDigitCount = Math.max(0, Math.floor(Math.log10(Math.abs(start) / span)) - 1);
+  return (start === end ? [start] : [start, end])
+    .map((value) => formatter.formatSignificant(value, MIN_DIGIT_COUNT + extraDigitCount))
+    .join(' to ');
+}
+
+export function formatZeros(zeros: Zero[], viewport: Viewport, formatter: NumberFormatter): string {
+  if (zeros.length === 0) return 'None found';
+  if (zeros.length > MAX_ZERO_COUNT) return `More than ${MAX_ZERO_COUNT}. Zoom in to list them.`;
+  return formatter.formatList(
+    zeros.map(({ startX, endX }) => formatRange(startX, endX, viewport.spanX, formatter)),
+  );
+}
+
+export function formatViewport(viewport: Viewport, formatter: NumberFormatter): string {
+  const { minX, maxX, minY, maxY } = getBounds(viewport);
+  const rangeX = formatRange(minX, maxX, viewport.spanX, formatter);
+  const rangeY = formatRange(minY, maxY, viewport.spanY, formatter);
+  return `x from ${rangeX} and y from ${rangeY}`;
+}
+
+export function formatFunctionValue(value: Decimal | null, formatter: NumberFormatter): string {
+  return value ? formatter.formatNumber(value) : '—';
+}
