@@ -1,0 +1,89 @@
+import Fraction from 'fraction.js';
+
+import { calculatePower } from '@/lib/expression/operations/arithmetic';
+import { calculateNaturalLogarithm } from '@/lib/expression/operations/logarithms';
+import { catchInputError, InputError } from '@/lib/InputError';
+import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
+import { convertToDecimal } from '@/lib/rational/fraction';
+
+const MAX_EXACT_POWER_DIGITS = 310;
+const MAX_SIMPLIFIED_RADICAND = 1e9;
+
+const LN_2 = Decimal.ln(2);
+const LN_10 = Decimal.ln(10);
+
+function assertRealPower(base: Decimal, exponent: Fraction): void {
+  if (base.isZero() && exponent.equals(0)) {
+    throw new InputError('0 to the power of 0 has no defined value', 'exponent');
+  }
+  if (base.isZero() && exponent.lt(0)) {
+    throw new InputError('A negative power of 0 divides by zero', 'exponent');
+  }
+  if (base.lessThan(0) && exponent.d % 2n === 0n) {
+    throw new InputError(
+      'A negative base needs a whole exponent or an odd denominator, as in 1/3',
+      'exponent',
+    );
+  }
+}
+
+/** The sign comes from the exact exponent, whose parity a decimal could lose. */
+export function calculateRealPower(base: Decimal, exponent: Fraction): Decimal {
+  assertRealPower(base, exponent);
+  const { value: magnitude, error: overflowError } = catchInputError(() =>
+    calculatePower(base.abs(), convertToDecimal(exponent)),
+  );
+  if (overflowError)
+    throw new InputError('The result is too large. The limit is 1E308.', 'exponent');
+  if (magnitude.isZero() && !base.isZero()) {
+    throw new InputError('The result is too close to 0. The limit is 1E−9999.', 'exponent');
+  }
+  const isNegative = base.lessThan(0) && exponent.n % 2n === 1n;
+  return dropGuardDigits(isNegative ? magnitude.negated() : magnitude);
+}
+
+/** Returns null for a fractional exponent, or a term of more than MAX_EXACT_POWER_DIGITS. */
+export function calculateExactPower(base: Fraction, exponent: Fraction): Fraction | null {
+  const largestTerm = Decimal.max(String(base.n), String(base.d), 2).toNumber();
+  const digitCount = Math.log10(largestTerm) * Math.abs(exponent.valueOf());
+  return exponent.d === 1n && digitCount < MAX_EXACT_POWER_DIGITS ? base.pow(exponent) : null;
+}
+
+export function calculateRoot(radicand: Decimal, degree: number): Decimal {
+  if (radicand.lessThan(0) && degree % 2 === 0) {
+    throw new InputError('An even root of a negative number is not a real number', 'radicand');
+  }
+  return calculateRealPower(radicand, new Fraction(1, degree));
+}
+
+/** Writes √72 as 6√2. Returns null when the root is an integer or no factor can be taken out. */
+export function simplifyRadical(radicand: Decimal, degree: number) {
+  if (!radicand.isInteger() || radicand.abs().greaterThan(MAX_SIMPLIFIED_RADICAND)) return null;
+  let coefficient = 1;
+  let remainingRadicand = radicand.abs().toNumber();
+  for (let factor = 2; factor ** degree <= remainingRadicand; factor += 1) {
+    while (remainingRadicand % factor ** degree === 0) {
+      remainingRadicand /= factor ** degree;
+      coefficient *= factor;
+    }
+  }
+  if (coefficient === 1 || remainingRadicand === 1) return null;
+  return { coefficient: coefficient * Decimal.sign(radicand), remainingRadicand };
+}
+
+/** Returns the logarithm of `argument` in `base`, and in the bases e, 10 and 2. */
+export function calculateLogarithms(argument: Decimal, base: Decimal) {
+  if (argument.lessThanOrEqualTo(0)) {
+    throw new InputError('Only a number above 0 has a logarithm', 'argument');
+  }
+  if (base.lessThanOrEqualTo(0)) throw new InputError('The base must be above 0', 'logarithmBase');
+  const baseLogarithm = calculateNaturalLogarithm(base);
+  if (baseLogarithm.isZero()) {
+    throw new InputError('The base cannot be 1, since every power of 1 is 1', 'logarithmBase');
+  }
+  const natural = calculateNaturalLogarithm(argument);
+  const [logarithm, common, binary] = [baseLogarithm, LN_10, LN_2].map((divisor) =>
+    dropGuardDigits(natural.dividedBy(divisor)),
+  );
+  return { logarithm, natural, common, binary };
+}
