@@ -1,0 +1,58 @@
+import Fraction from 'fraction.js';
+
+import { Decimal } from '@/lib/number/decimal';
+
+import { scaleToIntegers, type Polynomial } from './polynomial';
+import { calculateIntegerSquareRoot, type RealNumber } from './realNumber';
+
+const PRECISION_FACTOR = BigInt(`1${'0'.repeat(Decimal.precision)}`);
+
+/** Returns the least integer from `min` that satisfies the monotonic `predicate`, or `max`. */
+function bisectRange(min: bigint, max: bigint, predicate: (value: bigint) => boolean): bigint {
+  let low = min;
+  let high = max;
+  while (low < high) {
+    const middle = low + ((high - low) >> 1n);
+    if (predicate(middle)) high = middle;
+    else low = middle + 1n;
+  }
+  return low;
+}
+
+/**
+ * Returns the real roots of `cubic` in ascending order, by exact bisection over the multiples of
+ * 1 / denominator. The denominator of a rational root divides the leading integer coefficient, so
+ * every rational root is such a multiple, and no coefficient has to be factored.
+ */
+export function bisectCubic(cubic: Polynomial, realRootCount: 1 | 3): RealNumber[] {
+  const integers = scaleToIntegers(cubic);
+  // Cauchy's bound: a non-zero root has a magnitude between 1 / rootBound and rootBound / a.
+  const rootBound = integers.reduce((sum, value) => sum + (value < 0n ? -value : value), 0n);
+  const denominator = integers[0] * rootBound * PRECISION_FACTOR;
+  const limit = rootBound * rootBound * PRECISION_FACTOR;
+
+  // The cubic in y = x × denominator.
+  const a = integers[0];
+  const b = integers[1] * denominator;
+  const c = integers[2] * denominator * denominator;
+  const d = integers[3] * denominator * denominator * denominator;
+  const evaluateCubic = (y: bigint) => ((a * y + b) * y + c) * y + d;
+
+  function findRoot(min: bigint, max: bigint, slopeSign: bigint): RealNumber {
+    const numerator = bisectRange(min, max, (y) => slopeSign * evaluateCubic(y) >= 0n);
+    return evaluateCubic(numerator) === 0n
+      ? new Fraction(numerator, denominator)
+      : Decimal.div(numerator.toString(), denominator.toString());
+  }
+
+  if (realRootCount === 1) return [findRoot(-limit, limit, 1n)];
+
+  const criticalOffset = calculateIntegerSquareRoot(b * b - 3n * a * c);
+  const localMaximum = (-b - criticalOffset) / (3n * a);
+  const localMinimum = (-b + criticalOffset) / (3n * a);
+  return [
+    findRoot(-limit, localMaximum, 1n),
+    findRoot(localMaximum, localMinimum, -1n),
+    findRoot(localMinimum, limit, 1n),
+  ];
+}

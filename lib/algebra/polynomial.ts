@@ -1,0 +1,37 @@
+import Fraction from 'fraction.js';
+
+import type { RealNumber } from './realNumber';
+
+/** Coefficients from the highest power down to the constant. */
+export type Polynomial = readonly Fraction[];
+
+/** The conjugate roots `real ± imaginary × i`. `imaginary` is positive. */
+export type ComplexPair = { real: RealNumber; imaginary: RealNumber };
+
+export type Roots = {
+  /** In ascending order. A repeated root appears as often as its multiplicity. */
+  realRoots: RealNumber[];
+  complexPair?: ComplexPair;
+};
+
+export function dropLeadingZeros(polynomial: Polynomial): Polynomial {
+  const startIndex = polynomial.findIndex((coefficient) => !coefficient.equals(0));
+  return startIndex < 0 ? [new Fraction(0)] : polynomial.slice(startIndex);
+}
+
+export function evaluatePolynomial(polynomial: Polynomial, x: Fraction): Fraction {
+  return polynomial.reduce((value, coefficient) => value.mul(x).add(coefficient));
+}
+
+/** Returns the quotient of `polynomial` and (x − root). */
+export function deflatePolynomial(polynomial: Polynomial, root: Fraction): Polynomial {
+  return polynomial
+    .slice(0, -1)
+    .map((_, index) => evaluatePolynomial(polynomial.slice(0, index + 1), root));
+}
+
+/** Returns the smallest integer coefficients that have the same roots. The first is positive. */
+export function scaleToIntegers(polynomial: Polynomial): bigint[] {
+  const divisor = polynomial.reduce((left, right) => left.gcd(right)).mul(polynomial[0].s);
+  return polynomial.map((coefficient) => coefficient.div(divisor)).map(({ s, n }) => s * n);
+}

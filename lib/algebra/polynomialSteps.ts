@@ -1,0 +1,104 @@
+import Fraction from 'fraction.js';
+
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
+import { formatOperand } from '@/lib/text/mathNotation';
+
+import { formatPolynomial } from './formatPolynomial';
+import { formatRadicalRoots } from './formatRadicalRoots';
+import { describeRoots, formatReal, formatRoots } from './formatRoots';
+import { deflatePolynomial } from './polynomial';
+import { calculateSquareRoot, isRational } from './realNumber';
+import { calculateCubicDiscriminant } from './solveCubic';
+import { solvePolynomial, type PolynomialSolution } from './solvePolynomial';
+import { calculateQuadraticDiscriminant } from './solveQuadratic';
+import { formatTerm } from './formatTerms';
+
+function describeDiscriminant(discriminant: Fraction, solution: PolynomialSolution): string {
+  const signName = ['negative', 'zero', 'positive'][discriminant.compare(0) + 1];
+  return `D is ${signName}, so the equation has ${describeRoots(solution)}`;
+}
+
+function buildConstantSteps(
+  { polynomial }: PolynomialSolution,
+  formatter: NumberFormatter,
+): string[] {
+  const truthValue = polynomial[0].equals(0) ? 'true' : 'false';
+  return [`${formatPolynomial(polynomial, formatter)} = 0 is ${truthValue} for every x`];
+}
+
+function buildLinearSteps(solution: PolynomialSolution, formatter: NumberFormatter): string[] {
+  const [a, b] = solution.polynomial;
+  const [divisor, rightSide] = [a, b.neg()].map((value) =>
+    formatDecimalOrFraction(value, formatter),
+  );
+  return [
+    `Move the constant to the right:\n${formatPolynomial([a, new Fraction(0)], formatter)} = ${rightSide}`,
+    `Divide both sides by ${divisor}:\nx = ${rightSide} ÷ ${formatOperand(divisor)} = ${formatRoots(solution, formatter)}`,
+  ];
+}
+
+function buildQuadraticSteps(solution: PolynomialSolution, formatter: NumberFormatter): string[] {
+  const formatValue = (value: Fraction) => formatDecimalOrFraction(value, formatter);
+  const formatFactor = (value: Fraction) => formatOperand(formatValue(value));
+  const [a, b, c] = solution.polynomial;
+  const formatQuotient = (term: string) =>
+    `(${formatValue(b.neg())} ± ${term}) ÷ ${formatFactor(a.mul(2))}`;
+
+  const discriminant = calculateQuadraticDiscriminant(solution.polynomial);
+  const squareRoot = calculateSquareRoot(discriminant.abs());
+  const simplifiedText = isRational(squareRoot)
+    ? formatQuotient(formatTerm(formatValue(squareRoot), solution.complexPair ? 'i' : ''))
+    : formatRadicalRoots(solution.polynomial, formatter);
+
+  return [
+    `D = ${formatFactor(b)}² − 4 × ${formatFactor(a)} × ${formatFactor(c)} = ${formatValue(discriminant)}`,
+    describeDiscriminant(discriminant, solution),
+    `x = ${formatQuotient(`√${formatFactor(discriminant)}`)}`,
+    ...(simplifiedText ? [`x = ${simplifiedText}`] : []),
+    `x = ${formatRoots(solution, formatter)}`,
+  ];
+}
+
+function buildCubicSteps(solution: PolynomialSolution, formatter: NumberFormatter): string[] {
+  const discriminant = calculateCubicDiscriminant(solution.polynomial);
+  const discriminantSteps = [
+    `D = ${formatReal(discriminant, formatter)}`,
+    describeDiscriminant(discriminant, solution),
+  ];
+
+  const rationalRoot = solution.realRoots.find(isRational);
+  if (!rationalRoot) {
+    return [
+      ...discriminantSteps,
+      'No root is rational. Find each real root by repeatedly halving an interval in which the sign changes',
+      ...(solution.complexPair
+        ? ['The complex roots follow from D and from the sum of all three roots, −b ÷ a']
+        : []),
+      `x = ${formatRoots(solution, formatter)}`,
+    ];
+  }
+
+  const divisor = formatPolynomial([new Fraction(1), rationalRoot.neg()], formatter);
+  const quadratic = deflatePolynomial(solution.polynomial, rationalRoot);
+  return [
+    ...discriminantSteps,
+    `x = ${formatReal(rationalRoot, formatter)} is a root. Divide by ${divisor} and solve what is left:\n${formatPolynomial(quadratic, formatter)} = 0`,
+    ...buildQuadraticSteps(solvePolynomial(quadratic), formatter),
+    `All roots: ${formatRoots(solution, formatter)}`,
+  ];
+}
+
+const STEP_BUILDERS_BY_DEGREE = [
+  buildConstantSteps,
+  buildLinearSteps,
+  buildQuadraticSteps,
+  buildCubicSteps,
+];
+
+export function buildPolynomialSteps(
+  solution: PolynomialSolution,
+  formatter: NumberFormatter,
+): string[] {
+  return STEP_BUILDERS_BY_DEGREE[solution.degree](solution, formatter);
+}
