@@ -1,0 +1,39 @@
+import type { ToolResult } from '@/components/results/toolResult';
+import type { Complex } from '@/lib/complex/complex';
+import { formatAngle, formatComplex, formatPolar } from '@/lib/complex/formatComplex';
+import { convertToPolar, type PolarAngleUnit } from '@/lib/complex/polar';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+
+import { ArgandDiagram } from './ArgandDiagram';
+
+type Calculation = Pick<ToolResult, 'formula' | 'steps' | 'explanation'> & {
+  label: string;
+  value: Complex;
+  operands: readonly Complex[];
+  angleUnit: PolarAngleUnit;
+};
+
+/** Shows one complex number in both forms, and draws it with its operands. */
+export function buildComplexResult(
+  { label, value, operands, angleUnit, ...method }: Calculation,
+  formatter: NumberFormatter,
+): ToolResult {
+  const polar = convertToPolar(value);
+  return {
+    ...method,
+    primary: { label, value: formatComplex(value, formatter) },
+    tiles: [{ label: 'Polar form', value: formatPolar(polar, angleUnit, formatter) }],
+    details: [
+      { label: 'Real part', value: formatter.formatNumber(value.real) },
+      { label: 'Imaginary part', value: formatter.formatNumber(value.imaginary) },
+      { label: 'Modulus', value: formatter.formatNumber(polar.modulus) },
+      {
+        label: 'Argument',
+        value: polar.modulus.isZero()
+          ? 'None'
+          : formatAngle(polar.angleDegrees, angleUnit, formatter),
+      },
+    ],
+    content: <ArgandDiagram operands={operands} resultLabel={label} results={[value]} />,
+  };
+}
