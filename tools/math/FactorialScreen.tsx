@@ -1,0 +1,48 @@
+import type { FieldValues } from '@/components/form/field';
+import { createIntegerField } from '@/components/form/fields/numberFields';
+import { ToolForm } from '@/components/form/ToolForm';
+import type { ToolResult } from '@/components/results/toolResult';
+import type { ToolScreenProps } from '@/lib/catalog/tool';
+import {
+  countFactorialTrailingZeros,
+  factorizeFactorial,
+  MAX_ITEM_COUNT,
+} from '@/lib/combinatorics/counting';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+
+import { buildCountResult } from './combinatorics/buildCountResult';
+import { formatFallingProduct } from './combinatorics/formatFallingProduct';
+
+const fields = {
+  value: createIntegerField({
+    label: 'n',
+    initialValue: '20',
+    min: 0,
+    max: MAX_ITEM_COUNT,
+    presets: ['10', '20', '52', '100', '1000'],
+  }),
+};
+
+function buildFactorialResult(
+  { value }: FieldValues<typeof fields>,
+  formatter: NumberFormatter,
+): ToolResult {
+  const { formatInteger } = formatter;
+  const label = `${formatInteger(value)}!`;
+  const result = buildCountResult(label, factorizeFactorial(value), formatter);
+  return {
+    ...result,
+    tiles: [
+      ...result.tiles,
+      { label: 'Trailing zeros', value: formatInteger(countFactorialTrailingZeros(value)) },
+    ],
+    formula: 'n! = n × (n − 1) × … × 2 × 1',
+    steps: [`${label} = ${formatFallingProduct(value, value, formatter)}`],
+    explanation:
+      'n! is the number of ways to put n items in order; 0! is 1 by definition. It ends in one zero for each factor 5 that it contains.',
+  };
+}
+
+export default function FactorialScreen({ tool }: ToolScreenProps) {
+  return <ToolForm tool={tool} fields={fields} buildResult={buildFactorialResult} />;
+}

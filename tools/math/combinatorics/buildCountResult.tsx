@@ -1,0 +1,27 @@
+import type { ResultItem, ToolResult } from '@/components/results/toolResult';
+import { estimateProduct } from '@/lib/combinatorics/product';
+import type { Factorization } from '@/lib/integers/factorization';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+
+import { ExactDigitsCard } from './ExactDigitsCard';
+
+export type CountResult = Pick<ToolResult, 'primary' | 'caption' | 'content'> & {
+  tiles: ResultItem[];
+};
+
+/** `label` must identify the count, as "52!" does: a new label restarts the exact calculation. */
+export function buildCountResult(
+  label: string,
+  factorization: Factorization,
+  { formatInteger, formatNumber }: NumberFormatter,
+): CountResult {
+  const { value, isExact, digitCount } = estimateProduct(factorization);
+  const tiles = [{ label: 'Digits', value: formatInteger(digitCount) }];
+  if (isExact) return { primary: { label, value: formatInteger(value) }, tiles };
+  return {
+    primary: { label, value: formatNumber(value) },
+    caption: 'Rounded. The exact value is below.',
+    tiles,
+    content: <ExactDigitsCard key={label} factorization={factorization} />,
+  };
+}

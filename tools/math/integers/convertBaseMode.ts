@@ -1,0 +1,71 @@
+import { createIntegerField } from '@/components/form/fields/numberFields';
+import { createMode } from '@/components/form/toolMode';
+import type { ResultItem } from '@/components/results/toolResult';
+import { getAbsoluteValue } from '@/lib/integers/gcd';
+import { formatInRadix, MAX_RADIX } from '@/lib/integers/radix';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
+import { formatSuperscript } from '@/lib/text/mathNotation';
+import { truncateText } from '@/lib/text/truncateText';
+
+import { createRadixItem } from './createRadixItem';
+import { createRadixField, parseRadixField } from './radixField';
+
+const COMMON_RADIXES = [2, 8, 10, 16];
+const RADIX_OPTIONS = { min: 2, max: MAX_RADIX, presets: COMMON_RADIXES.map(String) };
+
+/** A sign and 64 digits in groups of four. A longer value would push the inputs off the screen. */
+const MAX_PANEL_VALUE_LENGTH = 80;
+const MAX_EXPANDED_DIGITS = 16;
+
+function fitsPanel({ value }: ResultItem): boolean {
+  return value.length <= MAX_PANEL_VALUE_LENGTH;
+}
+
+/** Returns a step such as "FF in base 16 = 15 × 16¹ + 15 × 16⁰ = 255", or none for a long number. */
+function buildExpansionSteps(
+  magnitude: bigint,
+  radix: number,
+  { formatInteger }: NumberFormatter,
+): string[] {
+  const digits = formatInRadix(magnitude, radix);
+  if (radix === 10 || digits.length > MAX_EXPANDED_DIGITS) return [];
+  const terms = Array.from(digits).map(
+    (digit, index) =>
+      `${parseInt(digit, radix)} × ${radix}${formatSuperscript(digits.length - 1 - index)}`,
+  );
+  return [`${digits} in base ${radix} = ${terms.join(' + ')} = ${formatInteger(magnitude)}`];
+}
+
+export const convertBaseMode = createMode({
+  id: 'convert',
+  label: 'Convert',
+  fields: {
+    numberText: createRadixField('Number', '255'),
+    sourceRadix: createIntegerField({ ...RADIX_OPTIONS, label: 'From base', initialValue: '10' }),
+    targetRadix: createIntegerField({ ...RADIX_OPTIONS, label: 'To base', initialValue: '16' }),
+  },
+  buildResult({ numberText, sourceRadix, targetRadix }, formatter) {
+    const { value, radix } = parseRadixField('numberText', numberText, sourceRadix, formatter);
+    const items = [...new Set([targetRadix, ...COMMON_RADIXES])]
+      .filter((itemRadix) => itemRadix === targetRadix || itemRadix !== radix)
+      .map((itemRadix) => createRadixItem(formatInRadix(value, itemRadix), itemRadix, formatter));
+    const [target, ...otherItems] = items;
+    const tiles = items.every(fitsPanel) ? otherItems.slice(0, 3) : [];
+    const primary = fitsPanel(target)
+      ? target
+      : { ...target, label: `${target.label}, first digits`, value: truncateText(target.value) };
+
+    return {
+      primary,
+      caption: radix === sourceRadix ? undefined : `Read as base ${radix}, because of its prefix`,
+      tiles,
+      details: items.filter((item) => item !== primary && !tiles.includes(item)),
+      formula: 'Value = sum of digit × baseⁿ',
+      steps: [...new Set([radix, targetRadix])].flatMap((stepRadix) =>
+        buildExpansionSteps(getAbsoluteValue(value), stepRadix, formatter),
+      ),
+      explanation:
+        'n counts the digits from the right, starting at 0. The letters A to Z stand for 10 to 35. A number can start with 0b (binary), 0o (octal) or 0x (hexadecimal).',
+    };
+  },
+});
