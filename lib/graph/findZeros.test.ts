@@ -93,6 +93,10 @@ it.each(['e^(-x^2)', 'e^(-1/x^2)', 'e^(10x)', 'x^2+1e-20', 'tanh(x)-1'])(
   },
 );
 
+it('takes no pole far from the origin for a zero', () => {
+  expect(listZeros('1/cos(100x)', 6000)).toBe('None found');
+});
+
 it('does not list more than 12 zeros', () => {
   expect(listZeros('sin(10x)')).toBe('More than 12. Zoom in to list them.');
 });

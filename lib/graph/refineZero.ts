@@ -55,6 +55,7 @@ export function refineZero(evaluate: FloatFunction, candidateX: number): number 
   }
 
   const domainEdge = [start, end].find(({ outsideX }) => Number.isNaN(evaluate(outsideX)));
+  if (domainEdge && evaluate(domainEdge.insideX) !== 0) return null;
   const estimateX = domainEdge ? roundEdge(domainEdge.insideX) : (start.insideX + end.insideX) / 2;
   const roundedX = roundPosition(estimateX);
   const zeroX = roundedX >= start.insideX && roundedX <= end.insideX ? roundedX : estimateX;

@@ -86,9 +86,9 @@ it('reads and shows numbers in the comma format', async () => {
 });
 
 it('keeps a function across a restart', async () => {
-  await renderGraph();
+  const { storage } = await renderTool('function-graph');
   fillFields({ 'h(x)': 'y = 0.5x' });
-  await restartApp({ route: '/tools/function-graph' });
+  await restartApp({ route: '/tools/function-graph', storage });
   await flushPendingWork();
   expect(screen.getByLabelText('h(x)')).toHaveDisplayValue('y = 0.5x');
 });
