@@ -65,8 +65,8 @@ function buildStatisticsResult(
       { label: 'Sum', value: formatExact(summary.sum) },
     ],
     details: [
-      { label: 'Sample deviation s', value: formatSampleValue(sample?.standardDeviation) },
-      { label: 'Population deviation σ', value: formatNumber(population.standardDeviation) },
+      { label: 'Sample std. dev. s', value: formatSampleValue(sample?.standardDeviation) },
+      { label: 'Population std. dev. σ', value: formatNumber(population.standardDeviation) },
       { label: 'Sample variance s²', value: formatSampleValue(sample?.variance) },
       { label: 'Population variance σ²', value: formatNumber(population.variance) },
       buildModeItem(summary, formatter),

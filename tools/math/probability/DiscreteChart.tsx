@@ -1,7 +1,8 @@
 import { BarChart } from '@/components/charts/BarChart';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import type { DiscreteDistribution } from '@/lib/probability/discreteDistributions';
-import { createProbability, formatProbability } from '@/lib/probability/probability';
+import { calculateComparisons } from '@/lib/probability/discreteProbability';
+import { formatProbability } from '@/lib/probability/probability';
 import { sampleMasses } from '@/lib/probability/sampleMasses';
 
 import type { CountEvent } from './countEvent';
@@ -17,7 +18,7 @@ export function DiscreteChart({ distribution, event, xLabel }: DiscreteChartProp
 
   function formatReadout(barIndex: number): string {
     const { count } = samples[barIndex];
-    const probability = createProbability(distribution.calculateMass(count));
+    const probability = calculateComparisons(distribution, count).exactly;
     return `P(X = ${formatInteger(count)}) = ${formatProbability(probability, formatter)}`;
   }
 

@@ -12,6 +12,7 @@ import {
 } from '@/lib/probability/discreteDistributions';
 import { formatProbability } from '@/lib/probability/probability';
 import { convertToDecimal } from '@/lib/rational/fraction';
+import { formatSuperscript } from '@/lib/text/mathNotation';
 
 import { createEventFields, evaluateEvent, type EventValues } from './countEvent';
 import { DiscreteChart } from './DiscreteChart';
@@ -47,10 +48,16 @@ const poissonFields = {
   ...createEventFields('Events k'),
 };
 
+type CountModel = {
+  distribution: DiscreteDistribution;
+  xLabel: string;
+  /** Returns the formula for P(X = count) with the user's numbers. */
+  formatMassFormula: (count: number) => string;
+};
+
 function buildEventResult(
-  distribution: DiscreteDistribution,
+  { distribution, xLabel, formatMassFormula }: CountModel,
   values: EventValues,
-  xLabel: string,
   formatter: NumberFormatter,
 ): Omit<ToolResult, 'formula'> {
   const event = evaluateEvent(distribution, values, formatter);
@@ -63,6 +70,10 @@ function buildEventResult(
     ],
     details: event.relatedItems,
     content: <DiscreteChart distribution={distribution} event={event} xLabel={xLabel} />,
+    steps:
+      values.count === null
+        ? undefined
+        : [`P(X = ${formatter.formatInteger(values.count)}) = ${formatMassFormula(values.count)}`],
   };
 }
 
@@ -79,14 +90,21 @@ function buildBinomialResult(
       );
     }
   }
+  const { formatInteger, formatList, formatNumber } = formatter;
+  const probabilityText = formatNumber(successProbability);
+  const model: CountModel = {
+    distribution: createBinomial(trialCount, successProbability),
+    xLabel: 'Successes',
+    formatMassFormula: (count) =>
+      [
+        `C(${formatList([trialCount, count].map(formatInteger))})`,
+        probabilityText + formatSuperscript(count),
+        `(1 − ${probabilityText})${formatSuperscript(trialCount - count)}`,
+      ].join(' × '),
+  };
   return {
-    ...buildEventResult(
-      createBinomial(trialCount, successProbability),
-      values,
-      'Successes',
-      formatter,
-    ),
-    formula: 'P(X = k) = C(n, k) × p^k × (1 − p)^(n − k)',
+    ...buildEventResult(model, values, formatter),
+    formula: 'P(X = k) = C(n, k) × p^k × (1 − p)^(n − k)\nP(X ≤ k) = P(X = 0) + … + P(X = k)',
     explanation:
       'X counts the successes in n independent trials that each succeed with probability p, which can be a fraction such as 1/6. “At most”, “At least” and “Between” include their limits.',
   };
@@ -96,9 +114,16 @@ function buildPoissonResult(
   values: FieldValues<typeof poissonFields>,
   formatter: NumberFormatter,
 ): ToolResult {
+  const rateText = formatter.formatExact(values.rate);
+  const model: CountModel = {
+    distribution: createPoisson(values.rate),
+    xLabel: 'Events',
+    formatMassFormula: (count) =>
+      `${rateText}${formatSuperscript(count)} × e^(−${rateText}) ÷ ${formatter.formatInteger(count)}!`,
+  };
   return {
-    ...buildEventResult(createPoisson(values.rate), values, 'Events', formatter),
-    formula: 'P(X = k) = λ^k × e^(−λ) ÷ k!',
+    ...buildEventResult(model, values, formatter),
+    formula: 'P(X = k) = λ^k × e^(−λ) ÷ k!\nP(X ≤ k) = P(X = 0) + … + P(X = k)',
     explanation:
       'X counts independent events in an interval that has λ of them on average. “At most”, “At least” and “Between” include their limits.',
   };

@@ -34,7 +34,7 @@ const regionField = createChoiceField({
 const distributionFields = {
   mean: createNumberField({ label: 'Mean μ', initialValue: '0', width: 'half' }),
   standardDeviation: createNumberField({
-    label: 'Deviation σ',
+    label: 'Std deviation σ',
     initialValue: '1',
     greaterThan: 0,
     width: 'half',
@@ -144,7 +144,7 @@ function buildInverseResult(
       label: region === 'between' ? 'Middle range' : 'Cutoff x',
       value: boundTexts.join(' to '),
     },
-    caption: `${eventLabel} = ${formatExact(probability)}`,
+    caption: `${formatExact(probability.times(100))}% of values lie ${region === 'between' ? 'inside' : region} it`,
     tiles: [{ label: 'z-score', value: formatList(zScores.map((z) => formatNumber(z))) }],
     content: (
       <NormalChart

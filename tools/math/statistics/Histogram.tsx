@@ -13,11 +13,11 @@ export function Histogram({ bins }: { bins: readonly Bin[] }) {
       <BarChart
         title="Histogram"
         summary={`Histogram. ${bins.map(describeBin).join('. ')}`}
-        barLabels={bins.map(({ start, end }) => `${formatExact(start)} to <${formatExact(end)}`)}
+        barLabels={bins.map(({ start }) => formatExact(start))}
         series={[
           { label: 'Number of values', accent: 'teal', values: bins.map(({ count }) => count) },
         ]}
-        xLabel="Value"
+        xLabel="Value at which each bar starts"
         formatReadout={(binIndex) => describeBin(bins[binIndex])}
       />
       <TableCard
