@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 
 import { calculatePower } from '@/lib/expression/operations/arithmetic';
 import { calculateNaturalLogarithm } from '@/lib/expression/operations/logarithms';
+import { getCachedResult } from '@/lib/expression/resultCache';
 import { catchInputError, InputError } from '@/lib/InputError';
 import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
 import { convertToDecimal } from '@/lib/rational/fraction';
@@ -71,17 +72,24 @@ export function simplifyRadical(radicand: Decimal, degree: number) {
   return { coefficient: coefficient * Decimal.sign(radicand), remainingRadicand };
 }
 
+/** A key press changes one of the two operands, and each logarithm takes 10 ms on Hermes. */
+function getCachedLogarithm(value: Decimal): Decimal {
+  return getCachedResult(`natural logarithm ${value.toString()}`, () =>
+    calculateNaturalLogarithm(value),
+  );
+}
+
 /** Returns the logarithm of `argument` in `base`, and in the bases e, 10 and 2. */
 export function calculateLogarithms(argument: Decimal, base: Decimal) {
   if (argument.lessThanOrEqualTo(0)) {
     throw new InputError('Only a number above 0 has a logarithm', 'argument');
   }
   if (base.lessThanOrEqualTo(0)) throw new InputError('The base must be above 0', 'logarithmBase');
-  const baseLogarithm = calculateNaturalLogarithm(base);
+  const baseLogarithm = getCachedLogarithm(base);
   if (baseLogarithm.isZero()) {
     throw new InputError('The base cannot be 1, since every power of 1 is 1', 'logarithmBase');
   }
-  const natural = calculateNaturalLogarithm(argument);
+  const natural = getCachedLogarithm(argument);
   const [logarithm, common, binary] = [baseLogarithm, LN_10, LN_2].map((divisor) =>
     dropGuardDigits(natural.dividedBy(divisor)),
   );

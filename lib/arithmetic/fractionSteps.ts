@@ -3,7 +3,6 @@ import Fraction from 'fraction.js';
 import { InputError } from '@/lib/InputError';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatDecimalOrFraction, formatFraction } from '@/lib/rational/formatFraction';
-import { formatOperand } from '@/lib/text/mathNotation';
 
 import {
   formatMixedNumber,

@@ -30,7 +30,7 @@ it('rejects a ratio of zeros', () => {
 it('clears decimals before it divides by the GCD', () => {
   expect(describeSimplifySteps(parseRatio('1.5:2.25'), formatter)).toEqual([
     'Multiply each term by 4:\n1.5 : 2.25 = 6 : 9',
-    'Find the greatest common divisor:\nGCD(6, 9) = 3',
+    'Find the greatest common divisor:\nGCD of 6 and 9 = 3',
     'Divide each term by 3:\n6 : 9 = 2 : 3',
   ]);
 });

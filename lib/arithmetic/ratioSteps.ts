@@ -50,11 +50,11 @@ export function describeFactorStep(
 
 export function describeSimplifySteps(ratio: Ratio, formatter: NumberFormatter): string[] {
   const { multiplier, integerRatio, divisor } = simplifyRatio(ratio);
-  const termList = formatter.formatList(integerRatio.map((term) => formatTerm(term, formatter)));
+  const termList = integerRatio.map((term) => formatTerm(term, formatter)).join(' and ');
   const divisorText = formatTerm(divisor, formatter);
   return [
     ...(multiplier.equals(1) ? [] : [describeScaleStep(ratio, multiplier, formatter)]),
-    `Find the greatest common divisor:\nGCD(${termList}) = ${divisorText}`,
+    `Find the greatest common divisor:\nGCD of ${termList} = ${divisorText}`,
     divisor.equals(1)
       ? `So ${formatRatio(integerRatio, formatter)} is in its simplest form`
       : `Divide each term by ${divisorText}:\n${formatScaling(integerRatio, divisor.inverse(), formatter)}`,

@@ -87,8 +87,7 @@ const calculateMode = createMode({
   buildResult: (operation, formatter) => ({
     ...buildFractionResult(solveFractionOperation(operation, formatter), formatter),
     formula: OPERATION_FORMULAS[operation.operator],
-    explanation:
-      'Type a mixed number with a space, as in 1 1/2. Whole numbers and decimals work too.',
+    explanation: 'A mixed number such as 1 1/2 takes a space. Whole numbers and decimals work too.',
   }),
 });
 
@@ -125,7 +124,7 @@ const toFractionMode = createMode({
   buildResult: ({ expansion }, formatter) => ({
     ...buildFractionResult(convertExpansionToFraction(expansion, formatter), formatter),
     formula: 'Fraction = digits ÷ power of ten\nA repeating part cancels by subtraction',
-    explanation: 'Put digits that repeat for ever in parentheses.',
+    explanation: 'Put digits that repeat forever in parentheses.',
   }),
 });
 

@@ -57,7 +57,7 @@ const partMode = createMode({
       caption: `${formatExact(part)} out of ${formatExact(whole)}`,
       formula: 'Percentage = part ÷ whole × 100',
       steps: [
-        `Divide by the whole and multiply by 100:\n${formatExact(part)} ÷ ${formatOperand(formatExact(whole))} × 100 ${formatEquality(percent, formatter)}%`,
+        `Compare the part with the whole:\n${formatExact(part)} ÷ ${formatOperand(formatExact(whole))} × 100 ${formatEquality(percent, formatter)}%`,
       ],
     };
   },

@@ -59,7 +59,7 @@ const simplifyMode = createMode({
         ...buildUnitRatioItems('With A as 1', ratio, terms.A, formatter),
         ...buildUnitRatioItems('With B as 1', ratio, terms.B, formatter),
       ],
-      formula: 'Simplest term = term ÷ GCD of the terms',
+      formula: 'Simplest term = term ÷ GCD',
       steps: describeSimplifySteps(ratio, formatter),
     };
   },
