@@ -12,7 +12,7 @@ const MAX_MULTIPLIER = Math.floor(Number.MAX_SAFE_INTEGER / LIMB_BASE);
 /** At least 50 digits, so the truncation errors of an estimate stay within its guard digits. */
 const ESTIMATE_LIMB_COUNT = 8;
 
-/** About half a frame on Hermes. */
+/** About 10 ms on the Hermes CLI. */
 const LIMB_OPERATIONS_PER_SLICE = 100_000;
 
 /** `limbs` is the product of the multipliers before `nextIndex`. */
@@ -44,7 +44,7 @@ function multiplyLimbsInPlace(limbs: number[], multiplier: number): void {
   let carry = 0;
   for (let index = 0; index < limbs.length || carry > 0; index += 1) {
     const product = (limbs[index] ?? 0) * multiplier + carry;
-    // The carry fits 31 bits, and on Hermes `| 0` is much faster than a call of Math.floor.
+    // The carry fits 31 bits, and on Hermes `| 0` is faster than a call of Math.floor.
     carry = (product / LIMB_BASE) | 0;
     limbs[index] = product - carry * LIMB_BASE;
   }

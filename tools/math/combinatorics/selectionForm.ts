@@ -35,14 +35,12 @@ export function buildSelectionResult(
   formatter: NumberFormatter,
 ): CountResult {
   const { formatInteger, formatList } = formatter;
-  const itemText = formatInteger(itemCount);
-  const chosenText = formatInteger(chosenCount);
-  const notation = `${symbol}(${formatList([itemText, chosenText])})`;
+  const notation = `${symbol}(${formatList([itemCount, chosenCount].map(String))})`;
   const label = allowsRepetition ? `${notation} with repetition` : notation;
   if (count !== null) return buildCountResult(label, count, formatter);
   return {
     primary: { label, value: '0' },
-    caption: `There is no way to choose ${chosenText} out of ${itemText}.`,
+    caption: `There is no way to choose ${formatInteger(chosenCount)} out of ${formatInteger(itemCount)}.`,
     tiles: [],
   };
 }

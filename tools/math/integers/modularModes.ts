@@ -42,7 +42,7 @@ export const modularPowerMode = createMode({
     const powerStep = `${formatOperand(formatInteger(factor))}${formatSuperscript(factorCount)} mod ${modulusText} = ${powerText}`;
     return {
       primary: { label: 'Modular power', value: powerText },
-      formula: 'aⁿ mod m',
+      formula: 'baseⁿ mod modulus, with exponent n',
       steps: isInverted ? [inverseStep, powerStep] : [powerStep],
       explanation:
         'The power is built by repeated squaring, keeping only the remainder each time. A negative exponent raises the inverse of the base.',

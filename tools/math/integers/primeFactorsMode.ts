@@ -29,7 +29,8 @@ function describeFactors(
   const divisorCount = countDivisors(factorization);
   const details = [{ label: 'Number of divisors', value: formatInteger(divisorCount) }];
   if (divisorCount <= MAX_LISTED_DIVISORS) {
-    const divisorTexts = listDivisors(factorization).map(formatInteger);
+    // Ungrouped, because grouping commas look like list delimiters.
+    const divisorTexts = listDivisors(factorization).map(String);
     details.push({ label: 'Divisors', value: formatList(divisorTexts) });
   }
   return {
