@@ -1,5 +1,3 @@
-/* global print */
-
 // The Hermes CLI is older than the engine in React Native, which provides all of the following.
 
 globalThis.console = { log: print, warn: print, error: print };
