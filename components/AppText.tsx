@@ -38,5 +38,6 @@ const TEXT_VARIANTS = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  // Without a minimum width, a long number widens its row in the browser preview.
+  text: { minWidth: 0, fontVariant: ['tabular-nums'] },
 });

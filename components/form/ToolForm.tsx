@@ -1,3 +1,4 @@
+import { Notice } from '@/components/Notice';
 import { ResultBar } from '@/components/results/ResultBar';
 import { ResultDetails } from '@/components/results/ResultDetails';
 import { ResultPanel } from '@/components/results/ResultPanel';
@@ -15,9 +16,11 @@ import { InputCard } from './InputCard';
 import { ModeSelector } from './ModeSelector';
 import { createMode, type FormDefinition, type ToolMode } from './toolMode';
 
-type ToolFormProps<FormFields extends Fields> = { tool: Tool } & (
-  FormDefinition<FormFields> | { modes: readonly ToolMode[] }
-);
+type ToolFormProps<FormFields extends Fields> = {
+  tool: Tool;
+  /** Stays on screen at every scroll position, and when the input is invalid. */
+  disclaimer?: string;
+} & (FormDefinition<FormFields> | { modes: readonly ToolMode[] });
 
 /** A tool with a live result, built from one field set or from several modes. */
 export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFields>) {
@@ -57,7 +60,7 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
       resultPanel={<ResultPanel result={result} message={message} onCopy={copyItem} />}
       resultBar={<ResultBar item={result?.primary ?? { label: 'No result', value: message }} />}
       inputs={
-        <InputCard onReset={() => resetInputs(Object.keys(mode.fields))}>
+        <InputCard heading={mode.heading} onReset={() => resetInputs(Object.keys(mode.fields))}>
           <FieldGrid
             fields={mode.fields}
             state={evaluation}
@@ -66,6 +69,7 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
           />
         </InputCard>
       }
+      banner={props.disclaimer !== undefined && <Notice text={props.disclaimer} />}
       details={result && <ResultDetails result={result} onCopy={copyItem} />}
     />
   );

@@ -19,19 +19,23 @@ type FormEvaluation = FieldsState & {
   formError?: string;
 };
 
-export type ToolMode = {
+type ModeInfo = {
   id: string;
   label: string;
+  /** A line above the fields that says how they relate, such as "ax² + bx + c = 0". */
+  heading?: string;
+};
+
+export type ToolMode = ModeInfo & {
   fields: Fields;
   evaluate: (savedInputs: SavedInputs, formatter: NumberFormatter) => FormEvaluation;
 };
 
 export function createMode<FormFields extends Fields>({
-  id,
-  label,
   fields,
   buildResult,
-}: FormDefinition<FormFields> & { id: string; label: string }): ToolMode {
+  ...modeInfo
+}: FormDefinition<FormFields> & ModeInfo): ToolMode {
   function evaluate(savedInputs: SavedInputs, formatter: NumberFormatter): FormEvaluation {
     const { values, ...form } = parseFields(fields, savedInputs, formatter);
     if (!values) return form;
@@ -45,5 +49,5 @@ export function createMode<FormFields extends Fields>({
       : { ...form, formError: message };
   }
 
-  return { id, label, fields, evaluate };
+  return { ...modeInfo, fields, evaluate };
 }

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: 0,
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: '25%' },
   value: { flexShrink: 1 },
 });

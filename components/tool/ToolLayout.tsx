@@ -21,10 +21,19 @@ type ToolLayoutProps = {
   resultBar: ReactNode;
   inputs: ReactNode;
   details: ReactNode;
+  /** Fixed above the scrolling content, where the keyboard cannot cover it. */
+  banner?: ReactNode;
 };
 
 /** Arranges a tool in one column, or with inputs and results side by side on a wide screen. */
-export function ToolLayout({ header, resultPanel, resultBar, inputs, details }: ToolLayoutProps) {
+export function ToolLayout({
+  header,
+  resultPanel,
+  resultBar,
+  inputs,
+  details,
+  banner,
+}: ToolLayoutProps) {
   const isWide = useWindowDimensions().width >= BREAKPOINTS.medium;
   const { height: headerHeight, onLayout } = useLayoutSize();
   const [isResultHidden, setIsResultHidden] = useState(false);
@@ -35,25 +44,29 @@ export function ToolLayout({ header, resultPanel, resultBar, inputs, details }: 
 
   return (
     <>
-      <ScreenScrollView onScroll={trackScroll}>
-        {header && <View onLayout={onLayout}>{header}</View>}
-        <View style={[styles.stack, isWide && styles.row]}>
-          <View style={[styles.stack, isWide && styles.column]}>
-            {!isWide && resultPanel}
-            {inputs}
+      {banner && <View style={styles.banner}>{banner}</View>}
+      <View style={styles.column}>
+        <ScreenScrollView onScroll={trackScroll}>
+          {header && <View onLayout={onLayout}>{header}</View>}
+          <View style={[styles.stack, isWide && styles.row]}>
+            <View style={[styles.stack, isWide && styles.column]}>
+              {!isWide && resultPanel}
+              {inputs}
+            </View>
+            <View style={[styles.stack, isWide && styles.column]}>
+              {isWide && resultPanel}
+              {details}
+            </View>
           </View>
-          <View style={[styles.stack, isWide && styles.column]}>
-            {isWide && resultPanel}
-            {details}
-          </View>
-        </View>
-      </ScreenScrollView>
-      {isResultHidden && resultBar}
+        </ScreenScrollView>
+        {isResultHidden && resultBar}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   stack: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

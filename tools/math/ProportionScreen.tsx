@@ -73,6 +73,7 @@ function createProportionMode(kind: ProportionKind, label: string) {
   return createMode({
     id: kind,
     label,
+    heading: kind === 'direct' ? 'A / B = C / D' : 'A × B = C × D',
     fields,
     buildResult: (values, formatter) => buildProportionResult(kind, values, formatter),
   });

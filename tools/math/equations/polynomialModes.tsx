@@ -79,18 +79,21 @@ export const polynomialModes = [
   createMode({
     id: 'quadratic',
     label: 'Quadratic',
+    heading: 'ax² + bx + c = 0',
     fields: createCoefficientFields('quadratic', 'third', { a: '1', b: '-3', c: '2' }),
     buildResult: buildPolynomialResult,
   }),
   createMode({
     id: 'linear',
     label: 'Linear',
+    heading: 'ax + b = 0',
     fields: createCoefficientFields('linear', 'half', { a: '2', b: '-3' }),
     buildResult: buildPolynomialResult,
   }),
   createMode({
     id: 'cubic',
     label: 'Cubic',
+    heading: 'ax³ + bx² + cx + d = 0',
     fields: createCoefficientFields('cubic', 'half', { a: '1', b: '0', c: '0', d: '-8' }),
     buildResult: buildPolynomialResult,
   }),

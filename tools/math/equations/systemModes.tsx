@@ -46,6 +46,7 @@ export const systemModes = [
   createMode({
     id: 'system-2',
     label: '2 unknowns',
+    heading: 'ax + by = c',
     fields: createCoefficientFields('system-2', 'third', {
       'a₁ (x)': '1',
       'b₁ (y)': '2',
@@ -59,6 +60,7 @@ export const systemModes = [
   createMode({
     id: 'system-3',
     label: '3 unknowns',
+    heading: 'ax + by + cz = d',
     fields: createCoefficientFields('system-3', 'half', {
       'a₁ (x)': '1',
       'b₁ (y)': '2',
