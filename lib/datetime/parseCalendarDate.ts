@@ -23,6 +23,8 @@ const MONTH_NAMES = [
   'December',
 ];
 
+const LEADING_WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+
 type DateParts = { year: string; month: string; day: string };
 
 /** Returns 1 to 12 for a month name or its first three letters, and 0 for any other text. */
@@ -37,7 +39,8 @@ function splitDateText(text: string, dateOrder: DateOrder): string[] {
   const compactPattern = dateOrder === 'ymd' ? /^(\d{4})(\d\d)(\d\d)$/ : /^(\d\d)(\d\d)(\d{4})$/;
   return text
     .replace(compactPattern, '$1 $2 $3')
-    .replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
+    .replace(LEADING_WEEKDAY_PATTERN, '')
+    .replace(/(\d)(?:st|nd|rd|th)(?: of)?\b/, '$1')
     .split(/[\s,./-]+/)
     .filter((part) => part !== '');
 }
