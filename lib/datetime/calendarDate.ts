@@ -40,3 +40,7 @@ export function formatCalendarDate(date: CalendarDate, dateOrder: DateOrder): st
 export function formatNumericDate(date: CalendarDate, dateOrder: DateOrder): string {
   return format(date, NUMERIC_DATE_PATTERNS[dateOrder]);
 }
+
+export function formatWeekday(date: CalendarDate): string {
+  return format(date, 'EEEE');
+}
