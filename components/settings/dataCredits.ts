@@ -11,5 +11,9 @@ export const DATA_CREDITS = [
     subject: 'Ingredient weights',
     source: 'USDA National Nutrient Database, SR28',
   },
+  { subject: 'Shoe and ring sizes', source: 'Based on ISO/TS 19407, ISO 8653 and BS 6820' },
   { subject: 'BMI bands', source: 'World Health Organization' },
+  { subject: 'Body fat', source: 'Hodgdon and Beckett, Naval Health Research Center (1984)' },
+  { subject: 'Activity intensities', source: '2024 Adult Compendium of Physical Activities' },
+  { subject: 'Reference water intake', source: 'European Food Safety Authority (2010)' },
 ];

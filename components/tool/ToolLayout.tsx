@@ -66,7 +66,7 @@ export function ToolLayout({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   stack: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -8,7 +8,7 @@ import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatMeasurement } from '@/lib/units/formatMeasurement';
 
-import { heightField, weightField } from './bodyFields';
+import { createHeightField, createWeightField } from './bodyFields';
 
 const BAND_ACCENTS: AccentName[] = ['blue', 'green', 'amber', 'rose', 'fuchsia', 'violet'];
 const SCALE_BANDS = BMI_BANDS.map(({ name }, index) => ({
@@ -17,7 +17,10 @@ const SCALE_BANDS = BMI_BANDS.map(({ name }, index) => ({
 }));
 const SCALE_BOUNDARIES = [12, ...BMI_BANDS.slice(1).map(({ min }) => min), 50];
 
-const fields = { height: heightField, weight: weightField };
+const fields = {
+  height: createHeightField({ centimeters: '175', feet: '5', inches: '9' }),
+  weight: createWeightField({ kilograms: '70', pounds: '155' }),
+};
 
 function buildBmiResult(
   { height, weight }: FieldValues<typeof fields>,

@@ -1,25 +1,54 @@
+import { createChoiceField } from '@/components/form/fields/choiceField';
 import { createQuantityField } from '@/components/form/fields/quantityField';
+import type { Sex } from '@/lib/health/sex';
 import { LENGTH } from '@/lib/units/quantities/length';
 import { MASS } from '@/lib/units/quantities/mass';
 
-export const heightField = createQuantityField({
-  label: 'Height',
-  quantity: LENGTH,
-  unitIds: ['centimeter', 'meter', 'foot-inch', 'inch'],
-  initialValue: '175',
-  initialUnitId: 'centimeter',
-  usInitialInput: { texts: ['5', '9'], unitId: 'foot-inch' },
-  min: '0.5',
-  max: '2.72',
+export const sexField = createChoiceField<Sex>({
+  label: 'Sex',
+  options: [
+    { value: 'male', label: 'Man' },
+    { value: 'female', label: 'Woman' },
+  ],
 });
 
-export const weightField = createQuantityField({
-  label: 'Weight',
-  quantity: MASS,
-  unitIds: ['kilogram', 'pound', 'stone-pound'],
-  initialValue: '70',
-  initialUnitId: 'kilogram',
-  usInitialInput: { texts: ['155'], unitId: 'pound' },
-  min: 2,
-  max: 650,
-});
+export function createHeightField(example: { centimeters: string; feet: string; inches: string }) {
+  return createQuantityField({
+    label: 'Height',
+    quantity: LENGTH,
+    unitIds: ['centimeter', 'meter', 'foot-inch', 'inch'],
+    initialValue: example.centimeters,
+    initialUnitId: 'centimeter',
+    usInitialInput: { texts: [example.feet, example.inches], unitId: 'foot-inch' },
+    min: '0.5',
+    max: '2.72',
+  });
+}
+
+/** Without an example, the field starts empty. */
+export function createWeightField(example = { kilograms: '', pounds: '' }) {
+  return createQuantityField({
+    label: 'Weight',
+    quantity: MASS,
+    unitIds: ['kilogram', 'pound', 'stone-pound'],
+    initialValue: example.kilograms,
+    initialUnitId: 'kilogram',
+    usInitialInput: { texts: [example.pounds], unitId: 'pound' },
+    min: 2,
+    max: 650,
+  });
+}
+
+export function createGirthField(label: string, example: { centimeters: string; inches: string }) {
+  return createQuantityField({
+    label,
+    quantity: LENGTH,
+    unitIds: ['centimeter', 'inch'],
+    initialValue: example.centimeters,
+    initialUnitId: 'centimeter',
+    usInitialInput: { texts: [example.inches], unitId: 'inch' },
+    min: '0.2',
+    max: 3,
+    width: 'half',
+  });
+}
