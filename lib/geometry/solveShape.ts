@@ -19,7 +19,7 @@ export type Variable = Measure & {
   stepAmount: Amount;
 };
 
-export type ComputedVariable = Variable & { formula: string };
+type ComputedVariable = Variable & { formula: string };
 
 export type Figure = { inputs: Variable[]; outputs: ComputedVariable[]; drawing: Drawing };
 

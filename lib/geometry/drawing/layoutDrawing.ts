@@ -1,10 +1,10 @@
 import type { Drawing, Label, Point, Stroke } from './primitives';
 
-export type Box = { x: number; y: number; width: number; height: number };
-export type LabelBox = Box & { symbol: string };
+type Box = { x: number; y: number; width: number; height: number };
+type LabelBox = Box & { symbol: string };
 
 /** In dp from the top left corner. */
-export type DrawingLayout = { height: number; strokes: Stroke[]; labels: LabelBox[] };
+type DrawingLayout = { height: number; strokes: Stroke[]; labels: LabelBox[] };
 
 type LabelMeasurer = (symbol: string) => number;
 

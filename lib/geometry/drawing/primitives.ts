@@ -23,7 +23,9 @@ export const RIGHT: Point = [1, 0];
 
 const ARC_SEGMENT_COUNT = 72;
 const MIN_PROPORTION = 0.2;
-const DIMENSION_OFFSET = 0.08;
+
+/** The distance between a figure and a dimension line outside it. */
+export const DIMENSION_OFFSET = 0.08;
 
 /** Scales the longest length to 1, and enlarges those that would be too short to see. */
 export function getProportions(...lengths: Decimal[]): number[] {

@@ -5,6 +5,11 @@ import { drawDimension, drawFace, ORIGIN, RIGHT, sampleArc } from '../drawing/pr
 import { AREA, CIRCUMFERENCE, DIAMETER, RADIUS } from '../measure';
 import { createInput, createOutput, defineShape, type Output, type Shape } from '../shape';
 
+export const CIRCLE_DRAWING = [
+  drawFace(sampleArc(1)),
+  ...drawDimension('r', ORIGIN, RIGHT, { anchor: RIGHT, direction: RIGHT }),
+];
+
 export const circle = defineShape({
   id: 'circle',
   name: 'Circle',
@@ -15,7 +20,7 @@ export const circle = defineShape({
       createOutput(AREA, 'π × {r}²', calculateCircleArea(radius)),
       ...listRadiusOutputs(radius),
     ],
-    drawing: [drawFace(sampleArc(1)), ...drawDimension('r', RIGHT, ORIGIN)],
+    drawing: CIRCLE_DRAWING,
   }),
 });
 

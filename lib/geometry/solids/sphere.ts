@@ -1,18 +1,15 @@
 import { PI } from '@/lib/number/decimal';
 
 import { createInverse } from '../createInverse';
-import {
-  drawDimension,
-  drawEdge,
-  drawFace,
-  drawHiddenEdge,
-  ORIGIN,
-  RIGHT,
-  sampleArc,
-} from '../drawing/primitives';
+import { drawEdge, drawFace, drawHiddenEdge, sampleArc } from '../drawing/primitives';
 import { drawBaseRadius, sampleHorizontalArc } from '../drawing/roundSolids';
 import { BASE_AREA, defineMeasure, DIAMETER, RADIUS, SURFACE_AREA, VOLUME } from '../measure';
-import { calculateCircleArea, createDiameterInverse, listRadiusOutputs } from '../plane/circle';
+import {
+  calculateCircleArea,
+  CIRCLE_DRAWING,
+  createDiameterInverse,
+  listRadiusOutputs,
+} from '../plane/circle';
 import { createInput, createOutput, defineShape, type Shape } from '../shape';
 
 export const sphere = defineShape({
@@ -29,10 +26,9 @@ export const sphere = defineShape({
         ...listRadiusOutputs(radius),
       ],
       drawing: [
-        drawFace(sampleArc(1)),
+        ...CIRCLE_DRAWING,
         drawHiddenEdge(sampleHorizontalArc(1, 0, 0, 180)),
         drawEdge(sampleHorizontalArc(1, 0, 180, 360)),
-        ...drawDimension('r', ORIGIN, RIGHT, { anchor: RIGHT, direction: RIGHT }),
       ],
     };
   },

@@ -3,10 +3,10 @@ import { clampNumber } from '@/lib/number/clampNumber';
 import { PI } from '@/lib/number/decimal';
 
 import {
+  DIMENSION_OFFSET,
   drawDimension,
   drawFace,
   drawHiddenEdge,
-  ORIGIN,
   RIGHT,
   sampleArc,
   type Drawing,
@@ -31,11 +31,18 @@ function drawTorus(radiusRatio: number): Drawing {
     });
   // Points that cross the horizontal axis are covered by the tube.
   const hole = offsetCenterLine(-tubeRadius).filter(([, y], index) => y * centerLine[index][1] > 0);
+  const dimensionY = -(TORUS_TILT + tubeRadius + DIMENSION_OFFSET);
   const outerPoint: Point = [1 + tubeRadius, 0];
   return [
     drawFace(offsetCenterLine(tubeRadius), hole),
     ...[-1, 1].map((x) => drawHiddenEdge(sampleArc(tubeRadius, { center: [x, 0] }))),
-    ...drawDimension('R', ORIGIN, [-1, 0]),
+    ...[-1, 0].map((x) =>
+      drawHiddenEdge([
+        [x, 0],
+        [x, dimensionY],
+      ]),
+    ),
+    ...drawDimension('R', [-1, dimensionY], [0, dimensionY]),
     ...drawDimension('r', RIGHT, outerPoint, { anchor: outerPoint, direction: RIGHT }),
   ];
 }

@@ -61,7 +61,7 @@ const sideAngleSide = defineShape({
   id: 'sas',
   name: 'Triangle',
   modeLabel: 'SAS',
-  assumption: 'Two sides and the angle between them',
+  assumption: 'Two sides and the included angle',
   inputs: {
     sideA: createInput(SIDE_A, '5'),
     sideB: createInput(SIDE_B, '8'),
@@ -85,7 +85,7 @@ const angleSideAngle = defineShape({
   id: 'asa',
   name: 'Triangle',
   modeLabel: 'ASA',
-  assumption: 'Two angles and the side between them',
+  assumption: 'Two angles and the included side',
   inputs: { ...angleInputs, sideC: createInput(SIDE_C, '10') },
   highlights: [TRIANGLE_AREA, SIDE_A, SIDE_B, ANGLE_C],
   solve({ angleA, angleB, sideC }) {

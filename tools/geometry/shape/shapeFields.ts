@@ -11,7 +11,7 @@ import { Decimal } from '@/lib/number/decimal';
 import { getUnit } from '@/lib/units/unit';
 
 /** Each field adds to the arguments of solveShape. */
-export type ShapeFieldValue = {
+type ShapeFieldValue = {
   amounts?: Record<string, Amount>;
   selectedUnits?: Partial<UnitSet>;
 };
@@ -84,7 +84,7 @@ export function createShapeFields({
     })),
   ]);
   const highlightKinds = highlights.map(({ kind }) => kind).filter((kind) => kind !== 'count');
-  const unitKinds = Array.from(new Set<UnitKind>(['length', 'area', ...highlightKinds]));
+  const unitKinds = Array.from(new Set<UnitKind>(['length', ...highlightKinds]));
   const unitFields = unitKinds.map((kind, index, { length }) => [
     `${kind}Unit`,
     createResultUnitField(kind, getFieldWidth(index, length)),
