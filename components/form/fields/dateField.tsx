@@ -1,9 +1,8 @@
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
 import { CalendarSheet } from '@/components/date/CalendarSheet';
 import { getDeviceDateOrder } from '@/components/date/deviceDateFormat';
+import { useSheet } from '@/components/date/useSheet';
 import { IconButton } from '@/components/IconButton';
 import {
   DATE_ORDERS,
@@ -36,15 +35,10 @@ function parseDateInput({ text, dateOrder }: DateInput): CalendarDate {
 }
 
 function DateControl({ label, input, error, placeholder, onChange }: ControlProps<DateInput>) {
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const { isSheetOpen, openSheet, closeSheet } = useSheet();
   const dateOrder = getDeviceDateOrder();
   const pattern = NUMERIC_DATE_PATTERNS[dateOrder].toUpperCase();
   const { value: date } = catchInputError(() => parseDateInput(input));
-
-  function openCalendar() {
-    Keyboard.dismiss();
-    setIsCalendarOpen(true);
-  }
 
   return (
     <FieldFrame label={label} error={error}>
@@ -59,14 +53,14 @@ function DateControl({ label, input, error, placeholder, onChange }: ControlProp
         placeholder={placeholder ? `${placeholder}, ${pattern}` : pattern}
         isInvalid={error !== undefined}
       >
-        <IconButton icon="calendar-outline" label={`Pick ${label}`} onPress={openCalendar} />
+        <IconButton icon="calendar-outline" label={`Pick ${label}`} onPress={openSheet} />
       </TextBox>
-      {isCalendarOpen && (
+      {isSheetOpen && (
         <CalendarSheet
           title={label}
           date={date}
           onChange={(newDate) => onChange(createDateInput(newDate))}
-          onClose={() => setIsCalendarOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </FieldFrame>
