@@ -1,7 +1,10 @@
+// UTCDateMini has to extend the real Date: a subclass of Jest's fake Date loses its own methods.
+import '@date-fns/utc/date/mini';
+
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { restartApp } from '@/tests/renderApp';
+import { flushPendingWork, restartApp } from '@/tests/renderApp';
 import {
   fillFields,
   getFieldError,
@@ -64,6 +67,7 @@ describe('calendar sheet', () => {
       .UNSAFE_getAllByType(View)
       .filter((view) => view.props.onLayout)
       .forEach((view) => fireEvent(view, 'layout', layoutEvent));
+    await flushPendingWork();
   }
 
   it('enters the pressed day', async () => {
