@@ -1,3 +1,5 @@
+// UTCDateMini must extend the real Date, so it loads before renderRouter installs fake timers.
+import '@date-fns/utc/date/mini';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

@@ -1,6 +1,3 @@
-// UTCDateMini has to extend the real Date: a subclass of Jest's fake Date loses its own methods.
-import '@date-fns/utc/date/mini';
-
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 

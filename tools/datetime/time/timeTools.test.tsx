@@ -1,6 +1,3 @@
-// UTCDateMini must extend the real Date, so it loads before renderRouter installs fake timers.
-import '@date-fns/utc/date/mini';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushPendingWork, restartApp } from '@/tests/renderApp';
