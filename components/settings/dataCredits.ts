@@ -16,4 +16,7 @@ export const DATA_CREDITS = [
   { subject: 'Body fat', source: 'Hodgdon and Beckett, Naval Health Research Center (1984)' },
   { subject: 'Activity intensities', source: '2024 Adult Compendium of Physical Activities' },
   { subject: 'Reference water intake', source: 'European Food Safety Authority (2010)' },
+  { subject: 'City names', source: 'GeoNames (CC BY 4.0), through @vvo/tzdb' },
+  { subject: 'Elements', source: 'PubChem; atomic weights from IUPAC CIAAW' },
+  { subject: 'Wire ampacity', source: 'NEC Table 310.16, from public transcriptions' },
 ];
