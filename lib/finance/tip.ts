@@ -1,9 +1,7 @@
 import { Decimal } from '@/lib/number/decimal';
 
 import { calculatePercentAmount } from './money';
-
-/** `personCount` people each pay `amount`. */
-export type Share = { amount: Decimal; personCount: number };
+import { splitAmount } from './shares';
 
 type TipInput = {
   billAmount: Decimal;
@@ -12,17 +10,6 @@ type TipInput = {
   /** Rounds each share up to a whole amount, and adds the difference to the tip. */
   isRoundedUp: boolean;
 };
-
-/** Splits `total` into shares that differ by at most a cent and sum to it, the larger share first. */
-function splitAmount(total: Decimal, personCount: number): Share[] {
-  const totalCents = total.times(100);
-  const baseCents = totalCents.dividedToIntegerBy(personCount);
-  const remainingCents = totalCents.modulo(personCount).toNumber();
-  return [
-    { amount: baseCents.plus(1).dividedBy(100), personCount: remainingCents },
-    { amount: baseCents.dividedBy(100), personCount: personCount - remainingCents },
-  ].filter((share) => share.personCount > 0);
-}
 
 export function calculateTip({ billAmount, tipPercent, personCount, isRoundedUp }: TipInput) {
   const exactTotal = billAmount.plus(calculatePercentAmount(billAmount, tipPercent));

@@ -8,9 +8,9 @@ import { createSwitchField } from '@/components/form/fields/switchField';
 import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolResult } from '@/components/results/toolResult';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { calculateTip, type Share } from '@/lib/finance/tip';
+import { getShareLabel } from '@/lib/finance/shares';
+import { calculateTip } from '@/lib/finance/tip';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatCount } from '@/lib/text/formatCount';
 
 const fields = {
   billAmount: createMoneyField({
@@ -36,12 +36,6 @@ const fields = {
     description: 'Everyone pays a whole amount',
   }),
 };
-
-function getShareLabel(share: Share, personCount: number): string {
-  return share.personCount === personCount
-    ? 'Each pays'
-    : formatCount(share.personCount, 'person', 'people');
-}
 
 function buildTipResult(
   values: FieldValues<typeof fields>,
