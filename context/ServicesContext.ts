@@ -1,12 +1,14 @@
 import { createContext, use } from 'react';
 
 import type { RatesSource } from '@/lib/currency/ratesSource';
+import type { RandomSource } from '@/lib/password/randomSource';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
 /** The dependencies that an entry point passes to the app. */
 export type Services = {
   storage: KeyValueStorage;
   ratesSource: RatesSource;
+  randomSource: RandomSource;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,3 +1,5 @@
+import { webcrypto } from 'node:crypto';
+
 import { act, screen } from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
 import { renderRouter } from 'expo-router/testing-library';
@@ -27,6 +29,7 @@ export async function renderApp({
   const services = {
     storage: createMemoryStorage(),
     ratesSource: createFakeRatesSource(),
+    randomSource: webcrypto,
     ...serviceOverrides,
   };
 
