@@ -13,6 +13,7 @@ import { getUnit, type Unit } from '@/lib/units/unit';
 
 import { createCostPerDistanceItem } from './createCostPerDistanceItem';
 
+const ECONOMY_DECIMALS = 2;
 const METRIC_UNIT = getUnit(FUEL_ECONOMY, 'liter-per-100-kilometers');
 const US_UNIT = getUnit(FUEL_ECONOMY, 'mile-per-us-gallon');
 
@@ -35,7 +36,7 @@ export function buildMileageResult(
   const { distance, fuel } = usage;
   const kilometersPerLiter = calculateKilometersPerLiter(usage);
   const formatEconomy = (unit: Unit) =>
-    formatMeasurement(unit.convertFromBase(kilometersPerLiter), unit, formatter, 2);
+    formatMeasurement(unit.convertFromBase(kilometersPerLiter), unit, formatter, ECONOMY_DECIMALS);
   const primaryUnit = selectEconomyUnit(distance.unit, fuel.unit);
 
   return {
@@ -45,7 +46,10 @@ export function buildMileageResult(
       { label: 'Driven', value: formatMeasurement(distance.value, distance.unit, formatter, 3) },
       ...(price ? buildCostTiles(usage, price, formatter) : []),
     ],
-    details: FUEL_ECONOMY.units.map((unit) => ({ label: unit.name, value: formatEconomy(unit) })),
+    details: FUEL_ECONOMY.units.map((unit) => ({
+      label: unit.name,
+      value: formatter.formatNumber(unit.convertFromBase(kilometersPerLiter), ECONOMY_DECIMALS),
+    })),
     formula:
       'mpg = miles ÷ gallons\nL/100 km = 100 × liters ÷ kilometers\nCost per distance = fuel × price ÷ distance',
     explanation:

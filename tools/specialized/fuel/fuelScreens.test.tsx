@@ -56,7 +56,7 @@ describe('mileage', () => {
     await renderTool('mileage');
     expect(['Fuel economy', 'Liter per 100 kilometers'].map(getResultText)).toEqual([
       '30 US mpg',
-      '7.84 L/100 km',
+      '7.84',
     ]);
   });
 
