@@ -48,6 +48,7 @@ function findCrossings(
   altitudeDegrees: number,
 ): AltitudeCrossings {
   const isAboveAtStart = calculateSunAltitude(observer, day.start) >= altitudeDegrees;
+  const isAboveAtEnd = calculateSunAltitude(observer, day.end) >= altitudeDegrees;
   const crossings: AltitudeCrossings = { isAboveAtStart, ascents: [], descents: [] };
   let direction = isAboveAtStart ? -1 : 1;
   let searchStart = day.start;
@@ -63,6 +64,9 @@ function findCrossings(
     );
     if (!time) break;
     (direction > 0 ? crossings.ascents : crossings.descents).push(time.date);
+    // A full cycle that ends after noon leaves no time for a second one, which saves a slow search.
+    const isCycleComplete = crossings.ascents.length === crossings.descents.length;
+    if (isCycleComplete && time.date > day.noon && isAboveAtEnd === isAboveAtStart) break;
     direction = -direction;
     searchStart = addSeconds(time.date, 1);
   }

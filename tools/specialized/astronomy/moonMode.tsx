@@ -47,9 +47,9 @@ export const moonMode = createMode({
         { label: 'Next new moon', value: formatInstant(nextNewMoon, zoneName) },
       ],
       notes: buildZoneHistoryNotes(date),
-      formula: 'Illumination = (1 + cos(phase angle)) ÷ 2',
+      formula: 'Illumination = (1 + cos i) ÷ 2',
       explanation:
-        'The phase angle lies between the Sun and Earth, seen from the Moon. The picture and the illumination are for noon in the chosen time zone; in the sky the Moon also appears tilted. The next full and new moon count from the start of the chosen date. Positions come from Astronomy Engine.',
+        'The phase angle i lies between the Sun and Earth, seen from the Moon. The picture and the illumination are for noon in the chosen time zone; in the sky the Moon also appears tilted. The next full and new moon count from the start of the chosen date. Positions come from Astronomy Engine.',
     };
   },
 });
