@@ -19,4 +19,5 @@ export const DATA_CREDITS = [
   { subject: 'City names', source: 'GeoNames (CC BY 4.0), through @vvo/tzdb' },
   { subject: 'Elements', source: 'PubChem; atomic weights from IUPAC CIAAW' },
   { subject: 'Wire ampacity', source: 'NEC Table 310.16, from public transcriptions' },
+  { subject: 'Astronomy', source: 'Astronomy Engine by Don Cross (MIT); radii from the IAU' },
 ];
