@@ -1,11 +1,9 @@
-import Color from 'color';
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 import type { AccentName } from '@/lib/catalog/tool';
 
+import { createAccentPalette } from './accentPalette';
 import { ACCENTS, FONTS, PALETTES, type ColorScheme } from './theme';
-
-const TINT_RATIO = { light: 0.11, dark: 0.28 };
 
 function getFontFamily(variantName: string): string {
   return /^(title|label|headline)/.test(variantName) ? FONTS.semiBold : FONTS.regular;
@@ -29,11 +27,9 @@ const fonts = configureFonts({
 function createAppTheme(colorScheme: ColorScheme, accentName: AccentName) {
   const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const inverseScheme = colorScheme === 'dark' ? 'light' : 'dark';
-  const palette = PALETTES[colorScheme];
+  const palette = createAccentPalette(colorScheme, accentName);
   const accent = ACCENTS[accentName];
-  const primary = accent[colorScheme];
-  const { card, onPrimary } = palette;
-  const tint = Color(card).mix(Color(accent.light), TINT_RATIO[colorScheme]).hex();
+  const { card, primary, onPrimary, primaryContainer: tint } = palette;
 
   return {
     ...baseTheme,
@@ -43,8 +39,6 @@ function createAppTheme(colorScheme: ColorScheme, accentName: AccentName) {
     colors: {
       ...baseTheme.colors,
       ...palette,
-      primary,
-      primaryContainer: tint,
       onPrimaryContainer: primary,
       secondary: primary,
       onSecondary: onPrimary,

@@ -3,15 +3,19 @@ import { FLUSH, PERSIST, persistStore } from 'redux-persist';
 
 import type { NumberFormat } from '@/lib/number/numberFormat';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+import { getBackupKey } from '@/lib/storage/sliceStorage';
+import { STORAGE_FAILURE_MESSAGES, type StorageFailure } from '@/lib/storage/storageFailure';
+import { WIDGET_SLICE_NAME } from '@/widget/widgetStorage';
 
 import { clearHistory, historySlice } from './historySlice';
 import { showMessage } from './messageSlice';
 import { createRootReducer } from './rootReducer';
 import { updateSettings } from './settingsSlice';
-import { getBackupKey } from './sliceStorage';
-import { STORAGE_FAILURE_MESSAGES, type StorageFailure } from './storageFailure';
 
 type StoreOptions = { storage: KeyValueStorage; deviceNumberFormat: NumberFormat };
+
+/** The backups that can hold history entries. */
+const HISTORY_BACKUP_KEYS = [historySlice.name, WIDGET_SLICE_NAME].map(getBackupKey);
 
 /** Creates the store and starts to load the stored slices; `persistor` tells when they are loaded. */
 export function createStore({ storage, deviceNumberFormat }: StoreOptions) {
@@ -30,10 +34,10 @@ export function createStore({ storage, deviceNumberFormat }: StoreOptions) {
 
   listenerMiddleware.startListening({
     actionCreator: clearHistory,
-    effect: () =>
-      storage
-        .removeItem(getBackupKey(historySlice.name))
-        .catch(() => reportFailure('write-failed')),
+    effect: async () => {
+      const removals = HISTORY_BACKUP_KEYS.map((key) => storage.removeItem(key));
+      await Promise.all(removals).catch(() => reportFailure('write-failed'));
+    },
   });
 
   // A stored number format replaces this default when the settings load.

@@ -1,7 +1,11 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
-import { createSliceStorage, type StorageContext, type StoredFormat } from './sliceStorage';
+import {
+  createSliceStorage,
+  type StorageContext,
+  type StoredFormat,
+} from '@/lib/storage/sliceStorage';
 
 /** Returns the reducer of `slice`, extended to keep its state under a storage key of its own. */
 export function persistSlice<State extends object>(

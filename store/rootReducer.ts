@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import type { NumberFormat } from '@/lib/number/numberFormat';
 import { createSettingsSchema } from '@/lib/settings/settings';
+import type { StorageContext } from '@/lib/storage/sliceStorage';
 
 import { calculatorSchema, calculatorSlice } from './calculatorSlice';
 import { favoritesSchema, favoritesSlice } from './favoritesSlice';
@@ -11,7 +12,6 @@ import { messageSlice } from './messageSlice';
 import { persistSlice } from './persistSlice';
 import { ratesSchema, ratesSlice } from './ratesSlice';
 import { settingsSlice } from './settingsSlice';
-import type { StorageContext } from './sliceStorage';
 import { toolInputsSchema, toolInputsSlice } from './toolInputsSlice';
 
 export function createRootReducer(context: StorageContext, deviceNumberFormat: NumberFormat) {

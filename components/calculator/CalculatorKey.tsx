@@ -2,14 +2,14 @@ import { selectionAsync } from 'expo-haptics';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { KEY_APPEARANCES, type KeySize } from '@/constants/keyAppearances';
+import { KEY_DEFINITIONS, type KeyId } from '@/constants/keyDefinitions';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/settingsSlice';
 
-import { KEY_APPEARANCES, type KeySize } from './keyAppearances';
-import { KEY_DEFINITIONS, type KeyId } from './keyDefinitions';
 import { KeyLabel } from './KeyLabel';
 
 /** Half of the gap between two keys. It belongs to the touch target, so no tap is lost in a gap. */

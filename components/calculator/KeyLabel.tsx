@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { KEY_DEFINITIONS, type KeyId } from '@/constants/keyDefinitions';
 import { convertSeparators } from '@/lib/number/numberFormat';
 import { useAppSelector } from '@/store/hooks';
 import { selectNumberFormat } from '@/store/settingsSlice';
 
 import { CalculatorText } from './CalculatorText';
-import { KEY_DEFINITIONS, type KeyId } from './keyDefinitions';
 
 type KeyLabelProps = { keyId: KeyId; color: string; fontSize: number };
 

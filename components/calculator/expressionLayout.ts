@@ -1,34 +1,11 @@
 import type { DisplaySegment } from '@/lib/expression/editor/formatExpression';
+import { getEmWidth } from '@/lib/text/getEmWidth';
 
 /** Room for the cursor at both ends of the expression. */
 export const FIELD_PADDING = 6;
 
 const MAX_FONT_SIZE = 64;
 export const LINE_HEIGHT_RATIO = 1.25;
-
-/**
- * Advance widths in em of Space Grotesk SemiBold with tabular figures. With them the font size,
- * the cursor and the target of a tap are known in the render of a key press, without a measuring
- * pass. Each segment is drawn at its calculated position, so an inexact width never accumulates.
- */
-const DEFAULT_CHARACTER_WIDTH = 0.62;
-const CHARACTER_WIDTHS: Partial<Record<string, number>> = {
-  '.': 0.29,
-  ',': 0.29,
-  '!': 0.29,
-  '(': 0.39,
-  ')': 0.39,
-  '%': 0.76,
-  E: 0.56,
-  π: 0.58,
-  a: 0.58,
-  c: 0.59,
-  e: 0.58,
-  i: 0.26,
-  l: 0.26,
-  s: 0.53,
-  t: 0.46,
-};
 
 type PositionedSegment = DisplaySegment & { left: number; right: number };
 
@@ -39,14 +16,10 @@ export type ExpressionLayout = {
   segments: PositionedSegment[];
 };
 
-function getEmWidth(text: string): number {
-  return [...text].reduce(
-    (width, character) => width + (CHARACTER_WIDTHS[character] ?? DEFAULT_CHARACTER_WIDTH),
-    0,
-  );
-}
-
-/** Aligns the segments to the right, in the largest font that fits but at least `minFontSize`. */
+/**
+ * Aligns the segments to the right, in the largest font that fits but at least `minFontSize`.
+ * Each segment is drawn at its calculated position, so an inexact width never accumulates.
+ */
 export function layOutExpression(
   segments: DisplaySegment[],
   field: { width: number; height: number },

@@ -1,20 +1,11 @@
+import { BASIC_KEY_ROWS, type ModifierKey } from '@/constants/keyDefinitions';
 import type { CalculatorMode } from '@/lib/expression/editor/calculatorMode';
 import type { EditorKey } from '@/lib/expression/editor/editorKey';
-
-import type { ModifierKey } from './keyDefinitions';
 
 export type KeypadKey = EditorKey | ModifierKey;
 type KeySubstitutions = Partial<Record<KeypadKey, EditorKey>>;
 
 export type Modifiers = Record<ModifierKey, boolean>;
-
-const BASIC_ROWS: KeypadKey[][] = [
-  ['clear', 'parentheses', '%', '÷'],
-  ['7', '8', '9', '×'],
-  ['4', '5', '6', '-'],
-  ['1', '2', '3', '+'],
-  ['0', '.', 'backspace', 'equals'],
-];
 
 const SCIENTIFIC_PORTRAIT_ROWS: KeypadKey[][] = [
   ['second', 'hyperbolic', 'sin', 'cos', 'tan'],
@@ -65,7 +56,7 @@ export function getKeypadRows(
   isLandscape: boolean,
   modifiers: Modifiers,
 ): KeypadKey[][] {
-  if (mode === 'basic') return BASIC_ROWS;
+  if (mode === 'basic') return BASIC_KEY_ROWS;
   const rows = isLandscape ? SCIENTIFIC_LANDSCAPE_ROWS : SCIENTIFIC_PORTRAIT_ROWS;
   return rows.map((row) => row.map((key) => applyModifiers(key, modifiers)));
 }

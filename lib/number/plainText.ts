@@ -22,7 +22,7 @@ function isInPositionalRange(value: Decimal): boolean {
   return value.e >= MIN_POSITIONAL_EXPONENT && value.e <= MAX_POSITIONAL_EXPONENT;
 }
 
-function toScientificText(value: Decimal, mantissaDecimals: number): string {
+export function toScientificText(value: Decimal, mantissaDecimals: number): string {
   const rounded = value.toSignificantDigits(mantissaDecimals + 1);
   return rounded.toExponential().replace(/e\+?/, 'E');
 }

@@ -20,7 +20,7 @@ function isSingleNumber(expression: string): boolean {
   return tokens.length === 1 && isNumeric(tokens[0]);
 }
 
-function calculatePreview(expression: string, angleUnit: AngleUnit): Decimal | undefined {
+export function calculatePreview(expression: string, angleUnit: AngleUnit): Decimal | undefined {
   const completeExpression = removeTrailingOperators(expression);
   if (isSingleNumber(completeExpression)) return undefined;
   return catchInputError(() => calculateExpression(completeExpression, angleUnit)).value;

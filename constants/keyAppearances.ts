@@ -1,10 +1,9 @@
-import type { AppTheme } from '@/constants/appTheme';
-
+import type { AccentPalette } from './accentPalette';
 import type { KeyVariant } from './keyDefinitions';
 
 export type KeySize = 'large' | 'small';
 
-type ColorName = Exclude<keyof AppTheme['colors'], 'elevation'>;
+type ColorName = keyof AccentPalette;
 type KeyAppearance = { background: ColorName; text: ColorName; fontSizes: Record<KeySize, number> };
 
 /** The font's arithmetic signs are small: at the size of a digit, ÷ is hard to tell from +. */

@@ -87,3 +87,11 @@ export const KEY_DEFINITIONS: Record<KeyId, KeyDefinition> = {
   'memory-add': defineKey('memory', 'M+', 'memory add'),
   'memory-subtract': defineKey('memory', 'M−', 'memory subtract'),
 };
+
+export const BASIC_KEY_ROWS: EditorKey[][] = [
+  ['clear', 'parentheses', '%', '÷'],
+  ['7', '8', '9', '×'],
+  ['4', '5', '6', '-'],
+  ['1', '2', '3', '+'],
+  ['0', '.', 'backspace', 'equals'],
+];

@@ -29,6 +29,16 @@ export function getBackupKey(sliceName: string): string {
   return `backup:${sliceName}`;
 }
 
+/** Reads a slice that other code writes. Resolves to an empty object if it has no readable item. */
+export async function readSliceProperties(
+  storage: KeyValueStorage,
+  sliceName: string,
+): Promise<Record<string, unknown>> {
+  const json = await storage.getItem(getStorageKey(sliceName)).catch(() => null);
+  const item = v.safeParse(storedItemSchema, json);
+  return item.success ? item.output : {};
+}
+
 function assertItemSize(json: string): void {
   const byteCount = new TextEncoder().encode(json).length;
   if (byteCount > MAX_ITEM_BYTES) {
