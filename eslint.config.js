@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 // A layer imports only from the layers after it.
-const LAYERS = ['app', 'tools', 'components', 'hooks', 'store', 'lib'];
+const LAYERS = ['app', 'tools', 'components', 'hooks', 'store', 'widget', 'lib'];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
 
@@ -14,7 +14,7 @@ const layerZones = [
   })),
   {
     target: 'lib',
-    from: ['constants', 'context', 'services', 'widget'],
+    from: ['constants', 'context', 'services'],
     message: 'lib depends on no other source directory.',
   },
 ];
@@ -75,6 +75,7 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
   },
   { files: [...TEST_FILES, 'dev/**'], rules: restrictPaths(layerZones) },
+  { files: ['registerApp.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['lib/**'], rules: restrictPackages([decimalImport, frameworkImport]) },
   { files: ['lib/number/decimal.ts'], rules: restrictPackages([frameworkImport]) },
 ]);

@@ -1,16 +1,19 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
+import { Platform } from 'react-native';
 
-import { ServicesContext, type Services } from '@/context/ServicesContext';
+import type { Services } from '@/context/ServicesContext';
 
+/** A widget key can start the process without a screen, so the app loads on its first render. */
 export function registerApp(services: Services): void {
-  const routes = require.context('./app');
+  registerRootComponent(() => {
+    const { AppRoot }: typeof import('./AppRoot') = require('./AppRoot');
+    return <AppRoot services={services} />;
+  });
 
-  registerRootComponent(() => (
-    <ServicesContext value={services}>
-      <ExpoRoot context={routes} />
-    </ServicesContext>
-  ));
+  if (Platform.OS === 'android') {
+    const widgetTasks: typeof import('./widget/widgetTasks') = require('./widget/widgetTasks');
+    widgetTasks.registerWidget(services.storage);
+  }
 }

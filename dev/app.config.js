@@ -4,7 +4,7 @@ const appJson = require('../app.json');
 
 // Asset paths in app.json are relative to the parent directory.
 function resolveAssetPath(_key, value) {
-  const isAssetPath = typeof value === 'string' && value.startsWith('./assets/');
+  const isAssetPath = typeof value === 'string' && value.startsWith('./');
   return isAssetPath ? path.resolve(__dirname, '..', value) : value;
 }
 

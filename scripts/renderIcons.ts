@@ -1,8 +1,9 @@
-// Renders the PNG files that app.json names from assets/icons/icon.svg.
+// Renders the PNG files that app.json names: the icons from icon.svg, and the widget preview.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { launchChromium } from './preview/chromium';
+import { renderWidgetPreview } from './widgetPreview/renderWidgetPreview';
 
 const ICON_DIRECTORY = path.resolve(__dirname, '../assets/icons');
 
@@ -30,6 +31,7 @@ async function renderIcons(): Promise<void> {
     await page.setContent(`<style>body { margin: 0 } ${style}</style>${svg}`);
     await page.screenshot({ path: path.join(ICON_DIRECTORY, `${name}.png`), omitBackground: true });
   }
+  await renderWidgetPreview(browser, path.join(ICON_DIRECTORY, 'widget-preview.png'));
   await browser.close();
 }
 

@@ -2,6 +2,11 @@
 import '@date-fns/utc/date/mini';
 import 'react-native-gesture-handler/jestSetup';
 
+import { NativeModules } from 'react-native';
+
+// The native side of react-native-android-widget, with no widget on the home screen.
+NativeModules.AndroidWidget = { getWidgetInfo: jest.fn(async () => []), drawWidgetById: jest.fn() };
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
