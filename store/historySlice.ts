@@ -1,4 +1,4 @@
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import {
@@ -10,14 +10,23 @@ import { createFilteredArraySchema } from '@/lib/storage/schemas';
 
 type Calculation = Pick<HistoryEntry, 'expression' | 'result' | 'mode' | 'angleUnit'>;
 
+export const mergedEntryIdsSchema = v.fallback(v.array(v.string()), () => []);
+
 export const historySchema = v.object({
   /** Newest first. */
   entries: v.optional(createFilteredArraySchema(historyEntrySchema), []),
+  /** The widget's pending entries at the last merge, including those deleted since. */
+  mergedWidgetEntryIds: mergedEntryIdsSchema,
 });
 
 function insertEntry(entries: HistoryEntry[], entry: HistoryEntry, index: number): void {
   entries.splice(index, 0, entry);
   entries.splice(MAX_HISTORY_ENTRIES);
+}
+
+function insertEntryByTime(entries: HistoryEntry[], entry: HistoryEntry): void {
+  const newerEntryCount = entries.filter(({ createdAt }) => createdAt > entry.createdAt).length;
+  insertEntry(entries, entry, newerEntryCount);
 }
 
 export const historySlice = createSlice({
@@ -42,8 +51,17 @@ export const historySlice = createSlice({
     },
     restoreHistoryEntry({ entries }, { payload: entry }: PayloadAction<HistoryEntry>) {
       if (entries.some(({ id }) => id === entry.id)) return;
-      const newerEntryCount = entries.filter(({ createdAt }) => createdAt > entry.createdAt).length;
-      insertEntry(entries, entry, newerEntryCount);
+      insertEntryByTime(entries, entry);
+    },
+    /** Takes all pending entries of the widget, oldest first. Idempotent. */
+    mergeWidgetEntries(history, { payload: pendingEntries }: PayloadAction<HistoryEntry[]>) {
+      const mergedIds = new Set(history.mergedWidgetEntryIds);
+      const newEntries = pendingEntries.filter(({ id }) => !mergedIds.has(id));
+      // The cap applies first, or a new entry would be the one dropped after the clock is set back.
+      const entries = current(history).entries.slice(0, MAX_HISTORY_ENTRIES - newEntries.length);
+      for (const entry of newEntries) insertEntryByTime(entries, entry);
+      history.entries = entries;
+      history.mergedWidgetEntryIds = pendingEntries.map(({ id }) => id);
     },
     clearHistory(history) {
       history.entries = [];
@@ -54,6 +72,11 @@ export const historySlice = createSlice({
   },
 });
 
-export const { addHistoryEntry, deleteHistoryEntry, restoreHistoryEntry, clearHistory } =
-  historySlice.actions;
+export const {
+  addHistoryEntry,
+  deleteHistoryEntry,
+  restoreHistoryEntry,
+  mergeWidgetEntries,
+  clearHistory,
+} = historySlice.actions;
 export const { selectHistoryEntries } = historySlice.selectors;

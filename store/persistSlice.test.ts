@@ -146,7 +146,9 @@ describe.each([
 
     await launchStore(storage);
 
-    expect(await storage.getItem(HISTORY_KEY)).toBe(serializeSlice({ entries: [] }));
+    expect(await storage.getItem(HISTORY_KEY)).toBe(
+      serializeSlice({ entries: [], mergedWidgetEntryIds: [] }),
+    );
   });
 
   it('is reported to the user', async () => {
