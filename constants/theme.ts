@@ -46,6 +46,7 @@ export const ACCENTS: Record<AccentName, Record<ColorScheme | 'gradientStart', s
 };
 
 export const APP_ACCENT: AccentName = 'indigo';
+export const CALCULATOR_ACCENT: AccentName = 'blue';
 
 /** Colors on an accent gradient. Tiles darken it, so white text keeps a contrast of 4.5. */
 export const ON_GRADIENT = {

@@ -4,7 +4,7 @@
 import { FlexWidget } from 'react-native-android-widget';
 
 import { createAccentPalette } from '@/constants/accentPalette';
-import { APP_ACCENT, RADII, type ColorScheme } from '@/constants/theme';
+import { CALCULATOR_ACCENT, RADII, type ColorScheme } from '@/constants/theme';
 import type { DisplayOptions } from '@/lib/number/formatDecimal';
 
 import { getDisplayContent } from './displayContent';
@@ -30,7 +30,7 @@ export function CalculatorWidget({
   calculatorUrl,
 }: CalculatorWidgetProps) {
   const layout = calculateWidgetLayout(size);
-  const colors = createAccentPalette(colorScheme, APP_ACCENT);
+  const colors = createAccentPalette(colorScheme, CALCULATOR_ACCENT);
 
   return (
     <FlexWidget

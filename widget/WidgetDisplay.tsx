@@ -3,7 +3,7 @@
 import { FlexWidget } from 'react-native-android-widget';
 
 import type { AccentPalette } from '@/constants/accentPalette';
-import { ACCENTS, APP_ACCENT, ON_GRADIENT, RADII, SPACING } from '@/constants/theme';
+import { ACCENTS, CALCULATOR_ACCENT, ON_GRADIENT, RADII, SPACING } from '@/constants/theme';
 
 import type { DisplayContent } from './displayContent';
 import { toWidgetColor } from './toWidgetColor';
@@ -11,8 +11,8 @@ import type { WidgetLayout } from './widgetLayout';
 import { WidgetText } from './WidgetText';
 
 const GRADIENT = {
-  from: toWidgetColor(ACCENTS[APP_ACCENT].gradientStart),
-  to: toWidgetColor(ACCENTS[APP_ACCENT].light),
+  from: toWidgetColor(ACCENTS[CALCULATOR_ACCENT].gradientStart),
+  to: toWidgetColor(ACCENTS[CALCULATOR_ACCENT].light),
   orientation: 'TL_BR',
 } as const;
 
