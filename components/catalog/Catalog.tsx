@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
@@ -7,6 +7,7 @@ import { SearchField } from '@/components/SearchField';
 import { openTool } from '@/components/tool/openTool';
 import { CATEGORIES } from '@/constants/categories';
 import { SPACING } from '@/constants/theme';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { CatalogSection } from '@/lib/catalog/catalogRows';
 import { createToolSearch } from '@/lib/catalog/createToolSearch';
 import type { CategoryId, Tool } from '@/lib/catalog/tool';
@@ -21,6 +22,8 @@ const FILTER_OPTIONS: Option<CategoryFilter>[] = [
   ...CATEGORIES.map(({ id, name }) => ({ value: id, label: name })),
 ];
 
+const CategoryChips = memo(ChipRow<CategoryFilter>);
+
 function groupByCategory(tools: readonly Tool[], filter: CategoryFilter): CatalogSection[] {
   return CATEGORIES.filter(({ id }) => filter === 'all' || id === filter).map(({ id, name }) => ({
     title: name,
@@ -33,22 +36,19 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CategoryFilter>('all');
   const searchTools = useMemo(() => createToolSearch(tools), [tools]);
-  // The cards read the query through a ref, so that typing does not render them again.
-  const queryRef = useRef(query);
-  const openFoundTool = useCallback((toolId: string) => openTool(toolId, queryRef.current), []);
+  const openFoundTool = useStableCallback((toolId: string) => openTool(toolId, query));
 
   const isSearching = query.trim() !== '';
 
   function changeQuery(newQuery: string) {
-    queryRef.current = newQuery;
     setQuery(newQuery);
     setFilter('all');
   }
 
-  function changeFilter(newFilter: CategoryFilter) {
-    changeQuery('');
+  const changeFilter = useCallback((newFilter: CategoryFilter) => {
+    setQuery('');
     setFilter(newFilter);
-  }
+  }, []);
 
   return (
     <>
@@ -59,7 +59,12 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
           query={query}
           onChange={changeQuery}
         />
-        <ChipRow label="Category" options={FILTER_OPTIONS} value={filter} onChange={changeFilter} />
+        <CategoryChips
+          label="Category"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={changeFilter}
+        />
       </View>
       {isSearching ? (
         <LazySearchResults

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { SavedInputs } from '@/hooks/useToolInputs';
 
 import type { Fields } from './field';
@@ -23,6 +24,7 @@ export function FieldGrid({
   labelSuffix = '',
   onSave,
 }: FieldGridProps) {
+  const saveInputs = useStableCallback(onSave);
   return (
     <View style={styles.grid}>
       {state.visibleFieldNames.map((name) => (
@@ -33,7 +35,7 @@ export function FieldGrid({
           field={fields[name]}
           savedInput={savedInputs[name]}
           error={state.fieldErrors[name]}
-          onSave={onSave}
+          onSave={saveInputs}
         />
       ))}
     </View>

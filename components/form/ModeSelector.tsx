@@ -1,18 +1,37 @@
+import { memo } from 'react';
+
 import { ChipRow } from '@/components/ChipRow';
-import type { SelectionProps } from '@/components/option';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import type { SavedInputs } from '@/hooks/useToolInputs';
+
+import type { ToolMode } from './toolMode';
 
 /** The most options, and characters in all their labels, that fit one row at 360 dp. */
 const MAX_SEGMENT_COUNT = 3;
 const MAX_SEGMENT_CHARACTERS = 32;
 
+type ModeSelectorProps = {
+  modes: readonly ToolMode[];
+  selectedModeId: string;
+  onSave: (values: SavedInputs) => void;
+};
+
 /** Segments when all the modes fit one row, and scrolling chips otherwise. */
-export function ModeSelector<Value extends string>(
-  selection: Omit<SelectionProps<Value>, 'label'>,
-) {
-  const labels = selection.options.map(({ label }) => label);
+export const ModeSelector = memo(function ModeSelector({
+  modes,
+  selectedModeId,
+  onSave,
+}: ModeSelectorProps) {
+  const labels = modes.map(({ label }) => label);
   const fitsOneRow =
     labels.length <= MAX_SEGMENT_COUNT && labels.join('').length <= MAX_SEGMENT_CHARACTERS;
   const Control = fitsOneRow ? SegmentedControl : ChipRow;
-  return <Control {...selection} label="Mode" />;
-}
+  return (
+    <Control
+      label="Mode"
+      options={modes.map(({ id, label }) => ({ value: id, label }))}
+      value={selectedModeId}
+      onChange={(modeId) => onSave({ modeId })}
+    />
+  );
+});

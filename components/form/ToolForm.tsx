@@ -50,11 +50,7 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
     <ToolLayout
       header={
         modes.length > 1 && (
-          <ModeSelector
-            options={modes.map(({ id, label }) => ({ value: id, label }))}
-            value={mode.id}
-            onChange={(modeId) => saveInputs({ modeId })}
-          />
+          <ModeSelector modes={modes} selectedModeId={mode.id} onSave={saveInputs} />
         )
       }
       resultPanel={<ResultPanel result={result} message={message} onCopy={copyItem} />}

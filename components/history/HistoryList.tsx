@@ -14,10 +14,15 @@ const WINDOW_SIZE = 7;
 
 export function HistoryList({ entries }: { entries: readonly HistoryEntry[] }) {
   const { today, uses24HourClock } = useDeviceClock();
+  // With the default index keys, the first entry of a new day would remount every row.
+  const sections = groupEntriesByDay(entries, today).map((section) => ({
+    ...section,
+    key: section.title,
+  }));
 
   return (
     <SectionList
-      sections={groupEntriesByDay(entries, today)}
+      sections={sections}
       windowSize={WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -23,7 +24,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 type HistoryRowProps = { entry: HistoryEntry; uses24HourClock: boolean };
 
-export function HistoryRow({ entry, uses24HourClock }: HistoryRowProps) {
+export const HistoryRow = memo(function HistoryRow({ entry, uses24HourClock }: HistoryRowProps) {
   const dispatch = useAppDispatch();
   const displayOptions = useAppSelector(selectDisplayOptions);
   const expression = formatExpression(entry.expression, displayOptions);
@@ -73,7 +74,7 @@ export function HistoryRow({ entry, uses24HourClock }: HistoryRowProps) {
       )}
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
