@@ -1,5 +1,7 @@
 import Fraction from 'fraction.js';
 
+import { sumProducts } from '@/lib/rational/sumProducts';
+
 import type { RealNumber } from './realNumber';
 
 /** Coefficients from the highest power down to the constant. */
@@ -20,7 +22,7 @@ export function dropLeadingZeros(polynomial: Polynomial): Polynomial {
 }
 
 export function evaluatePolynomial(polynomial: Polynomial, x: Fraction): Fraction {
-  return polynomial.reduce((value, coefficient) => value.mul(x).add(coefficient));
+  return polynomial.reduce((value, coefficient) => sumProducts([[value, x], [coefficient]]));
 }
 
 /** Returns the quotient of `polynomial` and (x − root). */

@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 
+import { sumProducts } from '@/lib/rational/sumProducts';
 import { replaceItem } from '@/lib/replaceItem';
 
 import type { Matrix } from './matrix';
@@ -28,7 +29,7 @@ export function applyRowOperation(matrix: Matrix, operation: RowOperation): Matr
   const newRow = row.map((entry, columnIndex) =>
     operation.kind === 'scale'
       ? entry.mul(operation.factor)
-      : entry.add(matrix[operation.otherRowIndex][columnIndex].mul(operation.factor)),
+      : sumProducts([[entry], [operation.factor, matrix[operation.otherRowIndex][columnIndex]]]),
   );
   return replaceItem(matrix, rowIndex, newRow);
 }

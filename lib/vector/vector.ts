@@ -1,5 +1,7 @@
 import Fraction from 'fraction.js';
 
+import { sumProducts } from '@/lib/rational/sumProducts';
+
 /** The operands of every function have the same number of components. */
 export type Vector = readonly Fraction[];
 
@@ -14,7 +16,7 @@ export function subtractVectors(left: Vector, right: Vector): Vector {
 }
 
 export function calculateDotProduct(left: Vector, right: Vector): Fraction {
-  return left.reduce((sum, component, index) => sum.add(component.mul(right[index])), ZERO);
+  return sumProducts(left.map((component, index) => [component, right[index]]));
 }
 
 /** Returns three components. A 2D operand has z = 0. */
