@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import { getAbsoluteValue } from '@/lib/integers/gcd';
 import { Decimal } from '@/lib/number/decimal';
 
 import { scaleToIntegers, type Polynomial } from './polynomial';
@@ -26,10 +27,13 @@ function bisectRange(min: bigint, max: bigint, predicate: (value: bigint) => boo
  */
 export function bisectCubic(cubic: Polynomial, realRootCount: 1 | 3): RealNumber[] {
   const integers = scaleToIntegers(cubic);
-  // Cauchy's bound: a non-zero root has a magnitude between 1 / rootBound and rootBound / a.
-  const rootBound = integers.reduce((sum, value) => sum + (value < 0n ? -value : value), 0n);
-  const denominator = integers[0] * rootBound * PRECISION_FACTOR;
-  const limit = rootBound * rootBound * PRECISION_FACTOR;
+  // Cauchy's bound: a non-zero root has a magnitude from max(|d|, 1) / rootBound to rootBound / a.
+  const rootBound = integers.reduce((sum, value) => sum + getAbsoluteValue(value), 0n);
+  const reciprocalMinRoot = rootBound / (getAbsoluteValue(integers[3]) || 1n) + 1n;
+  // Three roots need the finer grid, because two of them can be close together.
+  const resolution = (realRootCount === 1 ? reciprocalMinRoot : rootBound) * PRECISION_FACTOR;
+  const denominator = integers[0] * resolution;
+  const limit = rootBound * resolution;
 
   // The cubic in y = x × denominator.
   const a = integers[0];
