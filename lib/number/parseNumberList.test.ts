@@ -64,3 +64,8 @@ it.each([
 ])('names the ambiguity of %j in the %s format', (text, numberFormat, expected) => {
   expect(() => parseNumberList(text, numberFormat)).toThrow(expected);
 });
+
+it('does not reuse the value that an item had in the other number format', () => {
+  parseNumberList('1,250; 7', 'dot');
+  expect(parseNumberList('1,250; 7', 'comma').values.map(String)).toEqual(['1.25', '7']);
+});

@@ -15,6 +15,22 @@ const AMBIGUOUS_NUMBER_PATTERN = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 /** A decimal comma or repeated grouping dots: "2,5", "1.200,50" or "1.250.000". */
 const COMMA_FORMAT_PATTERN = /\d,(?:\d\d?|\d{4,})\D*$|\.\d{3}[.,]\d/;
 
+/** The values of the last parsed list, by item text. A key press changes one item of up to 10,000. */
+const itemCaches: Partial<Record<NumberFormat, Map<string, Decimal>>> = {};
+
+function parseItems(items: string[], numberFormat: NumberFormat): Decimal[] {
+  const nextCache = new Map<string, Decimal>();
+  const values = items.map((item, index) => {
+    const value = itemCaches[numberFormat]?.get(item) ?? parseDecimal(item, numberFormat);
+    if (!value) throw new InputError(`Item ${index + 1}, “${truncateText(item)}”, is not a number`);
+    assertMagnitude(value);
+    nextCache.set(item, value);
+    return value;
+  });
+  itemCaches[numberFormat] = nextCache;
+  return values;
+}
+
 /** Throws when a list shows the other number format, and a value would differ in that format. */
 function assertUnambiguousFormat(items: string[], numberFormat: NumberFormat): void {
   const ambiguousItem = items.find((item) => AMBIGUOUS_NUMBER_PATTERN.test(item));
@@ -41,12 +57,7 @@ export function parseNumberList(
     );
   }
 
-  const values = items.map((item, index) => {
-    const value = parseDecimal(item, numberFormat);
-    if (!value) throw new InputError(`Item ${index + 1}, “${truncateText(item)}”, is not a number`);
-    assertMagnitude(value);
-    return value;
-  });
+  const values = parseItems(items, numberFormat);
   assertUnambiguousFormat(items, numberFormat);
   return { values, header };
 }

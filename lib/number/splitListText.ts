@@ -14,10 +14,10 @@ const BULLET_PATTERN = /^- /;
 
 /** Removes the quotes of a CSV cell, and reads the accounting form "(500)" as negative. */
 function unwrapCell(cell: string): string {
-  return cell
-    .trim()
-    .replace(/^"(.*)"$/, '$1')
-    .replace(/^\((.+)\)$/, '-$1');
+  const text = cell.trim();
+  // Fast path for the cells of a long list.
+  if (!text.startsWith('"') && !text.startsWith('(')) return text;
+  return text.replace(/^"(.*)"$/, '$1').replace(/^\((.+)\)$/, '-$1');
 }
 
 function splitCells(text: string, delimiter: RegExp | string = CELL_DELIMITER_PATTERN): string[] {
