@@ -60,13 +60,13 @@ describe('raiseComplex', () => {
     [-4, 0, 1.5, '−8i'],
     [0, 0, 0.5, '0'],
   ])('raises (%d, %d) to %d as %s', (real, imaginary, exponent, expected) => {
-    const actual = raiseComplex(createComplex(real, imaginary), new Decimal(exponent));
+    const actual = raiseComplex(createComplex(real, imaginary), new Decimal(exponent)).value;
     expect(formatComplex(actual, formatter)).toBe(expected);
   });
 
   it('leaves no residue in a real power of a polar base', () => {
     const base = convertFromPolar({ modulus: new Decimal(2), angleDegrees: new Decimal(60) });
-    expect(formatComplex(raiseComplex(base, new Decimal(3)), formatter)).toBe('−8');
+    expect(formatComplex(raiseComplex(base, new Decimal(3)).value, formatter)).toBe('−8');
   });
 
   it.each([0, -1])('rejects 0 to the power %d', (exponent) => {
@@ -92,7 +92,7 @@ describe('findComplexRoots', () => {
       fc.property(part, part, fc.integer({ min: 2, max: 12 }), (real, imaginary, degree) => {
         const radicand = createComplex(real, imaginary);
         for (const { value } of findComplexRoots(convertToPolar(radicand), degree)) {
-          expect(formatComplex(raiseComplex(value, new Decimal(degree)), formatter)).toBe(
+          expect(formatComplex(raiseComplex(value, new Decimal(degree)).value, formatter)).toBe(
             formatComplex(radicand, formatter),
           );
         }

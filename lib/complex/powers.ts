@@ -13,6 +13,9 @@ import { convertFromPolar, convertToPolar, type Polar } from './polar';
 
 type ComplexRoot = { value: Complex; polar: Polar };
 
+/** The angle of `polarPower` is not reduced to one turn. */
+export type ComplexPower = { value: Complex; polarBase: Polar; polarPower: Polar };
+
 const ONE = createComplex(1, 0);
 
 function raiseToInteger(base: Complex, exponent: number): Complex {
@@ -23,17 +26,21 @@ function raiseToInteger(base: Complex, exponent: number): Complex {
   return exponent % 2 === 0 ? evenPower : multiplyComplex(evenPower, base);
 }
 
-export function raisePolar({ modulus, angleDegrees }: Polar, exponent: Decimal): Polar {
+function raisePolar({ modulus, angleDegrees }: Polar, exponent: Decimal): Polar {
   return { modulus: modulus.pow(exponent), angleDegrees: angleDegrees.times(exponent) };
 }
 
 /** Returns the principal value when `exponent` is no integer. */
-export function raiseComplex(base: Complex, exponent: Decimal): Complex {
+export function raiseComplex(base: Complex, exponent: Decimal): ComplexPower {
   if (calculateSquaredModulus(base).isZero() && exponent.lessThanOrEqualTo(0)) {
     throw new InputError('0 can only be raised to a positive power');
   }
-  if (exponent.isInteger()) return raiseToInteger(base, exponent.toNumber());
-  return convertFromPolar(raisePolar(convertToPolar(base), exponent));
+  const polarBase = convertToPolar(base);
+  const polarPower = raisePolar(polarBase, exponent);
+  const value = exponent.isInteger()
+    ? raiseToInteger(base, exponent.toNumber())
+    : convertFromPolar(polarPower);
+  return { value, polarBase, polarPower };
 }
 
 /** Returns all `degree` roots of `radicand`, counterclockwise from the principal root. */

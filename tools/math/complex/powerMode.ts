@@ -2,10 +2,8 @@ import type { FieldValues } from '@/components/form/field';
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
-import type { Complex } from '@/lib/complex/complex';
 import { formatAngle, formatPolar } from '@/lib/complex/formatComplex';
-import { convertToPolar } from '@/lib/complex/polar';
-import { raiseComplex, raisePolar } from '@/lib/complex/powers';
+import { raiseComplex, type ComplexPower } from '@/lib/complex/powers';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
@@ -21,19 +19,17 @@ const fields = {
 };
 
 function buildPowerSteps(
-  base: Complex,
+  { polarBase, polarPower }: ComplexPower,
   { exponent, angleUnit }: FieldValues<typeof fields>,
   formatter: NumberFormatter,
 ): string[] {
-  const polarBase = convertToPolar(base);
-  const power = raisePolar(polarBase, convertToDecimal(exponent));
   const exponentText = formatOperand(formatDecimalOrFraction(exponent, formatter));
-  const [baseAngle, powerAngle] = [polarBase, power].map(({ angleDegrees }) =>
+  const [baseAngle, powerAngle] = [polarBase, polarPower].map(({ angleDegrees }) =>
     formatAngle(angleDegrees, angleUnit, formatter),
   );
   return [
     `z = ${formatPolar(polarBase, angleUnit, formatter)}`,
-    `Modulus:\n${formatter.formatNumber(polarBase.modulus)}^${exponentText} = ${formatter.formatNumber(power.modulus)}`,
+    `Modulus:\n${formatter.formatNumber(polarBase.modulus)}^${exponentText} = ${formatter.formatNumber(polarPower.modulus)}`,
     `Angle:\n${baseAngle} × ${exponentText} = ${powerAngle}`,
   ];
 }
@@ -43,14 +39,15 @@ function buildPowerResult(
   formatter: NumberFormatter,
 ): ToolResult {
   const base = readFirstOperand(values);
+  const power = raiseComplex(base, convertToDecimal(values.exponent));
   return buildComplexResult(
     {
       label: 'z to the power n',
-      value: raiseComplex(base, convertToDecimal(values.exponent)),
+      value: power.value,
       operands: [base],
       angleUnit: values.angleUnit,
       formula: 'Modulus = |z|^n\nAngle = n × arg z',
-      steps: buildPowerSteps(base, values, formatter),
+      steps: buildPowerSteps(power, values, formatter),
       explanation:
         'An exponent that is not a whole number gives the principal value, for which arg z is above −180° and at most 180°.',
     },
