@@ -13,11 +13,16 @@ const EXECUTABLE_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermes.exe',
 };
 
+/** These need the app's runtime. An entry that imports one defines `globalThis.require` first. */
+const EXTERNAL_PACKAGES = ['react-native*', '@react-native*', 'expo*', '@expo*', 'react-redux'];
+
 function bundleEntry(entryPath: string): string {
   const { outputFiles } = buildSync({
     entryPoints: [entryPath],
     inject: [path.join(__dirname, 'polyfills.js')],
     tsconfig: path.join(__dirname, '../../tsconfig.json'),
+    external: EXTERNAL_PACKAGES,
+    define: { 'process.env.NODE_ENV': '"production"' },
     bundle: true,
     write: false,
   });
