@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GradientCard } from '@/components/GradientCard';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useNumberFormatter } from '@/hooks/useNumberFormatter';
-import { describeValue } from '@/lib/expression/editor/describeValue';
-import { formatExpression } from '@/lib/expression/editor/formatExpression';
+import { createDisplaySegments, joinSegments } from '@/lib/expression/editor/formatExpression';
 import { selectAngleUnit, selectEditorState } from '@/store/calculatorSlice';
 import { editExpression } from '@/store/calculatorThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -16,23 +14,24 @@ import { ClipboardMenu } from './ClipboardMenu';
 import { DisplayStatusRow } from './DisplayStatusRow';
 import { ExpressionField } from './ExpressionField';
 import { ErrorLine, ResultLine } from './ResultLine';
+import { useValueDescription } from './useValueDescription';
 
 export function CalculatorDisplay() {
   const dispatch = useAppDispatch();
   const editor = useAppSelector(selectEditorState);
   const angleUnit = useAppSelector(selectAngleUnit);
   const displayOptions = useAppSelector(selectDisplayOptions);
-  const formatter = useNumberFormatter();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // Holds the state and not a flag, so that the next edit hides the digits again.
   const [expandedEditor, setExpandedEditor] = useState<typeof editor | null>(null);
 
-  const value = describeValue(editor.expression, angleUnit, formatter);
+  const value = useValueDescription(editor.expression, angleUnit);
   const isResult = editor.evaluatedExpression !== null;
   const isRounded = value !== null && value.roundedText !== value.exactText;
   const isExpanded = isRounded && expandedEditor === editor;
 
-  const displayedText = formatExpression(editor.expression, displayOptions) || 'empty';
+  const segments = createDisplaySegments(editor.expression, displayOptions);
+  const displayedText = joinSegments(segments) || 'empty';
   useAnnouncement(editor.errorMessage ?? (isResult ? `equals ${displayedText}` : displayedText));
 
   function selectPosition(index: number) {
@@ -45,6 +44,7 @@ export function CalculatorDisplay() {
       <DisplayStatusRow editor={editor} />
       <ExpressionField
         editor={editor}
+        segments={segments}
         onSelectPosition={selectPosition}
         onLongPress={() => setIsMenuOpen(true)}
       />

@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 
 import type { EditorState } from '@/lib/expression/editor/editorState';
-import { createDisplaySegments } from '@/lib/expression/editor/formatExpression';
+import { joinSegments, type DisplaySegment } from '@/lib/expression/editor/formatExpression';
 import { getLoneValue } from '@/lib/expression/editor/tokenQueries';
-import { useAppSelector } from '@/store/hooks';
-import { selectDisplayOptions } from '@/store/settingsSlice';
 
 import { CalculatorText } from './CalculatorText';
 import { FIELD_PADDING, layOutExpression } from './expressionLayout';
@@ -25,17 +23,21 @@ const ACCESSIBILITY_ACTIONS = [
 
 type ExpressionFieldProps = {
   editor: EditorState;
+  segments: DisplaySegment[];
   onSelectPosition: (cursorIndex: number) => void;
   onLongPress: () => void;
 };
 
-export function ExpressionField({ editor, onSelectPosition, onLongPress }: ExpressionFieldProps) {
+export function ExpressionField({
+  editor,
+  segments,
+  onSelectPosition,
+  onLongPress,
+}: ExpressionFieldProps) {
   const { expression, cursor, evaluatedExpression } = editor;
-  const displayOptions = useAppSelector(selectDisplayOptions);
   const { fontScale } = useWindowDimensions();
   const [fieldSize, setFieldSize] = useState({ width: 0, height: 0 });
 
-  const segments = createDisplaySegments(expression, displayOptions);
   const minFontSize = getLoneValue(expression)
     ? MIN_RESULT_FONT_SIZE
     : MIN_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
@@ -64,7 +66,7 @@ export function ExpressionField({ editor, onSelectPosition, onLongPress }: Expre
         testID="calculator-expression"
         accessible
         role="group"
-        aria-label={`Expression: ${segments.map(({ text }) => text).join('') || 'empty'}`}
+        aria-label={`Expression: ${joinSegments(segments) || 'empty'}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={({ nativeEvent }) => setFieldSize(nativeEvent.layout)}

@@ -3,10 +3,15 @@ import { type Decimal, dropGuardDigits } from '@/lib/number/decimal';
 import type { AngleUnit } from './angleUnit';
 import { evaluateTree } from './evaluateTree';
 import { parseExpression } from './parseExpression';
+import type { TimeBudget } from './timeBudget';
 
 /** Like calculateExpression, for a result that a later calculation continues from. */
-export function calculateWithGuardDigits(expression: string, angleUnit: AngleUnit): Decimal {
-  const value = evaluateTree(parseExpression(expression), angleUnit);
+export function calculateWithGuardDigits(
+  expression: string,
+  angleUnit: AngleUnit,
+  budget?: TimeBudget,
+): Decimal {
+  const value = evaluateTree(parseExpression(expression), angleUnit, budget);
   // decimal.js has a negative zero.
   return value.isZero() ? value.abs() : value;
 }

@@ -7,16 +7,17 @@ import { calculateFactorial, calculatePower, calculateQuotient } from './operati
 import { enforceRange } from './operations/range';
 import type { BinaryNode, BinaryOperator, ExpressionNode } from './parseExpression';
 import { getCachedResult } from './resultCache';
+import type { TimeBudget } from './timeBudget';
 
 const ONE_PERCENT = new Decimal('0.01');
 
-function calculateCachedPower(base: Decimal, exponent: Decimal): Decimal {
-  // An integer power takes about as long as building its cache key.
-  if (exponent.isInteger()) return calculatePower(base, exponent);
-  return getCachedResult(`${base}^${exponent}`, () => calculatePower(base, exponent));
+function calculateCachedPower(base: Decimal, exponent: Decimal, budget?: TimeBudget): Decimal {
+  return getCachedResult(`${base}^${exponent}`, () => calculatePower(base, exponent), budget);
 }
 
-const BINARY_OPERATIONS: Record<BinaryOperator, (left: Decimal, right: Decimal) => Decimal> = {
+type BinaryOperation = (left: Decimal, right: Decimal, budget?: TimeBudget) => Decimal;
+
+const BINARY_OPERATIONS: Record<BinaryOperator, BinaryOperation> = {
   '+': addWithoutResidue,
   '-': subtractWithoutResidue,
   '×': (left, right) => left.times(right),
@@ -29,15 +30,15 @@ export function isPercentOfLeft({ operator, right }: BinaryNode): boolean {
   return right.kind === 'percent' && (operator === '+' || operator === '-');
 }
 
-function evaluateBinaryNode(node: BinaryNode, angleUnit: AngleUnit): Decimal {
+function evaluateBinaryNode(node: BinaryNode, angleUnit: AngleUnit, budget?: TimeBudget): Decimal {
   const { operator, left, right } = node;
-  const leftValue = evaluateTree(left, angleUnit);
-  const rightValue = evaluateTree(right, angleUnit);
+  const leftValue = evaluateTree(left, angleUnit, budget);
+  const rightValue = evaluateTree(right, angleUnit, budget);
   const operand = isPercentOfLeft(node) ? leftValue.times(rightValue) : rightValue;
-  return BINARY_OPERATIONS[operator](leftValue, operand);
+  return BINARY_OPERATIONS[operator](leftValue, operand, budget);
 }
 
-function evaluateNode(node: ExpressionNode, angleUnit: AngleUnit): Decimal {
+function evaluateNode(node: ExpressionNode, angleUnit: AngleUnit, budget?: TimeBudget): Decimal {
   switch (node.kind) {
     case 'number':
       // The functions of decimal.js slow down with each digit of an overlong literal.
@@ -48,26 +49,30 @@ function evaluateNode(node: ExpressionNode, angleUnit: AngleUnit): Decimal {
       // A variable has no value until the caller substitutes a number node for it.
       throw new CalculationError('invalid-input');
     case 'group':
-      return evaluateTree(node.operand, angleUnit);
+      return evaluateTree(node.operand, angleUnit, budget);
     case 'negation':
-      return evaluateTree(node.operand, angleUnit).negated();
+      return evaluateTree(node.operand, angleUnit, budget).negated();
     case 'percent':
-      return evaluateTree(node.operand, angleUnit).times(ONE_PERCENT);
+      return evaluateTree(node.operand, angleUnit, budget).times(ONE_PERCENT);
     case 'factorial': {
-      const operand = evaluateTree(node.operand, angleUnit);
-      return getCachedResult(`${operand}!`, () => calculateFactorial(operand));
+      const operand = evaluateTree(node.operand, angleUnit, budget);
+      return getCachedResult(`${operand}!`, () => calculateFactorial(operand), budget);
     }
     case 'function': {
-      const argument = evaluateTree(node.argument, angleUnit);
+      const argument = evaluateTree(node.argument, angleUnit, budget);
       const key = `${node.name}(${argument},${angleUnit})`;
-      return getCachedResult(key, () => FUNCTIONS[node.name](argument, angleUnit));
+      return getCachedResult(key, () => FUNCTIONS[node.name](argument, angleUnit), budget);
     }
     case 'binary':
-      return evaluateBinaryNode(node, angleUnit);
+      return evaluateBinaryNode(node, angleUnit, budget);
   }
 }
 
 /** Returns the value of `tree` with its guard digits, or throws a CalculationError. */
-export function evaluateTree(tree: ExpressionNode, angleUnit: AngleUnit): Decimal {
-  return enforceRange(evaluateNode(tree, angleUnit));
+export function evaluateTree(
+  tree: ExpressionNode,
+  angleUnit: AngleUnit,
+  budget?: TimeBudget,
+): Decimal {
+  return enforceRange(evaluateNode(tree, angleUnit, budget));
 }

@@ -10,7 +10,7 @@ it.each([
   ['2×(3+4', '14'],
   ['π', '3.1416'],
 ])('previews %s as %s', (expression, expected) => {
-  expect(describeValue(expression, 'deg', formatter)?.secondaryText).toBe(expected);
+  expect(describeValue(expression, 'deg', formatter)).toMatchObject({ secondaryText: expected });
 });
 
 it.each(['', '12', '-12', '12+', '5÷0', 'sin('])('has no preview for %p', (expression) => {

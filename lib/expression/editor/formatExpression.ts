@@ -11,8 +11,9 @@ export type DisplaySegment = { text: string; startIndex: number; endIndex: numbe
 /** Returns one text per character of `plainText`; a group separator stays with the digit before it. */
 function splitNumber(plainText: string, numberFormat: NumberFormat): string[] {
   // Grouping would make the leading zeros of "0005" look like the fraction "0,005".
-  const isGrouped = /^-?[1-9]/.test(plainText);
-  const groupedText = isGrouped ? localizePlainText(plainText, 'dot') : plainText;
+  const isGrouped = /^-?[1-9]\d{3}/.test(plainText);
+  if (!isGrouped) return convertSeparators(plainText, numberFormat).split('');
+  const groupedText = localizePlainText(plainText, 'dot');
   return (groupedText.match(/.,?/g) ?? []).map((text) => convertSeparators(text, numberFormat));
 }
 
@@ -43,9 +44,11 @@ export function createDisplaySegments(
   return tokens.flatMap((_token, index) => createTokenSegments(tokens, index, options));
 }
 
+export function joinSegments(segments: readonly DisplaySegment[]): string {
+  return segments.map(({ text }) => text).join('');
+}
+
 /** Returns a stored expression as the user reads it: digits grouped and value tokens rounded. */
 export function formatExpression(expression: string, options: DisplayOptions): string {
-  return createDisplaySegments(expression, options)
-    .map(({ text }) => text)
-    .join('');
+  return joinSegments(createDisplaySegments(expression, options));
 }
