@@ -9,6 +9,7 @@ import {
   findCursorIndex,
   getCursorX,
   getScrollXForCursor,
+  getSegmentsNearField,
   LINE_HEIGHT_RATIO,
   type ExpressionLayout,
 } from './expressionLayout';
@@ -50,13 +51,15 @@ export function ExpressionLine({
 }: ExpressionLineProps) {
   const scrollView = useRef<ScrollView>(null);
   const [scrollX, setScrollX] = useState(0);
-  const { segments, fontSize, contentWidth } = layout;
+  const { fontSize, contentWidth } = layout;
   const cursorX = getCursorX(layout, cursor);
   const maxScrollX = contentWidth - fieldWidth;
+  const cursorScrollX = Math.min(getScrollXForCursor(cursorX, scrollX, fieldWidth), maxScrollX);
+  // After an edit the view jumps to the cursor, and reports its new offset only afterwards.
+  const segments = getSegmentsNearField(layout, fieldWidth, [scrollX, cursorScrollX]);
 
   function scrollToCursor() {
-    const x = getScrollXForCursor(cursorX, scrollX, fieldWidth);
-    scrollView.current?.scrollTo({ x: Math.min(x, maxScrollX), animated: false });
+    scrollView.current?.scrollTo({ x: cursorScrollX, animated: false });
   }
 
   const handleCursorMove = useEffectEvent(scrollToCursor);
@@ -84,8 +87,8 @@ export function ExpressionLine({
       >
         <GestureDetector gesture={gesture} touchAction="pan-x">
           <View style={[styles.content, { width: contentWidth }]}>
-            {segments.map(({ text, left }, index) => (
-              <Segment key={index} text={text} left={left} fontSize={fontSize} />
+            {segments.map(({ text, left, startIndex }) => (
+              <Segment key={startIndex} text={text} left={left} fontSize={fontSize} />
             ))}
             {/* A new key restarts the blink, so the cursor is visible after each move. */}
             {showsCursor && <Cursor key={`cursor-${cursor}`} x={cursorX} height={fontSize} />}

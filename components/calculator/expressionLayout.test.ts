@@ -1,6 +1,12 @@
+import { createRange } from '@/lib/createRange';
 import { createDisplaySegments } from '@/lib/expression/editor/formatExpression';
 
-import { findCursorIndex, getScrollXForCursor, layOutExpression } from './expressionLayout';
+import {
+  findCursorIndex,
+  getScrollXForCursor,
+  getSegmentsNearField,
+  layOutExpression,
+} from './expressionLayout';
 
 // The field has 300 dp for text, at a font size of 50 or less. A digit is then 31 dp wide.
 function createLayout(expression: string) {
@@ -37,4 +43,21 @@ it.each([
   [6, 0],
 ])('shows a cursor at x = %d by scrolling from 100 to %d', (cursorX, expected) => {
   expect(getScrollXForCursor(cursorX, 100, 300)).toBe(expected);
+});
+
+describe('getSegmentsNearField', () => {
+  // Each of the 1,000 segments is 14.88 dp wide, and the first starts at x = 6.
+  const layout = createLayout('1+'.repeat(500));
+
+  function getStartIndexes(scrollOffsets: number[]): number[] {
+    return getSegmentsNearField(layout, 312, scrollOffsets).map(({ startIndex }) => startIndex);
+  }
+
+  it('omits the segments more than 600 dp from the field', () => {
+    expect(getStartIndexes([7000])).toEqual(createRange(103, 429));
+  });
+
+  it('covers each of several scroll offsets', () => {
+    expect(getStartIndexes([0, 14_580])).toEqual([...createRange(61), ...createRange(61, 939)]);
+  });
 });

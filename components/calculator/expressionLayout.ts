@@ -1,4 +1,4 @@
-import type { DisplaySegment } from '@/lib/expression/editor/formatExpression';
+import { joinSegments, type DisplaySegment } from '@/lib/expression/editor/formatExpression';
 import { getEmWidth } from '@/lib/text/getEmWidth';
 
 /** Room for the cursor at both ends of the expression. */
@@ -25,17 +25,17 @@ export function layOutExpression(
   field: { width: number; height: number },
   minFontSize: number,
 ): ExpressionLayout {
-  const emWidth = getEmWidth(segments.map(({ text }) => text).join(''));
+  const emWidth = getEmWidth(joinSegments(segments));
   const fittingFontSize = Math.floor((field.width - 2 * FIELD_PADDING) / Math.max(emWidth, 1));
   const maxFontSize = Math.min(MAX_FONT_SIZE, Math.floor(field.height / LINE_HEIGHT_RATIO));
   const fontSize = Math.max(Math.min(fittingFontSize, maxFontSize), minFontSize);
   const contentWidth = Math.max(field.width, emWidth * fontSize + 2 * FIELD_PADDING);
 
   let right = contentWidth - FIELD_PADDING - emWidth * fontSize;
-  const positionedSegments = segments.map((segment) => {
+  const positionedSegments = segments.map(({ text, startIndex, endIndex }) => {
     const left = right;
-    right += getEmWidth(segment.text) * fontSize;
-    return { ...segment, left, right };
+    right += getEmWidth(text) * fontSize;
+    return { text, startIndex, endIndex, left, right };
   });
   return { fontSize, contentWidth, segments: positionedSegments };
 }
@@ -49,6 +49,20 @@ export function getCursorX({ segments, contentWidth }: ExpressionLayout, cursor:
 export function findCursorIndex({ segments }: ExpressionLayout, x: number): number {
   const precedingSegments = segments.filter(({ left, right }) => (left + right) / 2 <= x);
   return precedingSegments.pop()?.endIndex ?? 0;
+}
+
+/** Is drawn on each side of the field, so that a scroll shows no gap before the next render. */
+const OVERSCAN_WIDTH = 600;
+
+/** Returns the segments in or near the field at any of `scrollOffsets`. */
+export function getSegmentsNearField(
+  { segments }: ExpressionLayout,
+  fieldWidth: number,
+  scrollOffsets: number[],
+): PositionedSegment[] {
+  return segments.filter(({ left, right }) =>
+    scrollOffsets.some((x) => right > x - OVERSCAN_WIDTH && left < x + fieldWidth + OVERSCAN_WIDTH),
+  );
 }
 
 const CURSOR_SCROLL_MARGIN = 40;
