@@ -67,8 +67,9 @@ const SYMBOL_KINDS = new Map<string, TokenKind>([
 
 const NUMBER_PATTERN = /(?:\d+\.?\d*|\.\d*)(?:E[+-]?\d*)?/;
 export const VALUE_TOKEN_PATTERN = /\[-?\d+(?:\.\d+)?(?:E[+-]?\d+)?\]/g;
+// Operators come first, so that the most frequent tokens skip the function names.
 const TOKEN_PATTERN = new RegExp(
-  `${NUMBER_PATTERN.source}|${VALUE_TOKEN_PATTERN.source}|(?:${FUNCTION_NAMES.join('|')})\\(|[^]`,
+  `[-+×÷()]|${NUMBER_PATTERN.source}|${VALUE_TOKEN_PATTERN.source}|(?:${FUNCTION_NAMES.join('|')})\\(|[^]`,
   'g',
 );
 

@@ -11,7 +11,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/℃/g, '°C'],
   [/℉/g, '°F'],
   [/[“”]|''/g, '"'],
-  [/[\s.,·*-]+/g, ' '],
+  // Any separator but a single space before a word
+  [/(?! \w)[\s.,·*-]+/g, ' '],
   [/ ?\/ ?| per /gi, '/'],
   [/\/(?:hour|hr)\b/gi, '/h'],
   [/\/minute\b/gi, '/min'],
@@ -21,8 +22,12 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?:\bdeg(?:rees?)?\b|[°º˚]) ?/gi, '°'],
 ];
 
+const VARIANT_PATTERN = new RegExp(REPLACEMENTS.map(([{ source }]) => source).join('|'), 'i');
+
 /** Gives the variants of a spelling, such as "sq. ft" and "square ft", one form. Keeps the case. */
 function normalizeSpelling(spelling: string): string {
+  // Most of the indexed spellings need no replacement, and one test is cheaper than trying each.
+  if (!VARIANT_PATTERN.test(spelling)) return spelling.trim();
   return REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     spelling,

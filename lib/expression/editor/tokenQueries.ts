@@ -46,12 +46,14 @@ export function countOpenGroups(expression: string): number {
 }
 
 export function removeTrailingOperators(expression: string): string {
+  if (getLastToken(expression.slice(-1))?.kind !== 'operator') return expression;
   const tokens = tokenizeExpression(expression).filter(({ kind }) => kind !== 'operator');
   return expression.slice(0, tokens.pop()?.endIndex ?? 0);
 }
 
 /** Returns the value of an expression that consists of one value token, otherwise null. */
 export function getLoneValue(expression: string): Decimal | null {
+  if (!expression.endsWith(']')) return null;
   const tokens = tokenizeExpression(expression);
   return tokens.length === 1 && tokens[0].kind === 'value' ? parseValueToken(tokens[0].text) : null;
 }

@@ -45,6 +45,6 @@ export function reduceAngle(angle: Decimal, angleUnit: AngleUnit): ReducedAngle 
   }
   // toNearest keeps all digits of the multiple, so only the difference is rounded.
   const nearestMultiple = angle.toNearest(rightAngle);
-  const count = nearestMultiple.modulo(rightAngle.times(4)).dividedBy(rightAngle).round();
+  const count = new HighPrecisionDecimal(nearestMultiple).dividedToIntegerBy(rightAngle);
   return { rightAngleCount: wrapRightAngleCount(count), offset: angle.minus(nearestMultiple) };
 }
