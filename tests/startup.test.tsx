@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 
 import { createHttpRatesSource } from '@/services/httpRatesSource';
@@ -44,10 +46,18 @@ function listEvaluatedModules(): string[] {
   );
 }
 
+/** In a development build, expo-router evaluates every route at start-up. */
+function evaluateRoutes(): void {
+  readdirSync('app', { recursive: true, encoding: 'utf8' })
+    .filter((filePath) => filePath.endsWith('.tsx'))
+    .forEach((filePath) => jest.requireActual(`@/app/${filePath}`));
+}
+
 let startupModulePaths: string[];
 
 beforeAll(async () => {
   await import('@/index');
+  evaluateRoutes();
   await renderApp({ ratesSource: createHttpRatesSource('/usd.json') });
   screen.getByTestId('calculator-expression');
   startupModulePaths = listEvaluatedModules();
