@@ -44,6 +44,8 @@ export function createBinomial(
 /** `rate` must be positive. */
 export function createPoisson(rate: Decimal): DiscreteDistribution {
   const zeroMass = rate.negated().exp();
+  // A typed rate keeps all its digits, which can be more than scaleToIntegers accepts.
+  const roundedRate = rate.toSignificantDigits(Decimal.precision);
   return {
     minCount: 0,
     maxCount: Infinity,
@@ -52,6 +54,6 @@ export function createPoisson(rate: Decimal): DiscreteDistribution {
     variance: rate,
     calculateMass: (count) =>
       zeroMass.times(rate.pow(count)).dividedBy(approximateFactorial(count)),
-    massRatio: { numerator: rate, denominator: new Decimal(1), getFactor: () => 1 },
+    massRatio: { numerator: roundedRate, denominator: new Decimal(1), getFactor: () => 1 },
   };
 }

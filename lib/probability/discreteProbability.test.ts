@@ -50,6 +50,11 @@ it.each([
   expect(formatProbability(actual[comparison], formatter)).toBe(expected);
 });
 
+it('accepts a Poisson rate with 400 digits', () => {
+  const actual = calculateComparisons(createPoisson(new Decimal(`2.${'3'.repeat(399)}`)), 3);
+  expect(formatProbability(actual.atMost, formatter)).toBe('0.792536329954');
+});
+
 it.each([
   [10, 3, 6, '0.7734375'],
   [10, 3, 3, '0.1171875'],
