@@ -3,12 +3,17 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
 
 import { getAppTheme, type AppTheme } from '@/constants/appTheme';
 import { APP_ACCENT } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { selectThemeSetting } from '@/store/settingsSlice';
+
+import { PaperIcon } from './PaperIcon';
+
+// Paper calls `icon` as a plain function, so it cannot be the component itself.
+const PAPER_SETTINGS: ProviderProps['settings'] = { icon: (props) => <PaperIcon {...props} /> };
 
 function createNavigationTheme({ dark, colors }: AppTheme): Theme {
   const { primary, background, surface, text, border, error } = colors;
@@ -36,7 +41,7 @@ export function AppThemeProvider({ children }: { children: ReactNode }) {
   }, [theme]);
 
   return (
-    <PaperProvider theme={theme}>
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <ThemeProvider value={createNavigationTheme(theme)}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         {children}
