@@ -5,6 +5,8 @@ import { Decimal, PI } from '@/lib/number/decimal';
 import { reduceAngle } from './reduceAngle';
 import { roundNearOne } from './roundNearOne';
 
+const MAX_SHORT_ANGLE_DIGITS = 7;
+
 function convertToRadians(angle: Decimal, angleUnit: AngleUnit): Decimal {
   return angleUnit === 'deg' ? angle.times(PI).dividedBy(180) : angle;
 }
@@ -24,12 +26,23 @@ function calculateShiftedSine(radians: Decimal, rightAngleCount: number): Decima
   return rightAngleCount % 4 < 2 || value.isZero() ? value : value.negated();
 }
 
+/**
+ * decimal.js reduces such an angle accurately itself. That is twice as fast, because it raises its
+ * precision by the digit count of the argument, and the offset from reduceAngle has 50 digits.
+ */
+function isShortRadianAngle(angle: Decimal, angleUnit: AngleUnit): boolean {
+  const isShort = angle.precision(true) <= MAX_SHORT_ANGLE_DIGITS;
+  return angleUnit === 'rad' && isShort && angle.abs().greaterThanOrEqualTo(1);
+}
+
 export function calculateSine(angle: Decimal, angleUnit: AngleUnit): Decimal {
+  if (isShortRadianAngle(angle, angleUnit)) return angle.sine();
   const { rightAngleCount, offset } = reduceAngle(angle, angleUnit);
   return calculateShiftedSine(convertToRadians(offset, angleUnit), rightAngleCount);
 }
 
 export function calculateCosine(angle: Decimal, angleUnit: AngleUnit): Decimal {
+  if (isShortRadianAngle(angle, angleUnit)) return angle.cosine();
   const { rightAngleCount, offset } = reduceAngle(angle, angleUnit);
   return calculateShiftedSine(convertToRadians(offset, angleUnit), rightAngleCount + 1);
 }

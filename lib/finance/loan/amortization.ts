@@ -1,4 +1,4 @@
-import type { Decimal, DecimalValue } from '@/lib/number/decimal';
+import { Decimal, type DecimalValue } from '@/lib/number/decimal';
 
 import { calculateMonthlyInterest } from './annuity';
 
@@ -30,18 +30,19 @@ export function buildAmortizationSchedule(loan: Loan, extraPayment: DecimalValue
   const regularPayment = loan.payment.plus(extraPayment);
   const rows: ScheduleRow[] = [];
   let balance = loan.principal;
+  let interest = calculateMonthlyInterest(balance, loan.annualRatePercent);
 
-  do {
-    const interest = calculateMonthlyInterest(balance, loan.annualRatePercent);
-    const regularPrincipal = regularPayment.minus(interest);
-    const isLastRow = rows.length + 1 >= loan.termMonths || regularPrincipal.greaterThan(balance);
-    const principal = isLastRow ? balance : regularPrincipal;
-    const payment = isLastRow ? balance.plus(interest) : regularPayment;
-    balance = balance.minus(principal);
-    rows.push({ payment, principal, interest, balance });
-  } while (!balance.isZero());
+  while (rows.length + 1 < loan.termMonths) {
+    const principal = regularPayment.minus(interest);
+    const nextBalance = balance.minus(principal);
+    if (nextBalance.isNegative() || nextBalance.isZero()) break;
+    balance = nextBalance;
+    rows.push({ payment: regularPayment, principal, interest, balance });
+    interest = calculateMonthlyInterest(balance, loan.annualRatePercent);
+  }
 
-  const lastPayment = rows[rows.length - 1].payment;
+  const lastPayment = balance.plus(interest);
+  rows.push({ payment: lastPayment, principal: balance, interest, balance: new Decimal(0) });
   const totalPaid = regularPayment.times(rows.length - 1).plus(lastPayment);
   return { rows, lastPayment, totalPaid, totalInterest: totalPaid.minus(loan.principal) };
 }
