@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SPACING } from '@/constants/theme';
 import { useDeviceClock } from '@/hooks/useDeviceClock';
-import { groupEntriesByDay } from '@/lib/history/groupEntriesByDay';
+import { formatDayTitle, groupEntriesByDay } from '@/lib/history/groupEntriesByDay';
 import type { HistoryEntry } from '@/lib/history/historyEntry';
 
 import { HistoryRow } from './HistoryRow';
@@ -14,21 +14,16 @@ const WINDOW_SIZE = 7;
 
 export function HistoryList({ entries }: { entries: readonly HistoryEntry[] }) {
   const { today, uses24HourClock } = useDeviceClock();
-  // With the default index keys, the first entry of a new day would remount every row.
-  const sections = groupEntriesByDay(entries, today).map((section) => ({
-    ...section,
-    key: section.title,
-  }));
 
   return (
     <SectionList
-      sections={sections}
+      sections={groupEntriesByDay(entries)}
       windowSize={WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       renderSectionHeader={({ section }) => (
         <View style={styles.cell}>
-          <SectionHeading title={section.title} />
+          <SectionHeading title={formatDayTitle(section.key, today)} />
         </View>
       )}
       renderItem={({ item }) => (

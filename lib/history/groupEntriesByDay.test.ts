@@ -1,12 +1,19 @@
 import { createHistoryEntry } from '@/tests/createHistoryEntry';
 
-import { groupEntriesByDay } from './groupEntriesByDay';
+import { formatDayTitle, groupEntriesByDay } from './groupEntriesByDay';
 
 // A date-time string without an offset is read in the local time zone.
 const today = new Date('2027-01-08T00:10');
 
 function createEntryAt(localTime: string) {
   return createHistoryEntry({ id: localTime, createdAt: new Date(localTime).toISOString() });
+}
+
+function getTitledSections(entries) {
+  return groupEntriesByDay(entries).map(({ key, data }) => ({
+    title: formatDayTitle(key, today),
+    data,
+  }));
 }
 
 it.each([
@@ -17,13 +24,13 @@ it.each([
   ['2026-12-31T12:00', 'December 31, 2026'],
   ['2027-01-09T08:00', 'Saturday, January 9'],
 ])('titles the section of %s "%s"', (localTime, expected) => {
-  expect(groupEntriesByDay([createEntryAt(localTime)], today)[0].title).toBe(expected);
+  expect(getTitledSections([createEntryAt(localTime)])[0].title).toBe(expected);
 });
 
 it('keeps the order of the entries', () => {
   const entries = ['2027-01-08T00:05', '2027-01-07T18:00', '2027-01-07T09:00'].map(createEntryAt);
 
-  expect(groupEntriesByDay(entries, today)).toMatchObject([
+  expect(getTitledSections(entries)).toMatchObject([
     { title: 'Today', data: [entries[0]] },
     { title: 'Yesterday', data: [entries[1], entries[2]] },
   ]);
@@ -32,8 +39,5 @@ it('keeps the order of the entries', () => {
 it('makes one section per day after the device clock was set back', () => {
   const entries = ['2027-01-07T18:00', '2027-01-08T00:05', '2027-01-07T09:00'].map(createEntryAt);
 
-  expect(groupEntriesByDay(entries, today).map(({ title }) => title)).toEqual([
-    'Yesterday',
-    'Today',
-  ]);
+  expect(getTitledSections(entries).map(({ title }) => title)).toEqual(['Yesterday', 'Today']);
 });

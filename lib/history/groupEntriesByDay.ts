@@ -5,9 +5,10 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { HistoryEntry } from './historyEntry';
 
-type HistorySection = { title: string; data: HistoryEntry[] };
+/** `key` is the start of the day, as an ISO time. */
+type HistorySection = { key: string; data: HistoryEntry[] };
 
-function formatDayTitle(day: Date, today: Date): string {
+export function formatDayTitle(day: string, today: Date): string {
   const elapsedDayCount = differenceInCalendarDays(today, day);
   if (elapsedDayCount === 0) return 'Today';
   if (elapsedDayCount === 1) return 'Yesterday';
@@ -16,15 +17,18 @@ function formatDayTitle(day: Date, today: Date): string {
 
 /** Returns one section per calendar day of the device's time zone, in the order of `entries`. */
 export function groupEntriesByDay(entries: readonly HistoryEntry[], today: Date): HistorySection[] {
-  const sectionsByDay = new Map<number, HistorySection>();
+  const sectionsByDay = new Map<string, HistorySection>();
+  let dayStart = '';
+  let previousTime = '';
   for (const entry of entries) {
-    const day = startOfDay(entry.createdAt);
-    const section = sectionsByDay.get(day.getTime()) ?? {
-      title: formatDayTitle(day, today),
-      data: [],
-    };
+    // Zone lookups are slow on Hermes, and an entry between these two times has the same day.
+    const isSameDay = entry.createdAt >= dayStart && entry.createdAt <= previousTime;
+    if (!isSameDay) dayStart = startOfDay(entry.createdAt).toISOString();
+    previousTime = entry.createdAt;
+
+    const section = sectionsByDay.get(dayStart) ?? { key: dayStart, data: [] };
     section.data.push(entry);
-    sectionsByDay.set(day.getTime(), section);
+    sectionsByDay.set(dayStart, section);
   }
   return Array.from(sectionsByDay.values());
 }
