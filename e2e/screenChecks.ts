@@ -29,11 +29,16 @@ export async function findUnnamedControls(page: Page): Promise<string[]> {
 
 /**
  * Returns the HTML of each text, control and drawing that crosses a side of the viewport outside a
- * horizontal scroller. Empty views are skipped, because background shapes are clipped on purpose.
+ * horizontal scroller or a header that scrolls with one. Empty views are skipped, because
+ * background shapes are clipped on purpose.
  */
 export function findOverflowingContent(page: Page): Promise<string[]> {
   return page.locator('body *').evaluateAll((elements) => {
-    const scrollers = elements.filter((element) => getComputedStyle(element).overflowX === 'auto');
+    const scrollers = elements.filter(
+      (element) =>
+        getComputedStyle(element).overflowX === 'auto' ||
+        element.matches('[data-testid="scrolling-header"]'),
+    );
     return elements
       .filter((element) => {
         const hasOwnText = [...element.childNodes].some((node) => node instanceof Text);

@@ -28,7 +28,7 @@ export function GroupAxis({ scrollX }: { scrollX: Animated.Value }) {
   const { getCellFrame, gridSize, axisSize } = useTableLayout();
   const transform = [{ translateX: Animated.multiply(scrollX, -1) }];
   return (
-    <View style={[styles.groupAxis, { marginLeft: axisSize }]}>
+    <View testID="scrolling-header" style={[styles.groupAxis, { marginLeft: axisSize }]}>
       <Animated.View style={{ width: gridSize.width, height: axisSize, transform }}>
         {createRange(GROUP_COUNT).map((columnIndex) => (
           <AxisLabel
