@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 // A layer imports only from the layers after it.
 const LAYERS = ['app', 'tools', 'components', 'hooks', 'store', 'widget', 'lib'];
@@ -52,6 +52,15 @@ module.exports = defineConfig([
     // TypeScript checks imports from packages; parsing them here only costs time.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       ...restrictPaths([...layerZones, devZone]),
       ...restrictPackages([decimalImport, assetPackageRootImport]),

@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { registerApp } from '@/registerApp';
 import { secureRandomSource } from '@/services/secureRandom';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeRatesSource } from './fakeRatesSource';
 

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { removeToolValues, saveToolValues, selectToolValues } from '@/store/toolInputsSlice';
 import { showMessage } from '@/store/messageSlice';
+import { removeToolValues, saveToolValues, selectToolValues } from '@/store/toolInputsSlice';
 
 /** JSON values by input name. They come from storage, so a reader validates each one. */
 export type SavedInputs = Record<string, unknown>;

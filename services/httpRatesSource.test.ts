@@ -1,7 +1,8 @@
-import axios from 'axios';
 import { once } from 'node:events';
 import { Agent, createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+
+import axios from 'axios';
 
 import providerResponse from './fixtures/providerResponse.json';
 import { createHttpRatesSource } from './httpRatesSource';

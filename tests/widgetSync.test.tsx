@@ -3,9 +3,8 @@ import { isRunningInExpoGo } from 'expo';
 import { AppState, NativeModules } from 'react-native';
 
 // Imported first, because expo-router's testing library mocks expo-linking when it loads.
-import { flushPendingWork, renderApp } from './renderApp';
-
 import { addWidgets } from './homeScreen';
+import { flushPendingWork, renderApp } from './renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import type { SelectionProps } from '@/components/option';
 import { PickerButton } from '@/components/PickerButton';
 import { SPACING } from '@/constants/theme';
-import type { SelectionProps } from '@/components/option';
 
 type UnitPickerProps<Value extends string> = SelectionProps<Value> & { symbol: string };
 

@@ -7,12 +7,12 @@ import { formatOperand } from '@/lib/text/mathNotation';
 import { formatPolynomial } from './formatPolynomial';
 import { formatRadicalRoots } from './formatRadicalRoots';
 import { describeRoots, formatReal, formatRoots } from './formatRoots';
+import { formatTerm } from './formatTerms';
 import { deflatePolynomial } from './polynomial';
 import { calculateSquareRoot, isRational } from './realNumber';
 import { calculateCubicDiscriminant } from './solveCubic';
 import { solvePolynomial, type PolynomialSolution } from './solvePolynomial';
 import { calculateQuadraticDiscriminant } from './solveQuadratic';
-import { formatTerm } from './formatTerms';
 
 function describeDiscriminant(discriminant: Fraction, solution: PolynomialSolution): string {
   const signName = ['negative', 'zero', 'positive'][discriminant.compare(0) + 1];

@@ -9,7 +9,7 @@ export function calculateQuadraticDiscriminant([a, b, c]: Polynomial): Fraction 
   return b.mul(b).sub(a.mul(c).mul(4));
 }
 
-export function calculateVertexX([a, b]: Polynomial): Fraction {
+function calculateVertexX([a, b]: Polynomial): Fraction {
   return b.div(a).div(-2);
 }
 

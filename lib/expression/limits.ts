@@ -3,7 +3,7 @@ import { CalculationError } from '@/lib/CalculationError';
 import { VALUE_TOKEN_PATTERN } from './tokenizeExpression';
 
 export const MAX_EXPRESSION_LENGTH = 1000;
-export const MAX_NESTING_DEPTH = 100;
+const MAX_NESTING_DEPTH = 100;
 
 /** A value token counts as one character, because one key press inserts it. */
 function measureLength(expression: string): number {

@@ -16,7 +16,7 @@ export function formatDayTitle(day: string, today: Date): string {
 }
 
 /** Returns one section per calendar day of the device's time zone, in the order of `entries`. */
-export function groupEntriesByDay(entries: readonly HistoryEntry[], today: Date): HistorySection[] {
+export function groupEntriesByDay(entries: readonly HistoryEntry[]): HistorySection[] {
   const sectionsByDay = new Map<string, HistorySection>();
   let dayStart = '';
   let previousTime = '';

@@ -4,8 +4,9 @@ import { convertSeparators, type NumberFormat } from './numberFormat';
 import { toFixedText, toIntegerText, toRoundedText, toSignificantText } from './plainText';
 
 /** Every function rounds half up, and throws a CalculationError for a NaN or infinite value. */
-export type NumberFormatter = {
-  numberFormat: NumberFormat;
+export type NumberFormatter = DisplayOptions & {
+  /** Gives number text with a dot and no grouping the notation of this formatter. */
+  localizeText: (plainText: string) => string;
   /** Drops trailing zeros. `maxDecimals` defaults to the `decimals` option. */
   formatNumber: (value: DecimalValue, maxDecimals?: number) => string;
   /** Shows all of up to SIGNIFICANT_DIGITS digits. */
@@ -38,7 +39,8 @@ function createFormatter(
     localizeText(toSignificantText(value, digitCount));
 
   return {
-    numberFormat: options.numberFormat,
+    ...options,
+    localizeText,
     formatNumber,
     formatFixed,
     formatSignificant,

@@ -21,7 +21,7 @@ const storedItemSchema = v.pipe(
   v.looseObject({ _persist: v.object({ version: v.number(), rehydrated: v.boolean() }) }),
 );
 
-export function getStorageKey(sliceName: string): string {
+function getStorageKey(sliceName: string): string {
   return `persist:${sliceName}`;
 }
 

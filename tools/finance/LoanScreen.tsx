@@ -3,8 +3,8 @@ import { createMoneyField, createPercentField } from '@/components/form/fields/n
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { calculateAprPercent } from '@/lib/finance/loan/apr';
 import { MONTHS_PER_YEAR } from '@/lib/finance/loan/annuity';
+import { calculateAprPercent } from '@/lib/finance/loan/apr';
 import { formatYearsAndMonths } from '@/lib/finance/loan/describeLoan';
 import { calculateRepayment } from '@/lib/finance/loan/repayment';
 import { solveForPayment, solveForPrincipal, solveForTerm } from '@/lib/finance/loan/solveLoan';

@@ -5,14 +5,14 @@ import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import { getItemText, type ToolResult } from '@/components/results/toolResult';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
+import { calculateMolarMass } from '@/lib/chemistry/molarMass';
+import { MAX_FORMULA_LENGTH, parseFormula } from '@/lib/chemistry/parseFormula';
 import {
   AMOUNT_OF_SUBSTANCE,
   createSampleFromMass,
   createSampleFromMoles,
   type Sample,
 } from '@/lib/chemistry/sample';
-import { calculateMolarMass } from '@/lib/chemistry/molarMass';
-import { MAX_FORMULA_LENGTH, parseFormula } from '@/lib/chemistry/parseFormula';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { MASS } from '@/lib/units/quantities/mass';
 

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { CalendarSheet } from '@/components/date/CalendarSheet';
 import { getDeviceDateOrder } from '@/components/date/deviceDateFormat';
-import { useSheet } from '@/components/date/useSheet';
 import { IconButton } from '@/components/IconButton';
+import { useSheet } from '@/hooks/useSheet';
 import {
   DATE_ORDERS,
   formatNumericDate,

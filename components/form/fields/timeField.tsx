@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { ClockSheet } from '@/components/date/ClockSheet';
 import { formatTime } from '@/components/date/deviceTimeFormat';
-import { useSheet } from '@/components/date/useSheet';
 import { IconButton } from '@/components/IconButton';
+import { useSheet } from '@/hooks/useSheet';
 import type { ClockTime } from '@/lib/datetime/time/clockTime';
 import { countSeconds, SECONDS_PER_DAY } from '@/lib/datetime/time/duration';
 import { parseClockTime } from '@/lib/datetime/time/parseClockTime';

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CitySheet } from '@/components/date/CitySheet';
-import { useSheet } from '@/components/date/useSheet';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useSheet } from '@/hooks/useSheet';
 import { citySchema, getZoneCity, type City } from '@/lib/datetime/zones/cities';
 import { getSupportedZone } from '@/lib/datetime/zones/supportedZone';
 

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '../calendarDate';
-
 import type { ClockTime } from './clockTime';
 
 export const MS_PER_SECOND = 1000;

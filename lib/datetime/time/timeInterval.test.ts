@@ -1,5 +1,4 @@
 import { createCalendarDate } from '../calendarDate';
-
 import { measureClockInterval, measureDateTimeInterval, subtractBreak } from './timeInterval';
 
 describe('measureClockInterval', () => {

@@ -1,9 +1,8 @@
 import { parseCalendarDate } from '../parseCalendarDate';
-import { formatClockTime } from '../time/clockTime';
-import { parseClockTime } from '../time/parseClockTime';
-
 import { getZoneCity } from './cities';
 import { convertTime, formatDayChange } from './convertTime';
+import { formatClockTime } from '../time/clockTime';
+import { parseClockTime } from '../time/parseClockTime';
 
 function convertText(
   text: string,

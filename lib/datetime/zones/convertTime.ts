@@ -2,10 +2,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { InputError } from '@/lib/InputError';
 
-import type { LocalDateTime } from '../time/localDateTime';
-
 import type { City } from './cities';
 import { getZonedTime, resolveLocalTime, type ZonedTime } from './zonedTime';
+import type { LocalDateTime } from '../time/localDateTime';
 
 /** The IANA database does not distinguish the histories of all places before 1970. */
 const MIN_YEAR = 1970;

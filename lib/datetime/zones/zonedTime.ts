@@ -1,11 +1,10 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import { createCalendarDate } from '../calendarDate';
+import { getSupportedZone } from './supportedZone';
 import { padTwoDigits } from '../time/clockTime';
 import { countSeconds, SECONDS_PER_DAY, splitSeconds } from '../time/duration';
 import { countLocalSeconds, MS_PER_SECOND, type LocalDateTime } from '../time/localDateTime';
-
-import { getSupportedZone } from './supportedZone';
 
 export type ZonedTime = LocalDateTime & { offsetSeconds: number };
 

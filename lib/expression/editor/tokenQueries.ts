@@ -19,7 +19,7 @@ export function isNumeric(token: Token | undefined): boolean {
   return hasKind(token, ['number', 'value']);
 }
 
-export function isOperandStart(token: Token | undefined): boolean {
+function isOperandStart(token: Token | undefined): boolean {
   return isNumeric(token) || isGroupStart(token) || hasKind(token, ['constant']);
 }
 

@@ -1,6 +1,5 @@
 import { InputError } from '@/lib/InputError';
 
-import { PASTE_MESSAGES } from './pasteMessages';
 import {
   endsOperand,
   findNeighborIndex,
@@ -13,6 +12,7 @@ import {
   startsOperand,
   type PastedToken,
 } from './pastedToken';
+import { PASTE_MESSAGES } from './pasteMessages';
 
 /** Functions that the calculator lacks, and that people also write without parentheses. */
 const UNSUPPORTED_FUNCTION_PATTERN =

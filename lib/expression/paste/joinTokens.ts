@@ -1,7 +1,7 @@
 import { InputError } from '@/lib/InputError';
 
-import { PASTE_MESSAGES } from './pasteMessages';
 import { endsOperand, getDepthChange, hasKind, isAttached, type PastedToken } from './pastedToken';
+import { PASTE_MESSAGES } from './pasteMessages';
 
 const ROOT_SIGNS = ['√', '∛'];
 

@@ -7,8 +7,8 @@ import { assertSingleCalculation } from './assertSingleCalculation';
 import { joinTokens } from './joinTokens';
 import { markProse } from './markProse';
 import { omitStatedResult } from './omitStatedResult';
-import { PASTE_MESSAGES } from './pasteMessages';
 import { isProse } from './pastedToken';
+import { PASTE_MESSAGES } from './pasteMessages';
 import { tokenizePastedText } from './tokenizePastedText';
 
 /** Leaves room for the spaces and words around an expression of the maximum length. */

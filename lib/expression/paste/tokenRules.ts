@@ -4,8 +4,8 @@ import { splitMixedNumber, VULGAR_FRACTION_CHARACTERS } from '@/lib/number/mixed
 import { normalizeNumberLiteral } from '@/lib/number/numberLiteral';
 
 import { FUNCTION_NAMES, type FunctionName } from '../tokenizeExpression';
-import type { SyntaxMessages } from './pasteMessages';
 import type { PastedToken } from './pastedToken';
+import type { SyntaxMessages } from './pasteMessages';
 
 export type TokenRule = {
   kind: PastedToken['kind'];

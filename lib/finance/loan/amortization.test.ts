@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { Decimal, sumDecimals } from '@/lib/number/decimal';
+import { createLoan } from '@/tests/createLoan';
 
 import { buildAmortizationSchedule } from './amortization';
 import { solveForPayment } from './solveLoan';
-import { createLoan } from '@/tests/createLoan';
 
 it.each([
   ['25000', '7.5', 60, '500.95', 60, '500.91', '5056.96'],

@@ -9,7 +9,7 @@ const MIN_SAMPLED_UNITS = 10;
 /** `cost` and `price` are for one unit. */
 export type BreakEvenInput = { fixedCosts: Decimal; cost: Decimal; price: Decimal };
 
-export function calculateSales({ fixedCosts, cost, price }: BreakEvenInput, unitCount: number) {
+function calculateSales({ fixedCosts, cost, price }: BreakEvenInput, unitCount: number) {
   const revenue = price.times(unitCount);
   const totalCosts = fixedCosts.plus(cost.times(unitCount));
   return { unitCount, revenue, totalCosts, profit: revenue.minus(totalCosts) };

@@ -4,13 +4,13 @@ import { catchInputError } from '@/lib/InputError';
 
 import { formatDrawingLabel, listSteps } from '../describeFigure';
 import { formatter, solveTexts } from '../fixtures';
+import { hasOverlap, layoutDrawing } from './layoutDrawing';
 import { PLANE_SHAPES } from '../plane/planeShapes';
 import type { Shape } from '../shape';
 import { SOLID_SHAPES } from '../solids/solidShapes';
 import type { Figure } from '../solveShape';
 import { RIGHT_TRIANGLE_VARIANTS } from '../triangle/rightTriangle';
 import { sideSideSide, TRIANGLE_CASES } from '../triangle/triangleCases';
-import { hasOverlap, layoutDrawing } from './layoutDrawing';
 
 /** The width inside a card on a 320 dp screen. */
 const WIDTH = 254;

@@ -4,12 +4,12 @@ import * as v from 'valibot';
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { CitySheet, getCityKey } from '@/components/date/CitySheet';
-import { useSheet } from '@/components/date/useSheet';
 import { createField, type ControlProps, type Field } from '@/components/form/field';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { useBoxStyles } from '@/components/form/useBoxStyles';
 import { IconButton } from '@/components/IconButton';
 import { SPACING } from '@/constants/theme';
+import { useSheet } from '@/hooks/useSheet';
 import { citySchema, type City } from '@/lib/datetime/zones/cities';
 import { EmptyInputError } from '@/lib/InputError';
 

@@ -1,12 +1,12 @@
 import { LineChart } from '@/components/charts/LineChart';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { createRange } from '@/lib/createRange';
+import type { Decimal } from '@/lib/number/decimal';
 import {
   calculateNormalBelow,
   type NormalDistribution,
   type NormalRegion,
 } from '@/lib/probability/normal';
-import type { Decimal } from '@/lib/number/decimal';
 import { formatProbability } from '@/lib/probability/probability';
 
 const MAX_Z = 4;

@@ -2,12 +2,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
-import { useSheet } from '@/components/date/useSheet';
 import { useBoxStyles } from '@/components/form/useBoxStyles';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { useSheet } from '@/hooks/useSheet';
 import type { Band, BandColor } from '@/lib/electrical/resistorBands';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
