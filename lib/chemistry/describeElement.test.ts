@@ -1,7 +1,7 @@
 import type { NumberFormat } from '@/lib/number/numberFormat';
 import { createDisplayFormatter } from '@/lib/number/numberFormatter';
 
-import { describeElement } from './describeElement';
+import { describeElement, formatAbridgedMass } from './describeElement';
 import { ELEMENTS } from './elements';
 
 function getProperties(atomicNumber: number, numberFormat: NumberFormat = 'dot') {
@@ -22,6 +22,18 @@ describe('describeElement', () => {
     expect(getProperties(atomicNumber)[label]).toBe(expected);
   });
 
+  it.each([
+    [32, '72.630 u'],
+    [50, '118.710 u'],
+    [51, '121.760 u'],
+    [52, '127.60 u'],
+    [66, '162.500 u'],
+    [79, '196.966570 u'],
+    [83, '208.98040 u'],
+  ])('keeps the published trailing zeros of element %i: %s', (atomicNumber, expected) => {
+    expect(getProperties(atomicNumber)['Atomic mass']).toBe(expected);
+  });
+
   it.each(['Group', 'Boiling point', 'Density'])(
     'leaves out the missing %s of californium',
     (label) => {
@@ -32,4 +44,15 @@ describe('describeElement', () => {
   it('follows the number format', () => {
     expect(getProperties(26, 'comma')['Atomic mass']).toBe('55,845 u');
   });
+});
+
+it.each([
+  [1, '1.008'],
+  [10, '20.180'],
+  [43, '[97]'],
+  [53, '126.90'],
+  [82, '207.2'],
+])('abridges the mass of element %i to %s', (atomicNumber, expected) => {
+  const formatter = createDisplayFormatter({ decimals: 2, numberFormat: 'dot' });
+  expect(formatAbridgedMass(ELEMENTS[atomicNumber - 1], formatter)).toBe(expected);
 });

@@ -10,10 +10,13 @@ const ABRIDGED_MASS_DIGITS = 5;
 const CELSIUS = getUnit(TEMPERATURE, 'celsius');
 
 /** As on a printed table: an abridged atomic weight, or an isotope's mass number in brackets. */
-export function formatAbridgedMass(element: ChemicalElement, formatter: NumberFormatter): string {
-  return element.hasStandardAtomicWeight
-    ? formatter.formatSignificant(element.mass, ABRIDGED_MASS_DIGITS)
-    : `[${formatter.formatFixed(element.mass, 0)}]`;
+export function formatAbridgedMass(
+  { mass, massDecimals, hasStandardAtomicWeight }: ChemicalElement,
+  { formatFixed }: NumberFormatter,
+): string {
+  if (!hasStandardAtomicWeight) return `[${formatFixed(mass, 0)}]`;
+  const integerDigitCount = String(Math.trunc(mass)).length;
+  return formatFixed(mass, Math.min(massDecimals, ABRIDGED_MASS_DIGITS - integerDigitCount));
 }
 
 function formatTemperature(kelvins: number, { formatExact, formatFixed }: NumberFormatter): string {
