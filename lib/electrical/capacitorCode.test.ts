@@ -17,6 +17,9 @@ describe('decodeCapacitor', () => {
     ['１０４', '100000'],
     ['2A104J', '100000'],
     ['104m', '100000'],
+    ['104M100', '100000'],
+    ['100n63', '100000'],
+    ['4n75', '4750'],
     ['107', '100000000'],
     ['478', '0.47'],
     ['479', '4.7'],
@@ -55,8 +58,16 @@ describe('decodeCapacitor', () => {
     expect(decodeCapacitor('100nF', 'dot').tolerance).toBeNull();
   });
 
-  it('reads the voltage prefix', () => {
-    expect(decodeCapacitor('2a104j', 'dot').ratedVoltage).toBe(100);
+  it.each([
+    ['2a104j', 100],
+    ['2G473', 400],
+    ['104M100', 100],
+    ['104J 630V', 630],
+    ['4n7J63', 63],
+    ['1uF 50V', 50],
+    ['104K', null],
+  ])('reads the rated voltage of %s as %s', (code, expected) => {
+    expect(decodeCapacitor(code, 'dot').ratedVoltage).toBe(expected);
   });
 
   it('returns the literal reading of a code that ends in 0', () => {
@@ -70,6 +81,7 @@ describe('decodeCapacitor', () => {
     ['000', '0 pF'],
     ['104X', 'Unknown tolerance letter X'],
     ['9A104', 'Unknown voltage code 9A'],
+    ['103P', 'Enter 103 for the code, or 103pF for the value'],
     ['10MFD', 'Enter the value in uF'],
   ])('rejects %s', (code, expected) => {
     expect(() => decodeCapacitor(code, 'dot')).toThrow(expected);

@@ -27,19 +27,24 @@ const MAX_ABSOLUTE_PICOFARADS = 10;
 const RATED_VOLTAGES: Record<string, number | undefined> = {
   '0E': 2.5,
   '0G': 4,
+  '0L': 5.5,
   '0J': 6.3,
   '1A': 10,
   '1C': 16,
   '1D': 20,
   '1E': 25,
   '1V': 35,
+  '1G': 40,
   '1H': 50,
   '1J': 63,
   '1K': 80,
   '2A': 100,
+  '2Q': 110,
   '2B': 125,
   '2C': 160,
+  '2Z': 180,
   '2D': 200,
+  '2P': 220,
   '2E': 250,
   '2F': 315,
   '2V': 350,
@@ -52,6 +57,7 @@ const RATED_VOLTAGES: Record<string, number | undefined> = {
   '3B': 1250,
   '3C': 1600,
   '3D': 2000,
+  '3E': 2500,
 };
 
 export function getTolerance(letter: string, picofarads: Decimal): CapacitorTolerance {

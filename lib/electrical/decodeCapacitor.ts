@@ -69,17 +69,35 @@ function matchValueWithUnit(code: string, numberFormat: NumberFormat): CodeParts
   const [, numberText, unit, toleranceLetter] = match;
   if (unit === 'MF')
     throw new InputError('On older parts MF and MFD mean µF, not mF. Enter the value in uF.');
+  // P and N are also tolerance letters, and a value of three digits ends in 0.
+  if (/^\d\d[1-9][PN]$/.test(code)) {
+    throw new InputError(
+      `${unit} may be a unit or a tolerance. Enter ${numberText} for the code, or ${numberText}${unit.toLowerCase()}F for the value.`,
+    );
+  }
   const significand = parseDecimal(numberText, numberFormat);
   return significand && { significand, exponent: LETTER_EXPONENTS[unit[0]], toleranceLetter };
 }
 
-/** Reads a marking in any letter case, or throws an InputError. */
-export function decodeCapacitor(text: string, numberFormat: NumberFormat): CapacitorMarking {
+function normalizeMarking(text: string): string {
   // Both the micro sign and the Greek mu become U+039C in upper case.
-  const code = normalizeCharacters(text)
+  return normalizeCharacters(text)
     .toUpperCase()
     .replace(/\u039c/g, 'U')
     .replace(/\s/g, '');
+}
+
+/** Separates the volts that end 104M100, 4N7J63 and 10UF25V. The starts of 2A104 and 4N75 are too short. */
+function splitPrintedVoltage(marking: string): { code: string; printedVoltage: number | null } {
+  const match = /^(.{3,}[A-Z]|.[PNU]F)([1-9]\d{1,3})V?$/.exec(marking);
+  return match
+    ? { code: match[1], printedVoltage: Number(match[2]) }
+    : { code: marking, printedVoltage: null };
+}
+
+/** Reads a marking in any letter case, or throws an InputError. */
+export function decodeCapacitor(text: string, numberFormat: NumberFormat): CapacitorMarking {
+  const { code, printedVoltage } = splitPrintedVoltage(normalizeMarking(text));
   const parts =
     matchValueWithUnit(code, numberFormat) ??
     matchThreeDigitCode(code) ??
@@ -99,7 +117,7 @@ export function decodeCapacitor(text: string, numberFormat: NumberFormat): Capac
     multiplier,
     picofarads,
     tolerance: toleranceLetter ? getTolerance(toleranceLetter, picofarads) : null,
-    ratedVoltage: voltageCode ? getRatedVoltage(voltageCode) : null,
+    ratedVoltage: voltageCode ? getRatedVoltage(voltageCode) : printedVoltage,
     literalPicofarads: parts.isAmbiguous ? picofarads.times(10) : null,
   };
 }
