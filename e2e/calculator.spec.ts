@@ -2,6 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { openScreen } from '@/scripts/preview/page';
 
+import { getBoundingBox } from './getBoundingBox';
+
 const VIEWPORTS = [
   { width: 360, height: 640 },
   { width: 844, height: 390 },
@@ -51,8 +53,8 @@ for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await pressKeys(page, ['Scientific']);
 
-    const lastKey = (await page.getByLabel('equals').boundingBox())!;
-    const tabBar = (await page.getByRole('tablist').boundingBox())!;
+    const lastKey = await getBoundingBox(page.getByLabel('equals'));
+    const tabBar = await getBoundingBox(page.getByRole('tablist'));
 
     expect(lastKey.height).toBeGreaterThanOrEqual(MIN_KEY_HEIGHT);
     expect(lastKey.y + lastKey.height).toBeLessThanOrEqual(tabBar.y);

@@ -1,5 +1,7 @@
 import type { Locator } from '@playwright/test';
 
+import { getBoundingBox } from './getBoundingBox';
+
 const STEP_COUNT = 20;
 const STEP_DELAY_MS = 30;
 const PRESS_DELAY_MS = 150;
@@ -8,7 +10,7 @@ const PRESS_DELAY_MS = 150;
 export async function dragByTouch(element: Locator, { deltaX = 0, deltaY = 0 }): Promise<void> {
   const page = element.page();
   const session = await page.context().newCDPSession(page);
-  const box = await element.boundingBox();
+  const box = await getBoundingBox(element);
   const getTouchPoints = (progress: number) => [
     {
       x: box.x + box.width * 0.75 + deltaX * progress,
