@@ -1,4 +1,7 @@
 import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
+import { getUnitParts } from '@/lib/units/compoundUnit';
+import { convertUnit } from '@/lib/units/convertUnit';
+import type { Unit } from '@/lib/units/unit';
 
 /** The WHO bands for adults. Each runs from its `min` to just below the next band's. */
 export const BMI_BANDS = [
@@ -10,18 +13,31 @@ export const BMI_BANDS = [
   { name: 'Obesity class III', min: 40 },
 ] as const;
 
-const MIN_HEALTHY_BMI = new Decimal('18.5');
-const MAX_HEALTHY_BMI = new Decimal('24.9');
+/** The unrounded BMIs that round to 18.5 and to 25, where Normal weight and Overweight begin. */
+const NORMAL_WEIGHT_THRESHOLD = '18.45';
+const OVERWEIGHT_THRESHOLD = '24.95';
+
+const WEIGHT_STEP = '0.1';
 
 /** `bmi` is rounded to one decimal before it is classified, so the band agrees with the value shown. */
 export function calculateBmi(heightMeters: Decimal, weightKilograms: Decimal) {
-  const heightSquared = heightMeters.times(heightMeters);
-  const bmi = dropGuardDigits(weightKilograms.dividedBy(heightSquared)).toDecimalPlaces(1);
+  const bmi = dropGuardDigits(weightKilograms.dividedBy(heightMeters.pow(2))).toDecimalPlaces(1);
   const bandIndex = BMI_BANDS.filter(({ min }) => bmi.greaterThanOrEqualTo(min)).length - 1;
-  return {
-    bmi,
-    band: BMI_BANDS[bandIndex],
-    minHealthyKilograms: heightSquared.times(MIN_HEALTHY_BMI),
-    maxHealthyKilograms: heightSquared.times(MAX_HEALTHY_BMI),
+  return { bmi, band: BMI_BANDS[bandIndex] };
+}
+
+/**
+ * Returns the lowest and the highest weight in `unit` that calculateBmi classifies as Normal weight.
+ * Both are multiples of WEIGHT_STEP of the smallest part of `unit`.
+ */
+export function calculateHealthyWeightRange(heightMeters: Decimal, unit: Unit): Decimal[] {
+  const [smallestPart] = getUnitParts(unit).slice(-1);
+  const findLowestWeight = (bmi: string) => {
+    const weight = smallestPart.convertFromBase(heightMeters.pow(2).times(bmi));
+    return dropGuardDigits(weight).toNearest(WEIGHT_STEP, Decimal.ROUND_CEIL);
   };
+  return [
+    findLowestWeight(NORMAL_WEIGHT_THRESHOLD),
+    findLowestWeight(OVERWEIGHT_THRESHOLD).minus(WEIGHT_STEP),
+  ].map((weight) => convertUnit(weight, smallestPart, unit));
 }

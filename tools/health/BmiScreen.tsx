@@ -3,8 +3,7 @@ import type { FieldValues } from '@/components/form/field';
 import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolResult } from '@/components/results/toolResult';
 import type { AccentName, ToolScreenProps } from '@/lib/catalog/tool';
-import { BMI_BANDS, calculateBmi } from '@/lib/health/bmi';
-import type { Decimal } from '@/lib/number/decimal';
+import { BMI_BANDS, calculateBmi, calculateHealthyWeightRange } from '@/lib/health/bmi';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatMeasurement } from '@/lib/units/formatMeasurement';
 
@@ -27,23 +26,16 @@ function buildBmiResult(
   formatter: NumberFormatter,
 ): ToolResult {
   const { formatFixed, formatNumber } = formatter;
-  const { bmi, band, minHealthyKilograms, maxHealthyKilograms } = calculateBmi(
-    height.baseValue,
-    weight.baseValue,
-  );
+  const { bmi, band } = calculateBmi(height.baseValue, weight.baseValue);
   const bmiText = formatFixed(bmi, 1);
-  const formatWeight = (kilograms: Decimal) =>
-    formatMeasurement(weight.unit.convertFromBase(kilograms), weight.unit, formatter, 1);
+  const healthyRangeText = calculateHealthyWeightRange(height.baseValue, weight.unit)
+    .map((limit) => formatMeasurement(limit, weight.unit, formatter, 1))
+    .join(' – ');
 
   return {
     primary: { label: 'BMI', value: bmiText },
     caption: band.name,
-    tiles: [
-      {
-        label: 'Healthy weight for this height',
-        value: `${formatWeight(minHealthyKilograms)} – ${formatWeight(maxHealthyKilograms)}`,
-      },
-    ],
+    tiles: [{ label: 'Healthy weight for this height', value: healthyRangeText }],
     content: (
       <BandScale
         title="BMI scale"
@@ -58,7 +50,7 @@ function buildBmiResult(
       `${formatNumber(weight.baseValue, 3)} ÷ ${formatNumber(height.baseValue, 4)}² ≈ ${bmiText}`,
     ],
     explanation:
-      'The bands are those of the World Health Organization. BMI is an estimate for adults: it does not tell muscle from fat, and does not apply to children or during pregnancy.',
+      'The bands are those of the World Health Organization. The rounded BMI decides the band and the healthy weight. It is an estimate for adults: it does not tell muscle from fat, and does not apply to children or during pregnancy.',
   };
 }
 

@@ -62,7 +62,7 @@ function buildCaloriesResult(
       `${metText} × ${formatNumber(weight.baseValue, 3)} × ${formatNumber(durationHours, 4)} ≈ ${caloriesText} kcal`,
     ],
     explanation:
-      'One MET is the energy you use sitting still, and the total includes it. The values are from the 2024 Adult Compendium of Physical Activities, for ages 19 to 59. Your own use depends on fitness and effort.',
+      'One MET is the energy you use sitting still, and the total includes it. The values are from the 2024 Adult Compendium of Physical Activities, for ages 19 to 59. What you really burn depends on fitness and effort.',
   };
 }
 

@@ -72,7 +72,7 @@ function buildWaterResult(
       `${baseText} + ${exerciseText} ≈ ${litersText} L`,
     ],
     explanation:
-      'This popular rule is not an official recommendation. The values of the European Food Safety Authority (EFSA) are for comparison: they are adequate daily intakes at moderate temperature and activity, and include the water in food, about a fifth of the total. If a doctor has limited your fluids, follow that advice.',
+      'This rule is not an official recommendation. The values of the European Food Safety Authority (EFSA) are for moderate heat and activity, and about a fifth comes from food. If a doctor has limited your fluids, follow that advice.',
   };
 }
 

@@ -27,12 +27,12 @@ describe('bmi', () => {
 
   it('shows the healthy weight range', async () => {
     await renderTool('bmi');
-    expect(getResultText('Healthy weight for this height')).toBe('56.7 kg – 76.3 kg');
+    expect(getResultText('Healthy weight for this height')).toBe('56.6 kg – 76.4 kg');
   });
 
   it('opens with US units on a US device', async () => {
     await renderTool('bmi', US_DEVICE);
-    expect(getResultText('Healthy weight for this height')).toBe('125.3 lb – 168.6 lb');
+    expect(getResultText('Healthy weight for this height')).toBe('125 lb – 168.9 lb');
   });
 
   it('converts the height when feet and inches are chosen', async () => {
