@@ -25,6 +25,9 @@ const MONTH_NAMES = [
 
 const LEADING_WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 
+/** "20051112" is 2005-11-12 in every date order, because the other reading has the year 1112. */
+const COMPACT_ISO_PATTERN = /^(?:19|20)\d\d(?:0\d|1[0-2])\d\d$/;
+
 type DateParts = { year: string; month: string; day: string };
 
 /** Returns 1 to 12 for a month name or its first three letters, and 0 for any other text. */
@@ -34,11 +37,14 @@ function findMonthNumber(text: string): number {
   );
 }
 
-/** A number pad has no slash, so eight digits without separators are a date too. */
+/** Separates the parts of a date of eight digits, and returns any other text unchanged. */
+function separateCompactDate(text: string, dateOrder: DateOrder): string {
+  const isYearFirst = dateOrder === 'ymd' || COMPACT_ISO_PATTERN.test(text);
+  return text.replace(isYearFirst ? /^(\d{4})(\d\d)(\d\d)$/ : /^(\d\d)(\d\d)(\d{4})$/, '$1 $2 $3');
+}
+
 function splitDateText(text: string, dateOrder: DateOrder): string[] {
-  const compactPattern = dateOrder === 'ymd' ? /^(\d{4})(\d\d)(\d\d)$/ : /^(\d\d)(\d\d)(\d{4})$/;
-  return text
-    .replace(compactPattern, '$1 $2 $3')
+  return separateCompactDate(text, dateOrder)
     .replace(LEADING_WEEKDAY_PATTERN, '')
     .replace(/(\d)(?:st|nd|rd|th)(?: of)?\b/, '$1')
     .split(/[\s,./-]+/)

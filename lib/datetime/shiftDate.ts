@@ -12,7 +12,7 @@ const MAX_YEAR = 9999;
 
 type ShiftOperation = 'add' | 'subtract';
 
-function checkYearRange(date: CalendarDate): CalendarDate {
+function validateYearRange(date: CalendarDate): CalendarDate {
   const year = date.getFullYear();
   if (year < MIN_YEAR) throw new InputError(`The result is before the year ${MIN_YEAR}`);
   if (year > MAX_YEAR) throw new InputError(`The result is after the year ${MAX_YEAR}`);
@@ -25,7 +25,7 @@ export function shiftByPeriod(
   operation: ShiftOperation,
   period: Period,
 ): CalendarDate {
-  return checkYearRange(operation === 'add' ? add(date, period) : sub(date, period));
+  return validateYearRange(operation === 'add' ? add(date, period) : sub(date, period));
 }
 
 /** `date` itself is not counted, so one workday after a Friday, Saturday or Sunday is Monday. */
@@ -34,5 +34,7 @@ export function shiftByWorkdays(
   operation: ShiftOperation,
   workdayCount: number,
 ): CalendarDate {
-  return checkYearRange(addBusinessDays(date, operation === 'add' ? workdayCount : -workdayCount));
+  return validateYearRange(
+    addBusinessDays(date, operation === 'add' ? workdayCount : -workdayCount),
+  );
 }

@@ -8,7 +8,7 @@ import { countSeconds, SECONDS_PER_DAY } from './duration';
 const TIME_PATTERN = /^(\d\d??)(?:([:.,h ]?)(\d\d)(?:\2(\d\d))?)? ?(?:h|([ap])\.? ?(?:m\.?)?)?$/;
 
 /** Throws an InputError when the minutes or seconds of "h:mm:ss" exceed 59. */
-export function checkMinutesAndSeconds(minutes: number, seconds: number): void {
+export function assertMinutesAndSeconds(minutes: number, seconds: number): void {
   if (minutes > 59) throw new InputError('Minutes go up to 59');
   if (seconds > 59) throw new InputError('Seconds go up to 59');
 }
@@ -28,7 +28,7 @@ export function parseClockTime(text: string): ClockTime {
 
   const [, hourText, , minuteText = '0', secondText = '0', period] = match;
   const [hours, minutes, seconds] = [hourText, minuteText, secondText].map(Number);
-  checkMinutesAndSeconds(minutes, seconds);
+  assertMinutesAndSeconds(minutes, seconds);
   const hoursOfDay = period ? convertTo24Hours(hours, period === 'p') : hours;
   const time = countSeconds(hoursOfDay, minutes, seconds);
   if (time > SECONDS_PER_DAY) throw new InputError('Enter a time from 00:00 to 24:00');

@@ -3,7 +3,7 @@ import { Decimal } from '@/lib/number/decimal';
 import { normalizeCharacters } from '@/lib/number/normalizeCharacters';
 
 import { countSeconds, SECONDS_PER_DAY, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from './duration';
-import { checkMinutesAndSeconds } from './parseClockTime';
+import { assertMinutesAndSeconds } from './parseClockTime';
 
 const MAX_DURATION_SECONDS = 1_000_000 * SECONDS_PER_HOUR;
 
@@ -45,7 +45,7 @@ function parseUnsignedDuration(text: string): number {
   if (!match) return parseUnitDuration(text);
 
   const [hours, minutes, seconds] = match.slice(1).map((part = '0') => Number(part));
-  checkMinutesAndSeconds(minutes, seconds);
+  assertMinutesAndSeconds(minutes, seconds);
   return countSeconds(hours, minutes, seconds);
 }
 
