@@ -30,7 +30,7 @@ function formatSides(input: ConversionInput, decimals = DECIMALS): string {
 describe('parseConversionInput', () => {
   it.each([
     ['typed text', createInput(['7'], 'inch', 'meter', 'to')],
-    ['a calculated value', swapSides(createInput(['1'], 'picometer', 'parsec'), LENGTH)],
+    ['a calculated value', swapSides(createInput(['1'], 'picometer', 'foot-inch'), LENGTH)],
   ])('restores %s', (_, input) => {
     expect(parseConversionInput(JSON.parse(JSON.stringify(input)), LENGTH)).toEqual(input);
   });
@@ -61,14 +61,14 @@ describe('getSideTexts', () => {
 });
 
 describe('swapSides', () => {
-  it('moves each value with its unit', () => {
+  it('keeps the typed number on its side', () => {
     expect(formatSides(swapSides(createInput(['1'], 'meter', 'foot'), LENGTH))).toBe(
-      '3.28 foot → 1 meter',
+      '1 foot → 0.3 meter',
     );
   });
 
-  it('returns the exact input after two swaps', () => {
-    const actual = swapSides(swapSides(createInput(['1'], 'meter', 'foot'), LENGTH), LENGTH);
+  it('returns the exact input after two swaps with a compound unit', () => {
+    const actual = swapSides(swapSides(createInput(['1'], 'meter', 'foot-inch'), LENGTH), LENGTH);
     expect(formatSides(actual, 33)).toMatch(/^1 meter/);
   });
 

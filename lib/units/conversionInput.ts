@@ -94,10 +94,6 @@ export function setUnitPair(
   return { unitIds, sourceSide: 'from', source: expressSource(input, quantity, unitIds.from) };
 }
 
-export function swapSides(input: ConversionInput, quantity: Quantity): ConversionInput {
-  return setUnitPair(input, quantity, { from: input.unitIds.to, to: input.unitIds.from });
-}
-
 /**
  * Keeps the source's number, as `changeInputUnit` does, or its amount when its unit changes to or
  * from a compound one. Choosing the unit of the opposite side exchanges the two units.
@@ -116,4 +112,9 @@ export function changeSideUnit(
   const newSourceUnit = getUnit(quantity, unitIds[input.sourceSide]);
   if (!oldSourceUnit.parts && !newSourceUnit.parts) return { ...input, unitIds };
   return { ...input, unitIds, source: expressSource(input, quantity, newSourceUnit.id) };
+}
+
+/** Reverses the direction. The typed number stays on its side, as in the currency converter. */
+export function swapSides(input: ConversionInput, quantity: Quantity): ConversionInput {
+  return changeSideUnit(input, quantity, 'from', input.unitIds.to);
 }

@@ -62,10 +62,10 @@ describe('conversion', () => {
 });
 
 describe('unit selection', () => {
-  it('swaps the two sides', async () => {
+  it('reverses the direction on Swap', async () => {
     await renderTool(TOOL_ID);
     pressButton('Swap');
-    expect(getResultText('Result')).toBe('1.609344 km = 1 mi');
+    expect(getResultText('Result')).toBe('1 km = 0.6213711922 mi');
   });
 
   it('makes a tapped unit the target', async () => {
