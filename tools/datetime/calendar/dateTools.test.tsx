@@ -12,8 +12,6 @@ import {
   toggleSwitch,
 } from '@/tests/toolScreen';
 
-const SWAPPED_NOTE = /so the two were swapped/;
-
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2031-01-08T23:30') });
 });
@@ -90,11 +88,10 @@ describe('date difference', () => {
     expect(getResultText('In weeks')).toBe('4 weeks 1 day');
   });
 
-  it('swaps reversed dates, with a note', async () => {
+  it('swaps reversed dates', async () => {
     await renderTool('date-difference');
     fillFields({ 'Start date': '2019-12-30', 'End date': '2019-07-31' });
     expect(getResultText('Difference')).toBe('4 months 30 days');
-    expect(screen.getByText(SWAPPED_NOTE)).toBeOnTheScreen();
   });
 
   it('includes the end date after swapping', async () => {
@@ -161,10 +158,19 @@ describe('workdays', () => {
     expect(await screen.findByLabelText('Excluded date 1')).toHaveDisplayValue('2027-01-01');
   });
 
-  it('swaps reversed dates, with a note', async () => {
+  it('swaps reversed dates', async () => {
     await renderTool('workdays');
     fillFields({ 'Start date': '2027-01-31', 'End date': '2027-01-01' });
     expect(getResultText('Workdays')).toBe('21');
-    expect(screen.getByText(SWAPPED_NOTE)).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['age', 'Date of birth'],
+  ['date-difference', 'Start date'],
+  ['workdays', 'Start date'],
+])('shows a note in %s when %s is the later date', async (toolId, label) => {
+  await renderTool(toolId);
+  fillFields({ [label]: '2040-01-01' });
+  expect(screen.getByText(/so the two were swapped/)).toBeOnTheScreen();
 });
