@@ -1,6 +1,5 @@
 import { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { parseDecimal } from '@/lib/number/parseDecimal';
 
 import { getUnitParts, splitIntoParts } from './compoundUnit';
 import { convertUnit } from './convertUnit';
@@ -17,7 +16,7 @@ export function formatParts(
   value: Decimal,
   unit: Unit,
   formatter: NumberFormatter,
-  maxDecimals?: number,
+  maxDecimals = formatter.decimals,
 ): string[] {
   const formatNumber = (number: Decimal) => formatter.formatNumber(number, maxDecimals);
   const { parts } = unit;
@@ -29,10 +28,10 @@ export function formatParts(
     return parts.map((_, index) => (index === 0 ? formatNumber(value) : '0'));
   }
 
-  // The formatter decides the decimals: it knows the user's setting, and never shows a tiny value as 0.
-  const shownTotal = parseDecimal(formatNumber(total), formatter.numberFormat) ?? total;
-  const partValues = splitIntoParts(value, unit, shownTotal.decimalPlaces());
-  const negativeZeroText = formatter.formatNumber(-1).replace('1', '0');
+  // A value that would round to 0 keeps its digits, and the formatter gives it an exponent.
+  const isTiny = total.toDecimalPlaces(maxDecimals).isZero();
+  const partValues = splitIntoParts(value, unit, isTiny ? total.decimalPlaces() : maxDecimals);
+  const negativeZeroText = formatter.localizeText('-0');
   return partValues.map((partValue) =>
     partValue.isZero() && partValue.isNegative() ? negativeZeroText : formatNumber(partValue),
   );

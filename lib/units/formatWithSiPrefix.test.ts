@@ -12,3 +12,11 @@ it.each([
 ])('formats %s as %s', (value, expected) => {
   expect(formatWithSiPrefix(new Decimal(value), 'F', String)).toBe(expected);
 });
+
+it.each([
+  ['999.999', '1 kΩ'],
+  ['-0.999999', '-1 Ω'],
+])('takes the next prefix when %s rounds up to it', (value, expected) => {
+  const formatNumber = (number: Decimal) => number.toDecimalPlaces(2).toString();
+  expect(formatWithSiPrefix(new Decimal(value), 'Ω', formatNumber)).toBe(expected);
+});

@@ -1,4 +1,6 @@
-import { dropGuardDigits, type Decimal } from '@/lib/number/decimal';
+import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
+
+const PREFIX_STEP = new Decimal(1000);
 
 const PREFIXES = new Map([
   [-12, 'p'],
@@ -17,7 +19,10 @@ export function formatWithSiPrefix(
   symbol: string,
   formatNumber: (value: Decimal) => string,
 ): string {
-  const exponent = 3 * Math.floor(dropGuardDigits(value).e / 3);
+  const exactExponent = 3 * Math.floor(dropGuardDigits(value).e / 3);
+  const roundsToNextPrefix =
+    formatNumber(value.abs().times(`1e${-exactExponent}`)) === formatNumber(PREFIX_STEP);
+  const exponent = roundsToNextPrefix ? exactExponent + 3 : exactExponent;
   const prefix = PREFIXES.get(exponent);
   return prefix === undefined
     ? `${formatNumber(value)} ${symbol}`
