@@ -203,6 +203,8 @@ describe('ingredients', () => {
     ['8 oz flour to g', '8 oz = 226.7962 g'],
     ['1 cup flour to oz', '1 US cup = 4.4092 oz'],
     ['1 cup milk to ml', '1 US cup = 236.5882 mL'],
+    ['1 T sugar to g', '1 US tbsp = 12.5 g'],
+    ['3t sugar to g', '3 US tsp = 12.5 g'],
     ['2 cups to g', '2 US cup = ? g'],
   ])('answers "%s" with %s', (query, expected) => {
     expect(getAnswerText(query)).toBe(expected);
