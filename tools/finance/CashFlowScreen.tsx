@@ -79,7 +79,7 @@ function buildCashFlowResult(
 
   return {
     primary: { label: 'Net present value', value: formatMoney(discounted.netPresentValue) },
-    caption: 'The first cash flow is today’s',
+    caption: 'Counting the first cash flow as today',
     tiles: [
       { label: 'IRR', value: rateTexts.length > 0 ? formatList(rateTexts) : 'None' },
       { label: 'Payback', ...describePayback(summary.paybackPeriods, formatter) },
@@ -102,7 +102,7 @@ function buildCashFlowResult(
     ),
     formula: 'NPV = sum of flow ÷ (1 + rate)^period\nIRR = the rate at which NPV is 0',
     explanation:
-      'Cash flows are one period apart, so enter 0 for a period without one. Both rates are per period. The first flow is at time 0 and is not discounted. A spreadsheet’s NPV() discounts its first value too: to match, use first flow + NPV() of the rest. Payback is the time from which the running total stays at or above 0, with each flow spread evenly over its period. Each amount in the table is rounded on its own.',
+      'Cash flows are one period apart, so enter 0 for a period without one. Both rates are per period. The first flow is not discounted: in a spreadsheet, use first flow + NPV() of the rest.\n\nPayback is the time from which the running total stays at or above 0, with each flow spread evenly over its period.',
   };
 }
 

@@ -3,24 +3,21 @@ import { createMoneyField, createPercentField } from '@/components/form/fields/n
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { MONTHS_PER_YEAR } from '@/lib/finance/loan/annuity';
 import { calculateAprPercent } from '@/lib/finance/loan/apr';
-import { formatYearsAndMonths } from '@/lib/finance/loan/describeLoan';
 import { calculateRepayment } from '@/lib/finance/loan/repayment';
 import { solveForPayment, solveForPrincipal, solveForTerm } from '@/lib/finance/loan/solveLoan';
+import { formatYearsAndMonths, MONTHS_PER_YEAR } from '@/lib/finance/periods';
 
 import { createTermField, repaymentFields } from './loan/loanFields';
 import {
+  APR_EXPLANATION,
   buildPrincipalSteps,
   buildRateStep,
+  formatApr,
   PRINCIPAL_FORMULA,
   TERM_FORMULA,
 } from './loan/loanMethod';
 import { buildLoanResult } from './loan/loanResult';
-
-const APR_DECIMALS = 3;
-const APR_EXPLANATION =
-  'Fees are paid at the start. The APR is 12 times the monthly rate at which the payments, without any extra payment, are worth the loan less the fees. This is the US convention; a UK or EU APR compounds that rate and is higher.';
 
 const principal = createMoneyField({ label: 'Loan amount', initialValue: '25000', greaterThan: 0 });
 const payment = createMoneyField({ label: 'Monthly payment', initialValue: '500', greaterThan: 0 });
@@ -49,10 +46,7 @@ const paymentMode = createMode({
     const financeCharge = repayment.schedule.totalInterest.plus(values.fees);
     return {
       ...result,
-      tiles: [
-        ...result.tiles,
-        { label: 'APR', value: `${formatter.formatFixed(aprPercent, APR_DECIMALS)}%` },
-      ],
+      tiles: [...result.tiles, { label: 'APR', value: formatApr(aprPercent, formatter) }],
       details: [
         ...result.details,
         { label: 'Interest and fees', value: formatter.formatMoney(financeCharge) },

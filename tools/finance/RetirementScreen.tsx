@@ -3,13 +3,12 @@ import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { UNITS_PER_YEAR } from '@/lib/finance/growth/duration';
 import {
   calculateRetirementIncome,
   calculateSavingsDuration,
   MAX_AGE,
 } from '@/lib/finance/growth/retirement';
-import { formatYearsAndMonths } from '@/lib/finance/loan/describeLoan';
+import { formatYearsAndMonths, MONTHS_PER_YEAR } from '@/lib/finance/periods';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatCount } from '@/lib/text/formatCount';
 
@@ -36,7 +35,7 @@ function buildIncomeResult(
   return {
     ...METHOD,
     primary: { label: 'Savings at retirement', value: formatMoney(savingSchedule.finalBalance) },
-    caption: `The income uses them up at age ${values.endAge}`,
+    caption: `Pays a monthly income until age ${values.endAge}`,
     tiles: [
       { label: 'In today’s money', value: formatMoney(realSavings) },
       { label: 'First monthly income', value: formatMoney(firstWithdrawal) },
@@ -66,7 +65,7 @@ function describeDuration(
       caption: `Money is still left at age ${MAX_AGE}`,
     };
   }
-  const yearCount = Math.floor(fundedMonthCount / UNITS_PER_YEAR.months);
+  const yearCount = Math.floor(fundedMonthCount / MONTHS_PER_YEAR);
   return {
     value: fundedMonthCount === 0 ? 'Under a month' : formatYearsAndMonths(fundedMonthCount),
     caption: `They run out at age ${retirementAge + yearCount}`,
@@ -102,7 +101,7 @@ const modes = [
   }),
   createMode({
     id: 'duration',
-    label: 'How long',
+    label: 'How long they last',
     fields: durationFields,
     buildResult: buildDurationResult,
   }),

@@ -35,6 +35,8 @@ export const FINANCE_TOOLS: readonly Tool[] = [
       'HOA',
       'amortization',
       'real estate',
+      'compare mortgages',
+      'points',
     ],
     icon: 'home-outline',
     accent: 'teal',

@@ -1,7 +1,7 @@
 import { roundToCents } from '@/lib/finance/money';
 import { Decimal, subtractWithoutResidue } from '@/lib/number/decimal';
 
-import { UNITS_PER_YEAR } from './duration';
+import { MONTHS_PER_YEAR } from '../periods';
 import { calculateFutureValue } from './futureValue';
 import { buildGrowthSchedule, type GrowthSchedule } from './growthSchedule';
 
@@ -10,7 +10,7 @@ export type DrawdownTerms = { savings: Decimal; monthlyRate: Decimal; inflationF
 
 /** Returns what a balance of 1, and a monthly payment of 1, are worth after a year. */
 function getYearlyFactors(monthlyRate: Decimal) {
-  const terms = { periodicRate: monthlyRate, periodCount: UNITS_PER_YEAR.months };
+  const terms = { periodicRate: monthlyRate, periodCount: MONTHS_PER_YEAR };
   return {
     growthFactor: calculateFutureValue({ ...terms, presentValue: 1 }),
     annuityFactor: calculateFutureValue({ ...terms, payment: 1 }),
@@ -81,8 +81,8 @@ export function simulateDrawdown(
     const { monthCount, withdrawnAmount } = isOverdrawn(closingBalance)
       ? depleteBalance(balance, withdrawal, monthlyRate)
       : {
-          monthCount: UNITS_PER_YEAR.months,
-          withdrawnAmount: withdrawal.times(UNITS_PER_YEAR.months),
+          monthCount: MONTHS_PER_YEAR,
+          withdrawnAmount: withdrawal.times(MONTHS_PER_YEAR),
         };
 
     balance = Decimal.max(0, closingBalance);

@@ -31,8 +31,3 @@ export function calculateFutureValue({
   const paymentAtPeriodEnd = paymentTiming === 'start' ? periodFactor.times(payment) : payment;
   return growthFactor.times(presentValue).plus(annuityFactor.times(paymentAtPeriodEnd));
 }
-
-/** Divides a nominal annual percentage into a fraction per period. */
-export function getPeriodicRate(annualRatePercent: Decimal, periodsPerYear: number): Decimal {
-  return annualRatePercent.dividedBy(100 * periodsPerYear);
-}

@@ -1,6 +1,7 @@
 import type { Decimal } from '@/lib/number/decimal';
 
-import { calculateFutureValue, getPeriodicRate } from './futureValue';
+import { calculatePeriodicRate } from '../periods';
+import { calculateFutureValue } from './futureValue';
 import { buildGrowthSchedule, listYearEnds, type GrowthSchedule } from './growthSchedule';
 import { calculateAnnualizedRate } from './investment';
 import { projectGrowth } from './projectGrowth';
@@ -24,7 +25,7 @@ function getCompoundingTerms(annualRatePercent: Decimal, compounding: Compoundin
     return { periodicRate: annualRatePercent.dividedBy(100).exp().minus(1), periodsPerYear: 1 };
   }
   const periodsPerYear = PERIODS_PER_YEAR[compounding];
-  return { periodicRate: getPeriodicRate(annualRatePercent, periodsPerYear), periodsPerYear };
+  return { periodicRate: calculatePeriodicRate(annualRatePercent, periodsPerYear), periodsPerYear };
 }
 
 export function calculateCompoundInterest({

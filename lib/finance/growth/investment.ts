@@ -1,8 +1,8 @@
 import { roundToCents } from '@/lib/finance/money';
 import { Decimal, dropGuardDigits, subtractWithoutResidue } from '@/lib/number/decimal';
 
-import { UNITS_PER_YEAR } from './duration';
-import { calculateFutureValue, getPeriodicRate, type PaymentTiming } from './futureValue';
+import { calculateMonthlyRate, MONTHS_PER_YEAR } from '../periods';
+import { calculateFutureValue, type PaymentTiming } from './futureValue';
 import type { GrowthSchedule } from './growthSchedule';
 import { projectGrowth } from './projectGrowth';
 
@@ -25,9 +25,9 @@ export function calculateInvestmentGrowth({
     presentValue: initialAmount,
     payment: monthlyDeposit,
     paymentTiming,
-    periodicRate: getPeriodicRate(annualReturnPercent, UNITS_PER_YEAR.months),
-    periodsPerYear: UNITS_PER_YEAR.months,
-    years: Decimal.div(monthCount, UNITS_PER_YEAR.months),
+    periodicRate: calculateMonthlyRate(annualReturnPercent),
+    periodsPerYear: MONTHS_PER_YEAR,
+    years: Decimal.div(monthCount, MONTHS_PER_YEAR),
   });
 }
 
@@ -40,7 +40,7 @@ export function calculateRequiredDeposit({
   paymentTiming,
 }: InvestmentTerms & { goalAmount: Decimal }): Decimal {
   const terms = {
-    periodicRate: getPeriodicRate(annualReturnPercent, UNITS_PER_YEAR.months),
+    periodicRate: calculateMonthlyRate(annualReturnPercent),
     periodCount: monthCount,
     paymentTiming,
   };

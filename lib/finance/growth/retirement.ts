@@ -7,8 +7,7 @@ import {
   simulateDrawdown,
   type DrawdownTerms,
 } from './drawdown';
-import { UNITS_PER_YEAR } from './duration';
-import { getPeriodicRate } from './futureValue';
+import { calculateMonthlyRate, MONTHS_PER_YEAR } from '../periods';
 import { calculateInvestmentGrowth } from './investment';
 
 export const MAX_AGE = 120;
@@ -33,15 +32,12 @@ function projectSavings(plan: RetirementPlan) {
     initialAmount: plan.currentSavings,
     monthlyDeposit: plan.monthlyDeposit,
     annualReturnPercent,
-    monthCount: yearCount * UNITS_PER_YEAR.months,
+    monthCount: yearCount * MONTHS_PER_YEAR,
     paymentTiming: 'end',
   });
   const terms: DrawdownTerms = {
     savings: savingSchedule.finalBalance,
-    monthlyRate: getPeriodicRate(
-      retiredReturnPercent ?? annualReturnPercent,
-      UNITS_PER_YEAR.months,
-    ),
+    monthlyRate: calculateMonthlyRate(retiredReturnPercent ?? annualReturnPercent),
     inflationFactor: plan.inflationPercent.dividedBy(100).plus(1),
   };
   /** Prices at retirement, relative to today's. */

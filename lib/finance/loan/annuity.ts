@@ -1,16 +1,12 @@
 import { Decimal } from '@/lib/number/decimal';
 
-export const MONTHS_PER_YEAR = 12;
+import { MONTHS_PER_YEAR } from '../periods';
 
 /** Converts an annual percentage to a monthly fraction. */
 const RATE_DIVISOR = new Decimal(100 * MONTHS_PER_YEAR);
 
 /** A lower monthly rate changes no cent of any loan, and 1 − (1 + r)^−n would cancel to noise. */
 const NEGLIGIBLE_MONTHLY_RATE = new Decimal('1e-20');
-
-export function calculateMonthlyRate(annualRatePercent: Decimal): Decimal {
-  return annualRatePercent.dividedBy(RATE_DIVISOR);
-}
 
 /** Rounds half up to cents. Multiplying before dividing keeps a half-cent tie exact. */
 export function calculateMonthlyInterest(balance: Decimal, annualRatePercent: Decimal): Decimal {

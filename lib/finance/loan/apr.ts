@@ -2,7 +2,8 @@ import { InputError } from '@/lib/InputError';
 import { Decimal } from '@/lib/number/decimal';
 
 import { findRoot } from '../findRoot';
-import { calculateAnnuityFactor, calculateDiscountFactor, MONTHS_PER_YEAR } from './annuity';
+import { calculateAnnuityFactor, calculateDiscountFactor } from './annuity';
+import { MONTHS_PER_YEAR } from '../periods';
 import type { Repayment } from './repayment';
 
 /** Returns the nominal yearly rate at which the contract's payments are worth the principal less `fees`. */

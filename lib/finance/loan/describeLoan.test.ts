@@ -1,16 +1,8 @@
 import { createDisplayFormatter } from '@/lib/number/numberFormatter';
 import { createLoan } from '@/tests/createLoan';
 
-import { describeRoundingEffect, formatYearsAndMonths } from './describeLoan';
+import { describeRoundingEffect } from './describeLoan';
 import { calculateRepayment } from './repayment';
-
-it.each([
-  [0, '0 months'],
-  [12, '1 year'],
-  [61, '5 years 1 month'],
-])('formats %i months as "%s"', (monthCount, expected) => {
-  expect(formatYearsAndMonths(monthCount)).toBe(expected);
-});
 
 it.each([
   ['25000', '7.5', 60, undefined],

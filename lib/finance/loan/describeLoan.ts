@@ -1,21 +1,9 @@
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatCount } from '@/lib/text/formatCount';
 
-import { MONTHS_PER_YEAR } from './annuity';
 import type { Repayment } from './repayment';
 
 /** A last payment above this multiple of the regular payment is a balloon. */
 const BALLOON_RATIO = 2;
-
-/** Returns a duration such as "6 years 7 months". */
-export function formatYearsAndMonths(monthCount: number): string {
-  if (monthCount < MONTHS_PER_YEAR) return formatCount(monthCount, 'month');
-  const yearText = formatCount(Math.floor(monthCount / MONTHS_PER_YEAR), 'year');
-  const remainingMonthCount = monthCount % MONTHS_PER_YEAR;
-  return remainingMonthCount === 0
-    ? yearText
-    : `${yearText} ${formatCount(remainingMonthCount, 'month')}`;
-}
 
 /** Returns a note when rounding the payment to cents causes a balloon or an early payoff. */
 export function describeRoundingEffect(

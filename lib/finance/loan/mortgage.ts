@@ -2,17 +2,20 @@ import { InputError } from '@/lib/InputError';
 import { Decimal, sumDecimals } from '@/lib/number/decimal';
 
 import { calculatePercentAmount, roundToCents } from '../money';
-import { MONTHS_PER_YEAR } from './annuity';
+import { MONTHS_PER_YEAR } from '../periods';
 import { solveForPayment } from './solveLoan';
 
 /** An amount, or a percentage of the price. */
 type PriceShare = { value: Decimal; unitId: 'amount' | 'percent' };
 
-type MortgageInput = {
+export type MortgageTerms = {
   price: Decimal;
   downPayment: PriceShare;
   annualRatePercent: Decimal;
   termMonths: number;
+};
+
+type MortgageInput = MortgageTerms & {
   yearlyTax: PriceShare | null;
   yearlyInsurance: Decimal | null;
   monthlyFees: Decimal | null;
@@ -26,9 +29,10 @@ function convertToMonthly(yearlyAmount: Decimal | null): Decimal {
   return roundToCents(Decimal.div(yearlyAmount ?? 0, MONTHS_PER_YEAR));
 }
 
-export function calculateMortgage(input: MortgageInput) {
-  const { price, annualRatePercent, termMonths, yearlyTax } = input;
-  const downPayment = resolveAmount(input.downPayment, price);
+/** Returns the loan for the price less the down payment, and the down payment as an amount. */
+export function calculateMortgageLoan(terms: MortgageTerms) {
+  const { price, annualRatePercent, termMonths } = terms;
+  const downPayment = resolveAmount(terms.downPayment, price);
   if (downPayment.greaterThanOrEqualTo(price)) {
     throw new InputError('The down payment must be less than the price', 'downPayment');
   }
@@ -38,6 +42,12 @@ export function calculateMortgage(input: MortgageInput) {
     annualRatePercent,
     termMonths,
   });
+  return { loan, downPayment };
+}
+
+export function calculateMortgage(input: MortgageInput) {
+  const { price, yearlyTax } = input;
+  const { loan, downPayment } = calculateMortgageLoan(input);
   const monthlyTax = convertToMonthly(yearlyTax && resolveAmount(yearlyTax, price));
   const monthlyInsurance = convertToMonthly(input.yearlyInsurance);
   const monthlyFees = input.monthlyFees ?? new Decimal(0);

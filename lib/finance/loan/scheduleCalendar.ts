@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/lib/datetime/calendarDate';
 import { sumDecimals } from '@/lib/number/decimal';
 
 import type { ScheduleRow } from './amortization';
-import { MONTHS_PER_YEAR } from './annuity';
+import { MONTHS_PER_YEAR } from '../periods';
 
 /** Counts from `firstPaymentDate`, so a day that a short month clamps returns in the next one. */
 export function getPaymentDate(firstPaymentDate: CalendarDate, rowIndex: number): CalendarDate {

@@ -4,7 +4,8 @@ import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { MAX_MONEY_AMOUNT, roundToCents } from '../money';
 import { buildAmortizationSchedule, type Loan } from './amortization';
-import { calculateAnnuityFactor, calculateMonthlyInterest, calculateMonthlyRate } from './annuity';
+import { calculateAnnuityFactor, calculateMonthlyInterest } from './annuity';
+import { calculateMonthlyRate } from '../periods';
 
 export const MAX_TERM_MONTHS = 600;
 

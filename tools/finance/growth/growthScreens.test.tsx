@@ -30,7 +30,7 @@ it.each([
   ['interest', 'Simple', 'Effective annual rate', '4.138%'],
   ['investment', 'Goal', 'Monthly deposit needed', '441.15'],
   ['investment', 'Return', 'Annual return (CAGR)', '12.47%'],
-  ['retirement', 'How long', 'Savings last', '17 years 3 months'],
+  ['retirement', 'How long they last', 'Savings last', '17 years 3 months'],
 ])('calculates %s in the mode %s for “%s”', async (toolId, mode, label, expected) => {
   await renderTool(toolId);
   selectOption(mode);
@@ -80,7 +80,7 @@ it('says when the starting amount meets the goal', async () => {
 
 it('says when the savings never run out', async () => {
   await renderTool('retirement');
-  selectOption('How long');
+  selectOption('How long they last');
   fillFields({ 'Monthly spending in today’s money': '500' });
   expect(getResultText('Savings last')).toBe('Indefinitely');
 });

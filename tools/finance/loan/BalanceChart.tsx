@@ -4,9 +4,9 @@ import { formatDate } from '@/components/date/deviceDateFormat';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import type { CalendarDate } from '@/lib/datetime/calendarDate';
 import type { Schedule } from '@/lib/finance/loan/amortization';
-import { MONTHS_PER_YEAR } from '@/lib/finance/loan/annuity';
 import type { Repayment } from '@/lib/finance/loan/repayment';
 import { getPaymentDate } from '@/lib/finance/loan/scheduleCalendar';
+import { MONTHS_PER_YEAR } from '@/lib/finance/periods';
 import { formatCount } from '@/lib/text/formatCount';
 
 /** The x axis of a longer schedule counts years. */

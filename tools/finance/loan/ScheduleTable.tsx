@@ -1,9 +1,12 @@
-import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '@/components/date/deviceDateFormat';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Table } from '@/components/table/table';
 import { TableCard } from '@/components/table/TableCard';
+import { SPACING } from '@/constants/theme';
+import { useToolInputs } from '@/hooks/useToolInputs';
 import type { CalendarDate } from '@/lib/datetime/calendarDate';
 import type { ScheduleRow } from '@/lib/finance/loan/amortization';
 import { getPaymentDate, sumRowsByYear } from '@/lib/finance/loan/scheduleCalendar';
@@ -16,7 +19,7 @@ const PERIOD_OPTIONS = [
 
 const AMOUNT_COLUMNS = ['Payment', 'Principal', 'Interest', 'Balance'];
 
-type ScheduleTableProps = { rows: readonly ScheduleRow[]; firstPaymentDate: CalendarDate | null };
+type DatedSchedule = { rows: readonly ScheduleRow[]; firstPaymentDate: CalendarDate | null };
 
 function formatAmounts(row: ScheduleRow, { formatMoney }: NumberFormatter): string[] {
   return [row.payment, row.principal, row.interest, row.balance].map((amount) =>
@@ -24,7 +27,7 @@ function formatAmounts(row: ScheduleRow, { formatMoney }: NumberFormatter): stri
   );
 }
 
-function createMonthlyTable({ rows, firstPaymentDate }: ScheduleTableProps): Omit<Table, 'title'> {
+function createMonthlyTable({ rows, firstPaymentDate }: DatedSchedule): Omit<Table, 'title'> {
   return {
     columns: [firstPaymentDate ? 'Date' : 'No.', ...AMOUNT_COLUMNS],
     rowCount: rows.length,
@@ -37,7 +40,7 @@ function createMonthlyTable({ rows, firstPaymentDate }: ScheduleTableProps): Omi
   };
 }
 
-function createYearlyTable({ rows, firstPaymentDate }: ScheduleTableProps): Omit<Table, 'title'> {
+function createYearlyTable({ rows, firstPaymentDate }: DatedSchedule): Omit<Table, 'title'> {
   const yearlyRows = sumRowsByYear(rows, firstPaymentDate);
   return {
     columns: ['Year', ...AMOUNT_COLUMNS],
@@ -49,17 +52,26 @@ function createYearlyTable({ rows, firstPaymentDate }: ScheduleTableProps): Omit
   };
 }
 
-export function ScheduleTable(props: ScheduleTableProps) {
-  const [period, setPeriod] = useState<'monthly' | 'yearly'>('monthly');
-  const table = period === 'monthly' ? createMonthlyTable(props) : createYearlyTable(props);
+/** `children` stand above the choice of the period, which all loan tools share. */
+export function ScheduleTable({ children, ...schedule }: DatedSchedule & { children?: ReactNode }) {
+  const { savedInputs, saveInputs } = useToolInputs('loan');
+  const period = savedInputs.schedulePeriod === 'yearly' ? 'yearly' : 'monthly';
+  const table = period === 'monthly' ? createMonthlyTable(schedule) : createYearlyTable(schedule);
   return (
     <TableCard title="Payment schedule" {...table}>
-      <SegmentedControl
-        label="Schedule period"
-        options={PERIOD_OPTIONS}
-        value={period}
-        onChange={setPeriod}
-      />
+      <View style={styles.controls}>
+        {children}
+        <SegmentedControl
+          label="Schedule period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={(schedulePeriod) => saveInputs({ schedulePeriod })}
+        />
+      </View>
     </TableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.sm },
+});

@@ -1,9 +1,9 @@
-import { makeOptional, mapField, type Field } from '@/components/form/field';
+import { makeOptional, mapField, type Field, type FieldWidth } from '@/components/form/field';
 import { createDateField } from '@/components/form/fields/dateField';
 import { createMoneyField } from '@/components/form/fields/numberFields';
 import { createUnitChoiceField } from '@/components/form/fields/unitChoiceField';
-import { MONTHS_PER_YEAR } from '@/lib/finance/loan/annuity';
 import { MAX_TERM_MONTHS } from '@/lib/finance/loan/solveLoan';
+import { MONTHS_PER_YEAR } from '@/lib/finance/periods';
 import { InputError } from '@/lib/InputError';
 
 const MONTHS_UNIT = {
@@ -25,19 +25,24 @@ const YEARS_UNIT = {
 } as const;
 
 type TermFieldOptions = {
+  label?: string;
   initialValue: string;
   initialUnitId: 'months' | 'years';
-  presetYears: readonly number[];
+  presetYears?: readonly number[];
+  width?: FieldWidth;
 };
 
 /** A term that is typed in months or years. Its value is the number of months. */
 export function createTermField({
+  label = 'Term',
   initialValue,
   initialUnitId,
-  presetYears,
+  presetYears = [],
+  width,
 }: TermFieldOptions): Field<number> {
   const field = createUnitChoiceField({
-    label: 'Term',
+    label,
+    width,
     units: initialUnitId === 'months' ? [MONTHS_UNIT, YEARS_UNIT] : [YEARS_UNIT, MONTHS_UNIT],
     initialValue,
     presets: {

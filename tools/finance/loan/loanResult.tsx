@@ -1,9 +1,10 @@
 import { formatDate } from '@/components/date/deviceDateFormat';
 import type { ResultItem, ToolResult } from '@/components/results/toolResult';
 import type { CalendarDate } from '@/lib/datetime/calendarDate';
-import { describeRoundingEffect, formatYearsAndMonths } from '@/lib/finance/loan/describeLoan';
+import { describeRoundingEffect } from '@/lib/finance/loan/describeLoan';
 import type { Repayment } from '@/lib/finance/loan/repayment';
 import { getPaymentDate } from '@/lib/finance/loan/scheduleCalendar';
+import { formatYearsAndMonths } from '@/lib/finance/periods';
 import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 

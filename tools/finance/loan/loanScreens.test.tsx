@@ -130,6 +130,32 @@ describe('loan modes', () => {
   });
 });
 
+describe('mortgage comparison', () => {
+  beforeEach(async () => {
+    await renderTool('mortgage');
+    selectOption('Compare two');
+  });
+
+  it.each([
+    [{ 'Rate B': '6' }, 'Offer B'],
+    [{ 'Rate B': '6.5' }, 'Neither'],
+    [{ 'Rate B': '6', 'Upfront fees B': '40000' }, 'Offer A'],
+  ])('names the cheaper offer for %j', (inputs, expected) => {
+    fillFields(inputs);
+    expect(getResultText('Cheaper overall')).toBe(expected);
+  });
+
+  it('gives offer B its own price and down payment', () => {
+    fillFields({ 'Home price B, if different': '200000', 'Down payment B, if different': '50' });
+    expect(getResultText('Loan payment B')).toBe('599.55');
+  });
+
+  it('shows an error of offer B under its own field', () => {
+    fillFields({ 'Upfront fees B': '320000' });
+    expect(getFieldError('feesB')).toBe('The fees must be less than the loan amount');
+  });
+});
+
 describe('unit choice', () => {
   it('reads a term in years', async () => {
     await renderTool('loan');
@@ -147,6 +173,14 @@ describe('unit choice', () => {
 });
 
 describe('schedule table', () => {
+  it('keeps the yearly rows after an invalid input', async () => {
+    await renderTool('loan');
+    selectOption('Yearly');
+    fillFields({ Term: '' });
+    fillFields({ Term: '36' });
+    expect(screen.getAllByTestId('table-row')).toHaveLength(3);
+  });
+
   it('renders 12 of 600 rows', async () => {
     await renderTool('loan');
     fillFields({ Term: '600' });
