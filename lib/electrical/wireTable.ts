@@ -5,6 +5,7 @@ export type TemperatureRating = '60' | '75' | '90';
 
 export type Wire = {
   name: string;
+  /** NEC chapter 9, table 8. */
   circularMils: number;
   /** NEC Table 310.16, in amperes. */
   ampacities: Record<TemperatureRating, number>;

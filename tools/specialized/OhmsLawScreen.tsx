@@ -2,8 +2,8 @@ import { createQuantityField } from '@/components/form/fields/quantityField';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode, type ToolMode } from '@/components/form/toolMode';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
+import { formatResultValue } from '@/lib/electrical/formatElectricalValue';
 import { CIRCUIT_QUANTITIES, solveOhmsLaw, type CircuitQuantity } from '@/lib/electrical/ohmsLaw';
-import { formatWithSiPrefix } from '@/lib/units/formatWithSiPrefix';
 import { CURRENT } from '@/lib/units/quantities/current';
 import { POWER } from '@/lib/units/quantities/power';
 import { RESISTANCE } from '@/lib/units/quantities/resistance';
@@ -54,14 +54,14 @@ function createPairMode(
     id: `${first}-${second}`,
     label: `${LABELS[first]} & ${second}`,
     fields: { [first]: fields[first], [second]: fields[second] },
-    buildResult(values, { formatNumber }) {
+    buildResult(values, formatter) {
       const circuit = solveOhmsLaw({
         [first]: values[first].baseValue,
         [second]: values[second].baseValue,
       });
       const [primary, ...tiles] = unknownNames.map((name) => ({
         label: LABELS[name],
-        value: formatWithSiPrefix(circuit[name], SYMBOLS[name], formatNumber),
+        value: formatResultValue(circuit[name], SYMBOLS[name], formatter),
       }));
       return {
         primary,

@@ -13,6 +13,8 @@ import { VOLTAGE } from '@/lib/units/quantities/voltage';
 
 import { buildWireResult } from './electrical/buildWireResult';
 
+const METRIC_LENGTH_UNIT_IDS = ['meter', 'kilometer'];
+
 const fields = {
   supply: createChoiceField({
     label: 'Supply',
@@ -47,7 +49,7 @@ const fields = {
   length: createQuantityField({
     label: 'One-way length',
     quantity: LENGTH,
-    unitIds: ['foot', 'yard', 'mile', 'meter', 'kilometer'],
+    unitIds: ['foot', 'yard', 'mile', ...METRIC_LENGTH_UNIT_IDS],
     initialValue: '100',
     initialUnitId: 'foot',
     greaterThan: 0,
@@ -91,6 +93,7 @@ function buildResult(
     voltage: voltage.baseValue,
     current: current.baseValue,
     lengthMeters: length.baseValue,
+    isMetric: METRIC_LENGTH_UNIT_IDS.includes(length.unit.id),
   };
   return buildWireResult(run, formatter);
 }

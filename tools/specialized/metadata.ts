@@ -58,7 +58,7 @@ export const SPECIALIZED_TOOLS: readonly Tool[] = [
     description: 'Gauge for a load and a run length',
     keywords: ['AWG', 'cable', 'voltage drop', 'ampacity', 'NEC', 'electrical', 'conductor'],
     icon: 'git-commit-outline',
-    accent: 'orange',
+    accent: 'blue',
     screenLoader: () => import('./WireSizeScreen'),
   },
   {

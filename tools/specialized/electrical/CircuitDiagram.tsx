@@ -5,9 +5,8 @@ import { Card } from '@/components/Card';
 import { SvgLabel } from '@/components/charts/SvgLabel';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { formatCompactValue } from '@/lib/electrical/formatElectricalValue';
 import type { RlcCircuit } from '@/lib/electrical/rlcCircuit';
-
-import { formatCompactValue } from './formatCompactValue';
 
 /** Each path is horizontal, 48 long and centered on the origin. */
 const COMPONENTS = [

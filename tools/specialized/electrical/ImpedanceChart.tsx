@@ -1,9 +1,8 @@
 import { LineChart } from '@/components/charts/LineChart';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { formatCompactValue } from '@/lib/electrical/formatElectricalValue';
 import { calculateImpedance, type Resonance, type RlcCircuit } from '@/lib/electrical/rlcCircuit';
 import { sampleImpedance } from '@/lib/electrical/sampleImpedance';
-
-import { formatCompactValue } from './formatCompactValue';
 
 type ImpedanceChartProps = { circuit: RlcCircuit; resonance: Resonance };
 

@@ -1,4 +1,5 @@
 import type { ResultItem, ToolResult } from '@/components/results/toolResult';
+import { formatResultValue } from '@/lib/electrical/formatElectricalValue';
 import {
   calculateImpedance,
   calculateReactances,
@@ -9,7 +10,6 @@ import {
 } from '@/lib/electrical/rlcCircuit';
 import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatWithSiPrefix } from '@/lib/units/formatWithSiPrefix';
 
 import { CircuitDiagram } from './CircuitDiagram';
 import { ImpedanceChart } from './ImpedanceChart';
@@ -29,15 +29,15 @@ const FORMULAS: Record<Topology, string[]> = {
 function buildImpedanceItems(
   circuit: RlcCircuit,
   frequency: Decimal,
-  { formatNumber }: NumberFormatter,
+  formatter: NumberFormatter,
 ): ResultItem[] {
   const { modulus, angleDegrees } = calculateImpedance(circuit, frequency);
   const { inductive, capacitive } = calculateReactances(circuit, frequency);
   return [
-    { label: 'Impedance', value: formatWithSiPrefix(modulus, 'Ω', formatNumber) },
-    { label: 'Phase', value: `${formatNumber(angleDegrees)}°` },
-    { label: 'Inductive reactance', value: formatWithSiPrefix(inductive, 'Ω', formatNumber) },
-    { label: 'Capacitive reactance', value: formatWithSiPrefix(capacitive, 'Ω', formatNumber) },
+    { label: 'Impedance', value: formatResultValue(modulus, 'Ω', formatter) },
+    { label: 'Phase', value: `${formatter.formatNumber(angleDegrees)}°` },
+    { label: 'Inductive reactance', value: formatResultValue(inductive, 'Ω', formatter) },
+    { label: 'Capacitive reactance', value: formatResultValue(capacitive, 'Ω', formatter) },
   ];
 }
 
@@ -47,7 +47,7 @@ export function buildRlcResult(
   formatter: NumberFormatter,
 ): ToolResult {
   const { formatNumber } = formatter;
-  const formatFrequency = (hertz: Decimal) => formatWithSiPrefix(hertz, 'Hz', formatNumber);
+  const formatFrequency = (hertz: Decimal) => formatResultValue(hertz, 'Hz', formatter);
   const resonance = calculateResonance(circuit);
   const { qualityFactor } = resonance;
   return {
@@ -64,8 +64,8 @@ export function buildRlcResult(
       { label: 'Lower cutoff', value: formatFrequency(resonance.lowerCutoff) },
       { label: 'Upper cutoff', value: formatFrequency(resonance.upperCutoff) },
       {
-        label: 'Angular resonance',
-        value: formatWithSiPrefix(resonance.angularFrequency, 'rad/s', formatNumber),
+        label: 'Angular frequency',
+        value: formatResultValue(resonance.angularFrequency, 'rad/s', formatter),
       },
     ],
     content: (

@@ -1,4 +1,5 @@
 import type { ToolResult } from '@/components/results/toolResult';
+import { formatCompactValue } from '@/lib/electrical/formatElectricalValue';
 import {
   calculateLengthFeet,
   calculateRequiredAmpacity,
@@ -14,8 +15,6 @@ import type { Wire } from '@/lib/electrical/wireTable';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatWithSiPrefix } from '@/lib/units/formatWithSiPrefix';
 
-import { formatCompactValue } from './formatCompactValue';
-
 const CAPTIONS: Record<DecidingLimit, string> = {
   ampacity: 'Ampacity decided the size',
   'small-conductor': 'Ampacity decided the size, by the small-conductor limit',
@@ -29,11 +28,24 @@ const ASSUMPTIONS_NOTE =
 const TERMINAL_NOTE =
   'Most terminals and breakers are rated 60 °C or 75 °C. Use the lowest rating in the circuit, even with 90 °C wire.';
 
+const THREE_PHASE_NOTE = 'Enter the line-to-line voltage, such as 208 V, 400 V or 480 V.';
+
+/** `isMetric` says that the length was entered in meters or kilometers. */
+type EnteredRun = WireRun & { isMetric: boolean };
+
+function listNotes({ supply, temperatureRating }: WireRun): string[] {
+  return [
+    ...(supply === 'three-phase' ? [THREE_PHASE_NOTE] : []),
+    ...(temperatureRating === '90' ? [TERMINAL_NOTE] : []),
+    ASSUMPTIONS_NOTE,
+  ];
+}
+
 function formatDropFactor({ supply }: WireRun): string {
   return supply === 'three-phase' ? '√3' : '2';
 }
 
-function buildSteps(wire: Wire, run: WireRun, formatter: NumberFormatter): string[] {
+function buildSteps(wire: Wire, run: EnteredRun, formatter: NumberFormatter): string[] {
   const { formatExact, formatNumber, formatInteger } = formatter;
   const { temperatureRating } = run;
   const currentText = `${formatExact(run.current)} A`;
@@ -44,29 +56,36 @@ function buildSteps(wire: Wire, run: WireRun, formatter: NumberFormatter): strin
     ? `; its small-conductor limit is ${wire.smallConductorLimit} A`
     : '';
   const resistanceText = `${formatExact(wire.ohmsPerKilofoot)} Ω ÷ ${formatInteger(1000)} ft`;
+  const feetText = `${formatNumber(calculateLengthFeet(run), 2)} ft`;
   const dropText = formatCompactValue(calculateVoltageDrop(wire, run).volts, 'V', formatter);
   return [
     `Required ampacity = ${loadText}`,
     `${wire.name} ${run.material} is rated ${wire.ampacities[temperatureRating]} A at ${temperatureRating} °C${limitText}`,
-    `Drop = ${formatDropFactor(run)} × ${currentText} × ${formatNumber(calculateLengthFeet(run), 2)} ft × ${resistanceText} = ${dropText}`,
+    ...(run.isMetric ? [`Length = ${formatExact(run.lengthMeters)} m = ${feetText}`] : []),
+    `Drop = ${formatDropFactor(run)} × ${currentText} × ${feetText} × ${resistanceText} = ${dropText}`,
   ];
 }
 
-export function buildWireResult(run: WireRun, formatter: NumberFormatter): ToolResult {
+export function buildWireResult(run: EnteredRun, formatter: NumberFormatter): ToolResult {
   const { formatExact, formatNumber, formatSignificant } = formatter;
   const { wire, ampacityWire, voltageDropWire, decidingLimit } = selectWire(run);
   const drop = calculateVoltageDrop(wire, run);
+  const metricText = `${formatExact(findMetricSize(wire))} mm²`;
   return {
-    primary: { label: 'Wire size', value: wire.name },
+    // The result bar and Copy result have only the primary value.
+    primary: {
+      label: 'Wire size',
+      value: run.isMetric ? `${wire.name} or ${metricText}` : wire.name,
+    },
     caption: CAPTIONS[decidingLimit],
     tiles: [
-      { label: 'Metric size', value: `${formatExact(findMetricSize(wire))} mm²` },
+      ...(run.isMetric ? [] : [{ label: 'Metric size', value: metricText }]),
       {
         label: 'Actual drop',
         value: `${formatCompactValue(drop.volts, 'V', formatter)} (${formatSignificant(drop.percent, 3)}%)`,
       },
     ],
-    notes: run.temperatureRating === '90' ? [TERMINAL_NOTE, ASSUMPTIONS_NOTE] : [ASSUMPTIONS_NOTE],
+    notes: listNotes(run),
     details: [
       { label: 'Size for ampacity', value: ampacityWire.name },
       { label: 'Size for voltage drop', value: voltageDropWire.name },
@@ -84,6 +103,6 @@ export function buildWireResult(run: WireRun, formatter: NumberFormatter): ToolR
     formula: `Ampacity ≥ current (× 125% if continuous)\nDrop = ${formatDropFactor(run)} × current × length × resistance per length`,
     steps: buildSteps(wire, run, formatter),
     explanation:
-      'Ampacities follow Table 310.16 of the 2023 US National Electrical Code, with the small-conductor limits of 240.4(D). The drop uses the DC resistance of stranded wire at 75 °C and leaves out reactance, so a large AC feeder or a motor may drop more. Three-phase voltage is line to line. The metric size is the next one with at least the same area; it is not checked against IEC ampacities.',
+      'Ampacities follow Table 310.16 of the 2023 US National Electrical Code, with the small-conductor limits of 240.4(D). The drop uses the DC resistance of stranded wire at 75 °C and leaves out reactance, so a large AC feeder or a motor may drop more. The metric size is the next one with at least the same area; it is not checked against IEC ampacities.',
   };
 }
