@@ -22,7 +22,13 @@ export function SwapButton({ onPress }: { onPress: () => void }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   button: {
     width: TOUCH_TARGET_SIZE,

@@ -21,18 +21,20 @@ function defineIngredient(
   return { id: name.toLowerCase().replace(/\W+/g, '-'), name, gramsPerUsCup, aliases };
 }
 
-/** USDA National Nutrient Database, Standard Reference 28. Water is 1 g/mL. */
+/** The most used first. USDA National Nutrient Database, Standard Reference 28; water is 1 g/mL. */
 export const INGREDIENTS: readonly Ingredient[] = [
   defineIngredient('All-purpose flour', 125, ['flour', 'plain flour', 'maida']),
+  defineIngredient('Butter', 227),
+  defineIngredient('Granulated sugar', 200, ['sugar', 'white sugar']),
+  defineIngredient('Brown sugar, packed', 220, ['brown sugar']),
+  defineIngredient('Whole milk', 244, ['milk']),
+  defineIngredient('Water', US_CUP.div(MILLILITER)),
+  defineIngredient('Cocoa powder', 86, ['cocoa']),
+  defineIngredient('Oats, dry', 81, ['oats', 'rolled oats']),
   defineIngredient('Bread flour', 137, ['strong flour']),
   defineIngredient('Whole-wheat flour', 120, ['wholemeal flour']),
   defineIngredient('Cornstarch', 128, ['cornflour']),
-  defineIngredient('Granulated sugar', 200, ['sugar', 'white sugar']),
-  defineIngredient('Brown sugar, packed', 220, ['brown sugar']),
   defineIngredient('Powdered sugar, unsifted', 120, ['powdered sugar', 'icing sugar']),
-  defineIngredient('Butter', 227),
-  defineIngredient('Water', US_CUP.div(MILLILITER)),
-  defineIngredient('Whole milk', 244, ['milk']),
   defineIngredient('Heavy cream', 238, ['cream', 'whipping cream']),
   defineIngredient('Plain yogurt', 245, ['yogurt', 'yoghurt']),
   defineIngredient('Sour cream', 230),
@@ -40,9 +42,7 @@ export const INGREDIENTS: readonly Ingredient[] = [
   defineIngredient('Canola oil', 218, ['oil', 'rapeseed oil']),
   defineIngredient('Honey', 339),
   defineIngredient('Maple syrup', 315),
-  defineIngredient('Cocoa powder', 86, ['cocoa']),
   defineIngredient('White rice, raw', 185, ['rice', 'white rice']),
-  defineIngredient('Oats, dry', 81, ['oats', 'rolled oats']),
   defineIngredient('Table salt', 292, ['salt']),
   defineIngredient('Peanut butter', 258),
 ];

@@ -1,7 +1,6 @@
+import { ChipPicker } from '@/components/converter/ChipPicker';
 import { QuantityConverter } from '@/components/converter/QuantityConverter';
-import { FieldFrame } from '@/components/form/FieldFrame';
 import { PresetChips } from '@/components/form/PresetChips';
-import { SelectBox } from '@/components/form/SelectBox';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { useToolInputs } from '@/hooks/useToolInputs';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
@@ -40,14 +39,13 @@ export default function CookingScreen({ tool }: ToolScreenProps) {
       quantity={quantity}
       savedInput={savedInputs[quantity.id]}
       header={
-        <FieldFrame label="Ingredient">
-          <SelectBox
-            label="Ingredient"
-            options={INGREDIENT_OPTIONS}
-            value={ingredient.id}
-            onChange={(ingredientId) => saveInputs({ ingredientId })}
-          />
-        </FieldFrame>
+        <ChipPicker
+          label="Ingredient"
+          listLabel="All ingredients"
+          options={INGREDIENT_OPTIONS}
+          value={ingredient.id}
+          onChange={(ingredientId) => saveInputs({ ingredientId })}
+        />
       }
       notation={KITCHEN_NOTATION}
       explanation={`${ingredient.name}: about ${formatNumber(ingredient.gramsPerUsCup, 0)} g per US cup (USDA). The real weight depends on how the cup is filled. Australian and modern UK recipes use the metric cup and spoons, except for the Australian tablespoon of 20 mL.`}

@@ -1,4 +1,5 @@
 import { ConverterCard } from '@/components/converter/ConverterCard';
+import { RatesCard } from '@/components/converter/RatesCard';
 import { MethodCard } from '@/components/results/MethodCard';
 import { ResultBar } from '@/components/results/ResultBar';
 import { ToolLayout } from '@/components/tool/ToolLayout';
@@ -24,7 +25,6 @@ import { showMessage } from '@/store/messageSlice';
 import { saveToolValues } from '@/store/toolInputsSlice';
 
 import { CurrencySide } from './currency/CurrencySide';
-import { RatesCard } from './currency/RatesCard';
 import { SavedCurrencyList } from './currency/SavedCurrencyList';
 
 export default function CurrencyScreen({ tool }: ToolScreenProps) {

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
 
-import type { ConverterQuantity } from '@/components/converter/QuantitySelector';
-import { UnitConverter } from '@/components/converter/UnitConverter';
+import { UnitConverter, type ConverterQuantity } from '@/components/converter/UnitConverter';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { findQuantity } from '@/lib/units/findQuantity';
 import { AREA } from '@/lib/units/quantities/area';
@@ -34,7 +33,7 @@ import { saveToolValues } from '@/store/toolInputsSlice';
 
 const QUANTITIES: readonly ConverterQuantity[] = [
   { ...LENGTH, icon: 'resize-outline' },
-  { ...MASS, icon: 'barbell-outline' },
+  { ...MASS, icon: 'scale-outline' },
   { ...TEMPERATURE, icon: 'thermometer-outline' },
   { ...AREA, icon: 'scan-outline' },
   { ...VOLUME, icon: 'cube-outline' },

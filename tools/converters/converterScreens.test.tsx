@@ -53,13 +53,13 @@ describe('cooking', () => {
 
   it('weighs the selected ingredient', async () => {
     await renderTool('cooking');
-    pickOption('Ingredient', 'Honey');
+    pickOption('All ingredients', 'Honey');
     expect(getResultText('Gram')).toBe('339 g');
   });
 
   it('resets the ingredient', async () => {
     await renderTool('cooking');
-    pickOption('Ingredient', 'Honey');
+    pickOption('All ingredients', 'Honey');
     pressButton('Reset');
     expect(getResultText('Gram')).toBe('125 g');
   });

@@ -1,3 +1,4 @@
+import { ConvertCurrencyButton } from '@/components/converter/ConvertCurrencyButton';
 import type { FieldValues } from '@/components/form/field';
 import {
   createIntegerField,
@@ -8,6 +9,7 @@ import { createSwitchField } from '@/components/form/fields/switchField';
 import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolResult } from '@/components/results/toolResult';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
+import { calculatePercentRatio } from '@/lib/finance/pricing/percentChange';
 import { getShareLabel } from '@/lib/finance/shares';
 import { calculateTip } from '@/lib/finance/tip';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
@@ -47,7 +49,7 @@ function buildTipResult(
     label: getShareLabel(share, personCount),
     value: formatMoney(share.amount),
   }));
-  const effectivePercent = tipAmount.dividedBy(billAmount).times(100);
+  const effectivePercent = calculatePercentRatio(tipAmount, billAmount);
 
   return {
     primary: { label: 'Total', value: formatMoney(total) },
@@ -58,6 +60,12 @@ function buildTipResult(
       { label: 'Tip amount', value: formatMoney(tipAmount) },
       ...(personCount > 1 ? shareTiles : []),
     ],
+    content: (
+      <ConvertCurrencyButton
+        label={`${personCount > 1 ? 'One share' : 'Total'} in another currency`}
+        amount={shares[0].amount}
+      />
+    ),
     formula: 'Total = bill + bill × tip rate\nShare = total ÷ people',
     explanation:
       'The tip is rounded to the nearest cent. When the total does not divide evenly, some people pay one cent more, so the shares add up exactly.',

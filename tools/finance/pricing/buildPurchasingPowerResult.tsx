@@ -1,8 +1,6 @@
+import { RatesCard } from '@/components/converter/RatesCard';
 import type { ToolResult } from '@/components/results/toolResult';
-import { StaleRatesNotice } from '@/components/StaleRatesNotice';
-import { formatCaptureDate } from '@/lib/currency/captureDate';
 import { hasRate } from '@/lib/currency/convertCurrency';
-import { formatUnitRate } from '@/lib/currency/describeExchange';
 import { formatAmount } from '@/lib/currency/formatCurrency';
 import type { RateSet } from '@/lib/currency/rateSet';
 import {
@@ -22,13 +20,13 @@ function buildMarketBlocks(
   comparison: IncomeComparison,
   rateSet: RateSet,
   formatter: NumberFormatter,
-): Pick<ToolResult, 'tiles' | 'notes' | 'details' | 'content'> {
+): Pick<ToolResult, 'tiles' | 'notes'> {
   const sourceCode = comparison.source.currencyCode;
   const targetCode = comparison.target.currencyCode;
   const missingCode = [sourceCode, targetCode].find((code) => !hasRate(rateSet, code));
   if (missingCode) {
     return {
-      notes: [`No market rate for ${missingCode}. Refresh rates in Settings to compare with it.`],
+      notes: [`No market rate for ${missingCode}. Refresh rates to compare with it.`],
     };
   }
 
@@ -42,11 +40,6 @@ function buildMarketBlocks(
       },
       { label: 'Prices there', value: formatPriceDifference(priceDifferencePercent, formatter) },
     ],
-    details: [
-      { label: 'Market rate', value: formatUnitRate(sourceCode, targetCode, rateSet, formatter) },
-      { label: 'Rate date', value: formatCaptureDate(rateSet.capturedAt) },
-    ],
-    content: <StaleRatesNotice capturedAt={rateSet.capturedAt} />,
   };
 }
 
@@ -62,11 +55,6 @@ export function buildPurchasingPowerResult(
     target.currencyCode,
     formatter,
   );
-  const { details: marketDetails = [], ...marketBlocks } = buildMarketBlocks(
-    comparison,
-    rateSet,
-    formatter,
-  );
   const factorDetails = [...new Set([source, target])].map(
     ({ name, year, factor, currencyCode }) => ({
       label: `${name} PPP, ${year}`,
@@ -78,12 +66,11 @@ export function buildPurchasingPowerResult(
   return {
     primary: { label: 'Equivalent income', value: equivalentText, unit: target.currencyCode },
     caption: `${formatExact(income)} ${source.currencyCode}, ${source.name} → ${target.name}`,
-    ...marketBlocks,
-    details: [
-      ...factorDetails,
-      { label: 'PPP source', value: 'World Bank, CC BY 4.0' },
-      ...marketDetails,
-    ],
+    ...buildMarketBlocks(comparison, rateSet, formatter),
+    details: [...factorDetails, { label: 'PPP source', value: 'World Bank, CC BY 4.0' }],
+    content: (
+      <RatesCard fromCode={source.currencyCode} toCode={target.currencyCode} rateSet={rateSet} />
+    ),
     formula: 'Equivalent = income × PPP there ÷ PPP at home',
     steps: [
       `${formatExact(income)} × ${formatExact(target.factor)} ÷ ${formatExact(source.factor)} = ${equivalentText} ${target.currencyCode}`,

@@ -16,11 +16,13 @@ type RatesCardProps = { fromCode: string; toCode: string; rateSet: RateSet };
 export function RatesCard({ fromCode, toCode, rateSet }: RatesCardProps) {
   const formatter = useNumberFormatter();
   const { capturedAt } = rateSet;
+  const hasUnitRates =
+    fromCode !== toCode && hasRate(rateSet, fromCode) && hasRate(rateSet, toCode);
   return (
     <Card>
       <View style={styles.summary}>
         <AppText color="secondaryText">Rates from {formatCaptureDate(capturedAt)}</AppText>
-        {hasRate(rateSet, fromCode) && hasRate(rateSet, toCode) && (
+        {hasUnitRates && (
           <>
             <AppText variant="value">
               {formatUnitRate(fromCode, toCode, rateSet, formatter)}
