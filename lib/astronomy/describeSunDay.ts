@@ -1,4 +1,10 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 import type { AltitudeCrossings, SunDay } from './sun';
+import type { ZonedDay } from './zonedDay';
+
+/** In the far west of China, solar noon is up to 200 minutes after noon on the clock. */
+const MAX_NOON_OFFSET_MINUTES = 210;
 
 export function hasCrossings({ ascents, descents }: AltitudeCrossings): boolean {
   return ascents.length + descents.length > 0;
@@ -24,4 +30,16 @@ export function describeEndlessTwilight({ horizon, twilights }: SunDay): string 
   const twilight = twilights.find(isAlwaysAbove);
   if (!twilight || isAlwaysAbove(horizon)) return undefined;
   return `${twilight.name} twilight never ends on this date, so the sky does not get fully dark.`;
+}
+
+/** Returns undefined when the time zone is plausible for the longitude. */
+export function describeZoneMismatch(
+  { solarNoon }: SunDay,
+  { noon }: ZonedDay,
+): string | undefined {
+  const isPlausible =
+    solarNoon && Math.abs(differenceInMinutes(solarNoon, noon)) <= MAX_NOON_OFFSET_MINUTES;
+  return isPlausible
+    ? undefined
+    : 'This time zone is far from this longitude. Check the zone, and that a western longitude has a minus sign or a W.';
 }

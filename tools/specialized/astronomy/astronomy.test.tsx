@@ -47,6 +47,35 @@ describe('sun', () => {
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('51,5074');
   });
 
+  it.each(['.', ','])(
+    'splits a pasted pair with the decimal separator %j',
+    async (decimalSeparator) => {
+      await renderMode('Sun', { locale: { decimalSeparator } });
+      fillFields({ Latitude: '40.7128, -74.0060' });
+      expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('40.7128');
+      expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('-74.0060');
+    },
+  );
+
+  it('rejects a pair that is typed key by key', async () => {
+    await renderMode('Sun');
+    fillFields({ Latitude: '48.85, 2.' });
+    fillFields({ Latitude: '48.85, 2.3' });
+    expect(getFieldError('coordinates')).toBe('Enter only the latitude here');
+  });
+
+  it.each([
+    ['-74', 1],
+    ['-8', 0],
+  ])(
+    'shows for the longitude %s on London time %i time zone warnings',
+    async (longitude, expected) => {
+      await renderMode('Sun');
+      fillFields({ Longitude: longitude });
+      expect(screen.queryAllByText(/time zone is far from this longitude/)).toHaveLength(expected);
+    },
+  );
+
   it.each(['1699-12-31', '2200-01-01'])('rejects the date %s', async (date) => {
     await renderMode('Sun');
     fillFields({ Date: date });

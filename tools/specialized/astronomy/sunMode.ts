@@ -7,6 +7,7 @@ import type { ResultItem } from '@/components/results/toolResult';
 import {
   describeEndlessTwilight,
   describeHorizon,
+  describeZoneMismatch,
   hasCrossings,
 } from '@/lib/astronomy/describeSunDay';
 import { calculateSunDay, type SunDay } from '@/lib/astronomy/sun';
@@ -14,7 +15,7 @@ import { getZonedMinute, resolveZonedDay, type ZonedDay } from '@/lib/astronomy/
 import { formatDuration, SECONDS_PER_DAY, SECONDS_PER_MINUTE } from '@/lib/datetime/time/duration';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
-import { createCoordinateField } from './coordinateField';
+import { coordinatesField } from './coordinatesField';
 import { buildZoneHistoryNotes, observationDateField } from './observationDate';
 
 function formatEventTimes(instants: Date[], zoneName: string): string {
@@ -55,23 +56,14 @@ export const sunMode = createMode({
   id: 'sun',
   label: 'Sun',
   fields: {
-    latitude: createCoordinateField({
-      label: 'Latitude',
-      axis: 'latitude',
-      initialValue: '51.5074',
-    }),
-    longitude: createCoordinateField({
-      label: 'Longitude',
-      axis: 'longitude',
-      initialValue: '-0.1278',
-    }),
+    coordinates: coordinatesField,
     date: observationDateField,
     sunCity: createTimeZoneField({
       label: 'Time zone',
       getInitialCity: () => ({ name: 'London', zoneName: 'Europe/London' }),
     }),
   },
-  buildResult({ date, sunCity: { zoneName }, ...coordinates }, formatter) {
+  buildResult({ coordinates, date, sunCity: { zoneName } }, formatter) {
     const day = resolveZonedDay(date, zoneName);
     const sunDay = calculateSunDay(coordinates, day);
     const { horizon, daylightSeconds } = sunDay;
@@ -95,6 +87,7 @@ export const sunMode = createMode({
         },
       ],
       notes: [
+        describeZoneMismatch(sunDay, day),
         describeEndlessTwilight(sunDay),
         describeClockChange(day, formatter),
         ...buildZoneHistoryNotes(date),

@@ -41,7 +41,7 @@ export const weightMode = createMode({
       max: '1e9',
     }),
     weightBody: createChoiceField({
-      label: 'Body',
+      label: 'Celestial body',
       options: createBodyOptions(BODY_NAMES),
       initialValue: 'Mars',
       control: 'picker',
