@@ -8,16 +8,13 @@ import { VARIABLE_TOKEN_RULES } from '@/lib/expression/paste/tokenRules';
 import { catchInputError, EmptyInputError, InputError } from '@/lib/InputError';
 import { normalizeCharacters } from '@/lib/number/normalizeCharacters';
 
+import { expandAbsoluteValues, expandExponentials } from './expandNotation';
+
 const MESSAGES = createSyntaxMessages('function');
 const INCOMPLETE_MESSAGE = 'A number or x is missing';
 
 /** Matches "y =", "y1 =" and "f(x) =". */
 const LEFT_SIDE_PATTERN = /^\s*(?:y\d?|[a-z]\d?\s*\(\s*x\s*\))\s*=/i;
-
-const NOTATION_HINTS = new Map([
-  ['exp(', 'Write e^(x) for exp(x)'],
-  ['|', 'Write abs(x) for |x|'],
-]);
 
 function assertKnownToken(token: PastedToken, index: number, tokens: PastedToken[]): void {
   const { kind, source } = token;
@@ -33,11 +30,9 @@ function assertKnownToken(token: PastedToken, index: number, tokens: PastedToken
 export function parseFunctionText(text: string): ExpressionNode {
   const rightSide = normalizeCharacters(text).replace(LEFT_SIDE_PATTERN, '').trim();
   if (rightSide === '') throw new EmptyInputError('Enter a function of x');
-  for (const [notation, hint] of NOTATION_HINTS) {
-    if (rightSide.includes(notation)) throw new InputError(hint);
-  }
 
-  const tokens = tokenizePastedText(rightSide, VARIABLE_TOKEN_RULES, MESSAGES);
+  const expandedText = expandExponentials(expandAbsoluteValues(rightSide));
+  const tokens = tokenizePastedText(expandedText, VARIABLE_TOKEN_RULES, MESSAGES);
   tokens.forEach(assertKnownToken);
   assertSingleCalculation(tokens, { ...MESSAGES, noNumber: INCOMPLETE_MESSAGE });
 

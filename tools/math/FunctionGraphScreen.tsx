@@ -23,10 +23,8 @@ const RESULT_LABEL = 'Zeros in view';
 const NO_RESULT_MESSAGE = 'Check the marked input';
 const FORMULA = 'Curve: y = f(x)\nZero: an x where f(x) = 0';
 const EXPLANATION =
-  'Each curve joins about 400 points and breaks where the function jumps or has no value. ' +
-  'Zeros are found numerically and rounded; zoom in to separate zeros that lie close together. ' +
-  'The table and the values you tap use the calculator’s full precision, and a dash means no value. ' +
-  'Drag sideways or with two fingers to move the graph, pinch to zoom, and hold and drag to trace.';
+  'Drag sideways or with two fingers to move the graph, pinch to zoom, and hold to trace. ' +
+  'Zeros are rounded; zoom in to separate close ones. A dash means that there is no value.';
 
 function summarizeZeros(items: ResultItem[]): string {
   if (items.length === 0) return NO_RESULT_MESSAGE;
