@@ -1,12 +1,14 @@
 import Fraction from 'fraction.js';
 
+import { calculatePowerOfTen } from '@/lib/integers/decimalScale';
 import { getAbsoluteValue } from '@/lib/integers/gcd';
+import { calculateIntegerSquareRoot } from '@/lib/integers/roots';
 import { Decimal } from '@/lib/number/decimal';
 
-import { scaleToIntegers, type Polynomial } from './polynomial';
-import { calculateIntegerSquareRoot, type RealNumber } from './realNumber';
+import { findPrimitiveCoefficients, type Polynomial } from './polynomial';
+import type { RealNumber } from './realNumber';
 
-const PRECISION_FACTOR = BigInt(`1${'0'.repeat(Decimal.precision)}`);
+const PRECISION_FACTOR = calculatePowerOfTen(Decimal.precision);
 
 /** Returns the least integer from `min` that satisfies the monotonic `predicate`, or `max`. */
 function bisectRange(min: bigint, max: bigint, predicate: (value: bigint) => boolean): bigint {
@@ -26,7 +28,7 @@ function bisectRange(min: bigint, max: bigint, predicate: (value: bigint) => boo
  * every rational root is such a multiple, and no coefficient has to be factored.
  */
 export function bisectCubic(cubic: Polynomial, realRootCount: 1 | 3): RealNumber[] {
-  const integers = scaleToIntegers(cubic);
+  const integers = findPrimitiveCoefficients(cubic);
   // Cauchy's bound: a non-zero root has a magnitude from max(|d|, 1) / rootBound to rootBound / a.
   const rootBound = integers.reduce((sum, value) => sum + getAbsoluteValue(value), 0n);
   const reciprocalMinRoot = rootBound / (getAbsoluteValue(integers[3]) || 1n) + 1n;

@@ -1,5 +1,7 @@
 import Fraction from 'fraction.js';
 
+import { divideByGcd } from '@/lib/integers/gcd';
+import { clearDenominators } from '@/lib/rational/clearDenominators';
 import { sumProducts } from '@/lib/rational/sumProducts';
 
 import type { RealNumber } from './realNumber';
@@ -33,7 +35,7 @@ export function deflatePolynomial(polynomial: Polynomial, root: Fraction): Polyn
 }
 
 /** Returns the smallest integer coefficients that have the same roots. The first is positive. */
-export function scaleToIntegers(polynomial: Polynomial): bigint[] {
-  const divisor = polynomial.reduce((left, right) => left.gcd(right)).mul(polynomial[0].s);
-  return polynomial.map((coefficient) => coefficient.div(divisor)).map(({ s, n }) => s * n);
+export function findPrimitiveCoefficients(polynomial: Polynomial): bigint[] {
+  const leadingSign = polynomial[0].s;
+  return divideByGcd(clearDenominators(polynomial).integers).map((value) => value * leadingSign);
 }

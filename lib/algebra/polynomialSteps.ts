@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
+import { formatDecimalOrFraction, formatFractionOperand } from '@/lib/rational/formatFraction';
 import { formatOperand } from '@/lib/text/mathNotation';
 
 import { formatPolynomial } from './formatPolynomial';
@@ -17,6 +17,11 @@ import { calculateQuadraticDiscriminant } from './solveQuadratic';
 function describeDiscriminant(discriminant: Fraction, solution: PolynomialSolution): string {
   const signName = ['negative', 'zero', 'positive'][discriminant.compare(0) + 1];
   return `D is ${signName}, so the equation has ${describeRoots(solution)}`;
+}
+
+function formatRootsStep(solution: PolynomialSolution, formatter: NumberFormatter): string {
+  const parts = [...solution.realRoots, ...Object.values(solution.complexPair ?? {})];
+  return `x ${parts.every(isRational) ? '=' : '≈'} ${formatRoots(solution, formatter, 'fraction')}`;
 }
 
 function buildConstantSteps(
@@ -40,7 +45,7 @@ function buildLinearSteps(solution: PolynomialSolution, formatter: NumberFormatt
 
 function buildQuadraticSteps(solution: PolynomialSolution, formatter: NumberFormatter): string[] {
   const formatValue = (value: Fraction) => formatDecimalOrFraction(value, formatter);
-  const formatFactor = (value: Fraction) => formatOperand(formatValue(value));
+  const formatFactor = (value: Fraction) => formatFractionOperand(value, formatter);
   const [a, b, c] = solution.polynomial;
   const formatQuotient = (term: string) =>
     `(${formatValue(b.neg())} ± ${term}) ÷ ${formatFactor(a.mul(2))}`;
@@ -56,7 +61,7 @@ function buildQuadraticSteps(solution: PolynomialSolution, formatter: NumberForm
     describeDiscriminant(discriminant, solution),
     `x = ${formatQuotient(`√${formatFactor(discriminant)}`)}`,
     ...(simplifiedText ? [`x = ${simplifiedText}`] : []),
-    `x = ${formatRoots(solution, formatter)}`,
+    formatRootsStep(solution, formatter),
   ];
 }
 
@@ -75,7 +80,7 @@ function buildCubicSteps(solution: PolynomialSolution, formatter: NumberFormatte
       ...(solution.complexPair
         ? ['The complex roots follow from D and from the sum of all three roots, −b ÷ a']
         : []),
-      `x = ${formatRoots(solution, formatter)}`,
+      formatRootsStep(solution, formatter),
     ];
   }
 

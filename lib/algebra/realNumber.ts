@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import { calculateIntegerSquareRoot } from '@/lib/integers/roots';
 import type { Decimal } from '@/lib/number/decimal';
 import { convertToDecimal } from '@/lib/rational/fraction';
 
@@ -20,13 +21,6 @@ export function sortReals(values: readonly RealNumber[]): RealNumber[] {
       ? left.compare(right)
       : approximateReal(left).comparedTo(approximateReal(right)),
   );
-}
-
-/** Returns the square root of a non-negative `value`, rounded down, by Newton's method. */
-export function calculateIntegerSquareRoot(value: bigint): bigint {
-  let root = 1n << BigInt(2 * value.toString(16).length);
-  while (root * root > value) root = (root + value / root) >> 1n;
-  return root;
 }
 
 /** `value` must not be negative. */

@@ -86,6 +86,7 @@ describe('formatRadicalRoots', () => {
     ['1 -1 -1', '(1 ± √5)/2'],
     ['1 2 4', '−1 ± i√3'],
     ['1 0 -8', '±2√2'],
+    ['3 0 -1', '±√3/3'],
     ['-1 2 -1/2', '(2 ± √2)/2'],
     ['1 -3 2', null],
     ['1 1e20 1', null],
@@ -114,6 +115,7 @@ describe('buildPolynomialSteps', () => {
   it.each([
     ['-2 3', 'Divide both sides by −2:\nx = −3 ÷ (−2) = 3/2'],
     ['1 -3 2', 'D = (−3)² − 4 × 1 × 2 = 1'],
+    ['1 0 -2', 'x ≈ −1.4142135624, 1.4142135624'],
     ['1 2 5', 'x = (−2 ± 4i) ÷ 2'],
     ['1 0 0 -8', 'x = 2 is a root. Divide by x − 2 and solve what is left:\nx² + 2x + 4 = 0'],
     ['0 5', '5 = 0 is false for every x'],

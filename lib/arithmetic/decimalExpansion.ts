@@ -2,8 +2,6 @@ import type Fraction from 'fraction.js';
 
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
-import { formatPlainText } from './formatPlainText';
-
 export const MAX_PERIOD_DIGITS = 100;
 
 /** The digits of −1.2(34) are "1", "2" and "34". A terminating decimal has no `periodDigits`. */
@@ -62,5 +60,5 @@ function formatPeriod({ periodDigits, isTruncated }: DecimalExpansion): string {
 export function formatExpansion(expansion: DecimalExpansion, formatter: NumberFormatter): string {
   const integerText = (expansion.isNegative ? '-' : '') + expansion.integerDigits;
   const fractionText = expansion.prePeriodDigits + formatPeriod(expansion);
-  return formatPlainText(fractionText ? `${integerText}.${fractionText}` : integerText, formatter);
+  return formatter.localizeText(fractionText ? `${integerText}.${fractionText}` : integerText);
 }

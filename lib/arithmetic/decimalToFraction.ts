@@ -1,4 +1,5 @@
 import { InputError } from '@/lib/InputError';
+import { calculatePowerOfTen } from '@/lib/integers/decimalScale';
 import { normalizeCharacters } from '@/lib/number/normalizeCharacters';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { normalizeNumberLiteral } from '@/lib/number/numberLiteral';
@@ -10,7 +11,6 @@ import {
   MAX_PERIOD_DIGITS,
   type DecimalExpansion,
 } from './decimalExpansion';
-import { formatPlainText } from './formatPlainText';
 import type { FractionSolution } from './fractionSteps';
 import { formatUnreducedFraction } from './unreducedFraction';
 
@@ -43,7 +43,7 @@ export function parseExpansion(fieldText: string, formatter: NumberFormatter): D
     ? parseRepeatingDecimal(text)
     : expandToDecimal(parseFieldFraction(text));
   if (!expansion) {
-    const example = formatPlainText('0.1(6)', formatter);
+    const example = formatter.localizeText('0.1(6)');
     throw new InputError(`Put the repeating digits in parentheses at the end, as in ${example}`);
   }
   if (expansion.isTruncated || expansion.periodDigits.length > MAX_PERIOD_DIGITS) {
@@ -55,7 +55,7 @@ export function parseExpansion(fieldText: string, formatter: NumberFormatter): D
 /** Returns the power of ten that shifts `digits` before the point, and the resulting integer part. */
 function shiftDigits({ isNegative, integerDigits }: DecimalExpansion, digits: string) {
   return {
-    scale: BigInt(`1${'0'.repeat(digits.length)}`),
+    scale: calculatePowerOfTen(digits.length),
     integer: BigInt(integerDigits + digits) * (isNegative ? -1n : 1n),
   };
 }
@@ -77,7 +77,11 @@ export function convertExpansionToFraction(
 
   function formatShiftedEquation(digits: string): string {
     const coefficient = digits && formatInteger(shiftDigits(expansion, digits).scale);
-    const shifted = { ...expansion, integerDigits: integerDigits + digits, prePeriodDigits: '' };
+    const shifted = {
+      ...expansion,
+      integerDigits: String(BigInt(integerDigits + digits)),
+      prePeriodDigits: '',
+    };
     return `${coefficient}x = ${formatExpansion(shifted, formatter)}`;
   }
 

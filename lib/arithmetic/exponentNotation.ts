@@ -1,11 +1,12 @@
 import type Fraction from 'fraction.js';
 
-import type { Decimal } from '@/lib/number/decimal';
+import { simplifyRadical } from '@/lib/integers/roots';
+import { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
+import { formatFractionOperand } from '@/lib/rational/formatFraction';
 import { formatOperand, formatSuperscript } from '@/lib/text/mathNotation';
 
-import { simplifyRadical } from './exponents';
+const MAX_SIMPLIFIED_RADICAND = 1e9;
 
 /** Returns text such as "2¹⁰" or "(−8)^(1/3)". */
 export function formatPower(
@@ -14,7 +15,7 @@ export function formatPower(
   formatter: NumberFormatter,
 ): string {
   const [baseText, exponentText] = [base, exponent].map((operand) =>
-    formatOperand(formatDecimalOrFraction(operand, formatter)),
+    formatFractionOperand(operand, formatter),
   );
   const hasSuperscript = exponent.d === 1n && exponent.gte(0);
   return hasSuperscript ? baseText + formatSuperscript(exponent.n) : `${baseText}^${exponentText}`;
@@ -25,16 +26,17 @@ export function formatRadical(radicandText: string, degree: number): string {
   return `${degree === 2 ? '' : formatSuperscript(degree)}√${formatOperand(radicandText)}`;
 }
 
-/** Returns text such as "6√2", or null when the radical has no simpler form. */
+/** Returns text such as "6√2", or null when the root is an integer or has no simpler form. */
 export function formatSimplestRadical(
-  radicand: Decimal,
+  value: Decimal,
   degree: number,
   { formatInteger }: NumberFormatter,
 ): string | null {
-  const radical = simplifyRadical(radicand, degree);
-  if (!radical) return null;
+  if (!value.isInteger() || value.abs().greaterThan(MAX_SIMPLIFIED_RADICAND)) return null;
+  const { coefficient, radicand } = simplifyRadical(value.abs().toNumber(), degree);
+  if (coefficient === 1 || radicand === 1) return null;
   // Without a sign, the degree would read as an exponent of the coefficient.
   const separator = degree === 2 ? '' : ' × ';
-  const radicalText = formatRadical(formatInteger(radical.remainingRadicand), degree);
-  return formatInteger(radical.coefficient) + separator + radicalText;
+  const radicalText = formatRadical(formatInteger(radicand), degree);
+  return formatInteger(coefficient * Decimal.sign(value)) + separator + radicalText;
 }

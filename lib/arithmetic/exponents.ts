@@ -8,7 +8,6 @@ import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
 import { convertToDecimal } from '@/lib/rational/fraction';
 
 const MAX_EXACT_POWER_DIGITS = 310;
-const MAX_SIMPLIFIED_RADICAND = 1e9;
 
 const LN_2 = Decimal.ln(2);
 const LN_10 = Decimal.ln(10);
@@ -55,21 +54,6 @@ export function calculateRoot(radicand: Decimal, degree: number): Decimal {
     throw new InputError('An even root of a negative number is not a real number', 'radicand');
   }
   return calculateRealPower(radicand, new Fraction(1, degree));
-}
-
-/** Writes √72 as 6√2. Returns null when the root is an integer or no factor can be taken out. */
-export function simplifyRadical(radicand: Decimal, degree: number) {
-  if (!radicand.isInteger() || radicand.abs().greaterThan(MAX_SIMPLIFIED_RADICAND)) return null;
-  let coefficient = 1;
-  let remainingRadicand = radicand.abs().toNumber();
-  for (let factor = 2; factor ** degree <= remainingRadicand; factor += 1) {
-    while (remainingRadicand % factor ** degree === 0) {
-      remainingRadicand /= factor ** degree;
-      coefficient *= factor;
-    }
-  }
-  if (coefficient === 1 || remainingRadicand === 1) return null;
-  return { coefficient: coefficient * Decimal.sign(radicand), remainingRadicand };
 }
 
 /** A key press changes one of the two operands, and each logarithm takes 10 ms on Hermes. */

@@ -1,6 +1,5 @@
-import Fraction from 'fraction.js';
-
 import { InputError } from '@/lib/InputError';
+import { calculateLcm } from '@/lib/integers/gcd';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatDecimalOrFraction, formatFraction } from '@/lib/rational/formatFraction';
 
@@ -35,7 +34,7 @@ function solveSum(
   formatter: NumberFormatter,
 ): FractionSolution {
   const { formatInteger, formatList } = formatter;
-  const denominator = new Fraction(left.denominator).lcm(right.denominator).n;
+  const denominator = calculateLcm(left.denominator, right.denominator);
   const expandFraction = (fraction: UnreducedFraction) => ({
     numerator: fraction.numerator * (denominator / fraction.denominator),
     denominator,

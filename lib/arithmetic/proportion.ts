@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { InputError } from '@/lib/InputError';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
+import { formatDecimalOrFraction, formatFractionOperand } from '@/lib/rational/formatFraction';
 import { formatOperand } from '@/lib/text/mathNotation';
 
 export const PROPORTION_TERM_NAMES = ['A', 'B', 'C', 'D'] as const;
@@ -60,9 +60,7 @@ export function formatProportion(
 ): string {
   return PROPORTION_TERM_NAMES.reduce((equation, name) => {
     const term = terms[name];
-    return term
-      ? equation.replace(name, formatOperand(formatDecimalOrFraction(term, formatter)))
-      : equation;
+    return term ? equation.replace(name, formatFractionOperand(term, formatter)) : equation;
   }, PROPORTION_EQUATIONS[kind]);
 }
 

@@ -1,6 +1,8 @@
 import Fraction from 'fraction.js';
 
 import { InputError } from '@/lib/InputError';
+import { calculateListGcd } from '@/lib/integers/gcd';
+import { clearDenominators } from '@/lib/rational/clearDenominators';
 
 export const RATIO_TERM_NAMES = ['A', 'B', 'C'] as const;
 
@@ -23,11 +25,11 @@ export function scaleRatio(ratio: Ratio, factor: Fraction): Ratio {
 
 /** Clears the denominators with `multiplier`, then divides by the greatest common `divisor`. */
 export function simplifyRatio(ratio: Ratio) {
-  const multiplier = ratio.reduce((multiple, term) => multiple.lcm(term.d), new Fraction(1));
-  const integerRatio = scaleRatio(ratio, multiplier);
-  const divisor = integerRatio.reduce((commonDivisor, term) => commonDivisor.gcd(term));
+  const { multiplier, integers } = clearDenominators(ratio);
+  const integerRatio = integers.map((integer) => new Fraction(integer));
+  const divisor = new Fraction(calculateListGcd(integers));
   const simplestRatio = scaleRatio(integerRatio, divisor.inverse());
-  return { multiplier, integerRatio, divisor, simplestRatio };
+  return { multiplier: new Fraction(multiplier), integerRatio, divisor, simplestRatio };
 }
 
 export function splitTotal(ratio: Ratio, total: Fraction) {

@@ -1,34 +1,28 @@
 import type Fraction from 'fraction.js';
 
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction, formatFraction } from '@/lib/rational/formatFraction';
-import { convertToDecimal } from '@/lib/rational/fraction';
+import { formatAsDecimal, formatInFull } from '@/lib/rational/formatFraction';
 import { formatOperand } from '@/lib/text/mathNotation';
 
 import { scaleRatio, simplifyRatio, splitTotal, type Ratio } from './ratio';
 
-function formatTerm(term: Fraction, formatter: NumberFormatter): string {
-  // formatFraction writes a large integer in full, without an exponent.
-  return term.d === 1n ? formatFraction(term, formatter) : formatDecimalOrFraction(term, formatter);
-}
-
 function formatDivision(dividend: Fraction, divisor: Fraction, formatter: NumberFormatter): string {
-  const operands = [dividend, divisor].map((term) => formatOperand(formatTerm(term, formatter)));
-  return `${operands.join(' ÷ ')} = ${formatTerm(dividend.div(divisor), formatter)}`;
+  const operands = [dividend, divisor].map((term) => formatOperand(formatInFull(term, formatter)));
+  return `${operands.join(' ÷ ')} = ${formatInFull(dividend.div(divisor), formatter)}`;
 }
 
 /** Returns exact text such as "16:9" or "1/3:0.5". */
 export function formatRatio(ratio: Ratio, formatter: NumberFormatter): string {
-  return ratio.map((term) => formatTerm(term, formatter)).join(':');
+  return ratio.map((term) => formatInFull(term, formatter)).join(':');
 }
 
-export function formatRoundedRatio(ratio: Ratio, { formatNumber }: NumberFormatter): string {
-  return ratio.map((term) => formatNumber(convertToDecimal(term))).join(' : ');
+export function formatRoundedRatio(ratio: Ratio, formatter: NumberFormatter): string {
+  return ratio.map((term) => formatAsDecimal(term, formatter)).join(' : ');
 }
 
 function formatScaling(ratio: Ratio, factor: Fraction, formatter: NumberFormatter): string {
   return [ratio, scaleRatio(ratio, factor)]
-    .map((terms) => terms.map((term) => formatTerm(term, formatter)).join(' : '))
+    .map((terms) => terms.map((term) => formatInFull(term, formatter)).join(' : '))
     .join(' = ');
 }
 
@@ -37,7 +31,7 @@ export function describeScaleStep(
   factor: Fraction,
   formatter: NumberFormatter,
 ): string {
-  return `Multiply each term by ${formatTerm(factor, formatter)}:\n${formatScaling(ratio, factor, formatter)}`;
+  return `Multiply each term by ${formatInFull(factor, formatter)}:\n${formatScaling(ratio, factor, formatter)}`;
 }
 
 export function describeFactorStep(
@@ -50,8 +44,8 @@ export function describeFactorStep(
 
 export function describeSimplifySteps(ratio: Ratio, formatter: NumberFormatter): string[] {
   const { multiplier, integerRatio, divisor } = simplifyRatio(ratio);
-  const termList = integerRatio.map((term) => formatTerm(term, formatter)).join(' and ');
-  const divisorText = formatTerm(divisor, formatter);
+  const termList = integerRatio.map((term) => formatInFull(term, formatter)).join(' and ');
+  const divisorText = formatInFull(divisor, formatter);
   return [
     ...(multiplier.equals(1) ? [] : [describeScaleStep(ratio, multiplier, formatter)]),
     `Find the greatest common divisor:\nGCD of ${termList} = ${divisorText}`,
@@ -67,9 +61,9 @@ export function describeSplitSteps(
   formatter: NumberFormatter,
 ): string[] {
   const { partCount, partSize } = splitTotal(ratio, total);
-  const sumText = ratio.map((term) => formatTerm(term, formatter)).join(' + ');
+  const sumText = ratio.map((term) => formatInFull(term, formatter)).join(' + ');
   return [
-    `Count the parts:\n${sumText} = ${formatTerm(partCount, formatter)}`,
+    `Count the parts:\n${sumText} = ${formatInFull(partCount, formatter)}`,
     `Find one part:\n${formatDivision(total, partCount, formatter)}`,
     describeScaleStep(ratio, partSize, formatter),
   ];

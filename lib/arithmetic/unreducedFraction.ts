@@ -1,12 +1,10 @@
 import Fraction from 'fraction.js';
 
-import { InputError } from '@/lib/InputError';
+import { getAbsoluteValue } from '@/lib/integers/gcd';
 import { splitMixedNumber } from '@/lib/number/mixedNumber';
 import { normalizeCharacters } from '@/lib/number/normalizeCharacters';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { parseQuotient } from '@/lib/number/parseDecimal';
-import { toggleSign } from '@/lib/number/toggleSign';
-import { parseFieldFraction } from '@/lib/rational/fraction';
+import { parseFieldFraction, parseFieldQuotient } from '@/lib/rational/fraction';
 
 /** Keeps 18/24 as it is, for the steps; a Fraction reduces at once. The denominator is positive. */
 export type UnreducedFraction = { numerator: bigint; denominator: bigint };
@@ -14,30 +12,21 @@ export type UnreducedFraction = { numerator: bigint; denominator: bigint };
 /** A fraction with the notation in which it was entered. */
 export type FractionInput = UnreducedFraction & { notation: 'fraction' | 'mixed' | 'decimal' };
 
-const ZERO_DENOMINATOR_PATTERN = /\/ *0+$/;
-const NEGATIVE_DENOMINATOR_PATTERN = /\/ *-/;
-
 export function reduceFraction({ numerator, denominator }: UnreducedFraction): Fraction {
   return new Fraction(numerator, denominator);
 }
 
-function moveSignToNumerator(text: string): string {
-  return NEGATIVE_DENOMINATOR_PATTERN.test(text)
-    ? toggleSign(text.replace(NEGATIVE_DENOMINATOR_PATTERN, '/'))
-    : text;
-}
-
 /** Parses a fraction, mixed number or decimal in the dot format. Throws an InputError. */
-export function parseFractionInput(fieldText: string): FractionInput {
-  const text = moveSignToNumerator(normalizeCharacters(fieldText).trim());
-  if (ZERO_DENOMINATOR_PATTERN.test(text)) throw new InputError('The denominator cannot be 0');
-
+export function parseFractionInput(text: string): FractionInput {
   const value = parseFieldFraction(text);
-  const quotient = parseQuotient(text, 'dot');
-  if (!quotient?.numerator.isInteger() || !quotient.denominator.isInteger()) {
+  const quotient = parseFieldQuotient(text);
+  if (!quotient.numerator.isInteger() || !quotient.denominator.isInteger()) {
     return { numerator: value.s * value.n, denominator: value.d, notation: 'decimal' };
   }
-  const isMixed = value.n > value.d && splitMixedNumber(text.replace(/^[+-] */, '')) !== null;
+  const unsignedText = normalizeCharacters(text)
+    .trim()
+    .replace(/^[+-] */, '');
+  const isMixed = value.n > value.d && splitMixedNumber(unsignedText) !== null;
   return {
     numerator: BigInt(quotient.numerator.toFixed()),
     denominator: BigInt(quotient.denominator.toFixed()),
@@ -58,7 +47,7 @@ export function formatMixedNumber(
   formatter: NumberFormatter,
 ): string | null {
   const whole = numerator / denominator;
-  const remainder = (numerator < 0n ? -numerator : numerator) % denominator;
+  const remainder = getAbsoluteValue(numerator) % denominator;
   if (whole === 0n || remainder === 0n) return null;
   const fractionText = formatUnreducedFraction({ numerator: remainder, denominator }, formatter);
   return `${formatter.formatInteger(whole)} ${fractionText}`;

@@ -1,4 +1,4 @@
-import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatOperand } from '@/lib/text/mathNotation';
 
@@ -12,19 +12,6 @@ import { formatComplex } from './formatComplex';
 
 type BinaryCalculation = { left: Complex; right: Complex; result: Complex };
 
-const MAX_EXACT_DIGITS = 20;
-
-/** Shows typed numbers in full, and rounds the non-terminating parts of a polar operand. */
-export function createStepFormatter(formatter: NumberFormatter): NumberFormatter {
-  return {
-    ...formatter,
-    formatNumber: (value) =>
-      dropGuardDigits(new Decimal(value)).precision() <= MAX_EXACT_DIGITS
-        ? formatter.formatExact(value)
-        : formatter.formatNumber(value),
-  };
-}
-
 /** Returns the texts of a, b, c and d in a + bi and c + di. */
 function formatOperandParts(
   { left, right }: BinaryCalculation,
@@ -37,11 +24,11 @@ function formatOperandParts(
 function buildPartSteps(
   [realText, imaginaryText]: readonly string[],
   result: Complex,
-  { formatNumber }: NumberFormatter,
+  formatter: NumberFormatter,
 ): string[] {
   return [
-    `Real part:\n${realText} = ${formatNumber(result.real)}`,
-    `Imaginary part:\n${imaginaryText} = ${formatNumber(result.imaginary)}`,
+    `Real part:\n${realText} ${formatEquality(result.real, formatter)}`,
+    `Imaginary part:\n${imaginaryText} ${formatEquality(result.imaginary, formatter)}`,
   ];
 }
 

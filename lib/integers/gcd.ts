@@ -1,6 +1,8 @@
+import { calculatePowerOfTen } from './decimalScale';
+
 export const MAX_LCM_DIGITS = 200;
 
-const LCM_LIMIT = BigInt(`1${'0'.repeat(MAX_LCM_DIGITS)}`);
+const LCM_LIMIT = calculatePowerOfTen(MAX_LCM_DIGITS);
 
 export function getAbsoluteValue(value: bigint): bigint {
   return value < 0n ? -value : value;
@@ -18,8 +20,19 @@ export function calculateGcd(left: bigint, right: bigint): bigint {
   return getAbsoluteValue(dividend);
 }
 
+/** `left` and `right` must not both be 0. */
+export function calculateLcm(left: bigint, right: bigint): bigint {
+  return getAbsoluteValue(left * (right / calculateGcd(left, right)));
+}
+
 export function calculateListGcd(values: readonly bigint[]): bigint {
   return values.reduce(calculateGcd, 0n);
+}
+
+/** At least one of `values` must not be 0. */
+export function divideByGcd(values: readonly bigint[]): bigint[] {
+  const gcd = calculateListGcd(values);
+  return values.map((value) => value / gcd);
 }
 
 /** Returns 0 when a value is 0, and null when the LCM has more than MAX_LCM_DIGITS digits. */
@@ -27,7 +40,7 @@ export function calculateListLcm(values: readonly bigint[]): bigint | null {
   if (values.some((value) => value === 0n)) return 0n;
   let lcm = 1n;
   for (const value of values) {
-    lcm *= getAbsoluteValue(value) / calculateGcd(lcm, value);
+    lcm = calculateLcm(lcm, value);
     if (lcm >= LCM_LIMIT) return null;
   }
   return lcm;

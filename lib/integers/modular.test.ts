@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { Decimal } from '@/lib/number/decimal';
+import { parseUnboundedFraction } from '@/lib/rational/fraction';
 
 import { calculateModularInverse, calculateModularPower, divideWithRemainder } from './modular';
 
@@ -13,11 +13,13 @@ describe('divideWithRemainder', () => {
     ['-6', '3', '-2', '0'],
     ['0.3', '0.1', '3', '0'],
     ['-0.5', '2', '-1', '1.5'],
+    ['2', '2/3', '3', '0'],
+    ['1', '1/3', '3', '0'],
     ['1e60', '3', '3'.repeat(60), '1'],
   ])('%s ÷ %s is %s remainder %s', (dividend, divisor, ...expected) => {
     const { quotient, remainder } = divideWithRemainder(
-      new Decimal(dividend),
-      new Decimal(divisor),
+      parseUnboundedFraction(dividend),
+      parseUnboundedFraction(divisor),
     );
 
     expect([quotient, remainder].map(String)).toEqual(expected);

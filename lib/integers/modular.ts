@@ -1,6 +1,6 @@
-import { Decimal } from '@/lib/number/decimal';
+import type Fraction from 'fraction.js';
 
-type Division = { quotient: bigint; remainder: Decimal; truncatedRemainder: Decimal };
+type Division = { quotient: Fraction; remainder: Fraction; truncatedRemainder: Fraction };
 
 /** Returns the remainder of floored division, which has the sign of `modulus`. */
 export function calculateModulo(value: bigint, modulus: bigint): bigint {
@@ -8,18 +8,12 @@ export function calculateModulo(value: bigint, modulus: bigint): bigint {
 }
 
 /** Exact floored division by a non-zero `divisor`. `truncatedRemainder` has the dividend's sign. */
-export function divideWithRemainder(dividend: Decimal, divisor: Decimal): Division {
-  const scale = Math.max(dividend.decimalPlaces(), divisor.decimalPlaces());
-  const scaleToInteger = (value: Decimal) => BigInt(value.toFixed(scale).replace('.', ''));
-  const restoreScale = (value: bigint) => new Decimal(`${value}e-${scale}`);
-
-  const scaledDividend = scaleToInteger(dividend);
-  const scaledDivisor = scaleToInteger(divisor);
-  const scaledRemainder = calculateModulo(scaledDividend, scaledDivisor);
+export function divideWithRemainder(dividend: Fraction, divisor: Fraction): Division {
+  const quotient = dividend.div(divisor).floor();
   return {
-    quotient: (scaledDividend - scaledRemainder) / scaledDivisor,
-    remainder: restoreScale(scaledRemainder),
-    truncatedRemainder: restoreScale(scaledDividend % scaledDivisor),
+    quotient,
+    remainder: dividend.sub(divisor.mul(quotient)),
+    truncatedRemainder: dividend.mod(divisor),
   };
 }
 

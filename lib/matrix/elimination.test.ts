@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 import Fraction from 'fraction.js';
 
 import { calculateDeterminant, invertMatrix } from './elimination';

@@ -1,6 +1,8 @@
 import Fraction from 'fraction.js';
 
 import { InputError } from '@/lib/InputError';
+import { getAbsoluteValue } from '@/lib/integers/gcd';
+import { clearDenominators } from '@/lib/rational/clearDenominators';
 
 import { createMatrix, formatMatrixSize, getMatrixSize, type Matrix } from './matrix';
 import { reduceRows, type RowOperation, type RowReduction } from './reduceRows';
@@ -10,11 +12,8 @@ const MAX_RESULT_DIGITS = 120;
 
 /** Returns the digit count of the longest entry, after `row` is scaled to integers. */
 function countRowDigits(row: readonly Fraction[]): number {
-  const commonDenominator = row.reduce(
-    (multiple, entry) => multiple.lcm(entry.d),
-    new Fraction(1),
-  ).n;
-  return Math.max(...row.map((entry) => String(entry.n * (commonDenominator / entry.d)).length));
+  const { integers } = clearDenominators(row);
+  return Math.max(...integers.map((integer) => String(getAbsoluteValue(integer)).length));
 }
 
 function assertSquare(matrix: Matrix, resultName: string): void {
@@ -36,10 +35,12 @@ export function reduceRowsWithinLimit(matrix: Matrix): RowReduction {
   return reduceRows(matrix);
 }
 
-/** Returns the determinant before `operation`, given the determinant after it. */
-function revertDeterminant(determinant: Fraction, operation: RowOperation): Fraction {
-  if (operation.kind === 'swap') return determinant.neg();
-  return operation.kind === 'scale' ? determinant.div(operation.factor) : determinant;
+/** Their product is the determinant of a matrix that `operations` reduce to the identity. */
+export function listDeterminantFactors(operations: readonly RowOperation[]): Fraction[] {
+  return operations.flatMap((operation) => {
+    if (operation.kind === 'add') return [];
+    return operation.kind === 'swap' ? new Fraction(-1) : operation.factor.inverse();
+  });
 }
 
 export function calculateDeterminant(matrix: Matrix): {
@@ -49,7 +50,11 @@ export function calculateDeterminant(matrix: Matrix): {
   assertSquare(matrix, 'a determinant');
   const { pivotColumnIndices, operations } = reduceRowsWithinLimit(matrix);
   const reducedDeterminant = new Fraction(pivotColumnIndices.length === matrix.length ? 1 : 0);
-  return { determinant: operations.reduce(revertDeterminant, reducedDeterminant), operations };
+  const determinant = listDeterminantFactors(operations).reduce(
+    (product, factor) => product.mul(factor),
+    reducedDeterminant,
+  );
+  return { determinant, operations };
 }
 
 /** Reduces [A | I] to [I | inverse]. */

@@ -1,6 +1,7 @@
 import { InputError } from '@/lib/InputError';
+import { calculatePowerOfTen, unscaleInteger } from '@/lib/integers/decimalScale';
 import { Decimal } from '@/lib/number/decimal';
-import { scaleToIntegers, unscaleInteger } from '@/lib/statistics/scaledIntegers';
+import { scaleToIntegers } from '@/lib/statistics/scaledIntegers';
 
 import type { DiscreteDistribution } from './discreteDistributions';
 import { negateProbability, REVERSED_INTERVAL_MESSAGE, type Probability } from './probability';
@@ -9,7 +10,7 @@ export type Comparison = 'exactly' | 'atMost' | 'atLeast' | 'fewerThan' | 'moreT
 
 /** A tail has thousands of terms, which fixed-point integers add much faster than Decimals. */
 const TERM_SCALE = 28;
-const FIRST_TERM = BigInt(`1${'0'.repeat(TERM_SCALE)}`);
+const FIRST_TERM = calculatePowerOfTen(TERM_SCALE);
 
 const ZERO = new Decimal(0);
 const ONE = new Decimal(1);

@@ -23,6 +23,12 @@ it.each([
   );
 });
 
+it('shows 4 decimals when the decimals option is 0', () => {
+  const integerFormatter = createDisplayFormatter({ decimals: 0, numberFormat: 'dot' });
+  const probability = calculateNormalBelow(STANDARD, new Decimal('0.1'));
+  expect(formatProbability(probability, integerFormatter)).toBe('0.5398');
+});
+
 it('keeps the digits of a small upper tail', () => {
   const upperTail = negateProbability(calculateNormalBelow(STANDARD, new Decimal(40)));
   expect(formatProbability(upperTail, formatter)).toBe('3.655893540915E−350');

@@ -10,6 +10,9 @@ export type Probability = { value: Decimal; complement: Decimal };
 /** The significant digits that the series of this directory determine. */
 export const ACCURATE_DIGITS = 20;
 
+/** As in a printed table. With 0 decimals, 0.5 would be "almost 1". */
+const MIN_DECIMALS = 4;
+
 const MIN_DISPLAYED_PROBABILITY = new Decimal('1e-1000');
 
 /** Stands for a positive probability that is too small to compute. */
@@ -29,11 +32,14 @@ export function negateProbability({ value, complement }: Probability): Probabili
 /** Writes "0" only for an impossible event and "1" only for a certain one. */
 export function formatProbability(
   { value, complement }: Probability,
-  { formatNumber }: NumberFormatter,
+  { decimals, formatNumber }: NumberFormatter,
 ): string {
   if (!value.isZero() && value.lessThan(MIN_DISPLAYED_PROBABILITY)) {
     return `less than ${formatNumber(MIN_DISPLAYED_PROBABILITY)}`;
   }
-  const text = formatNumber(value.toSignificantDigits(ACCURATE_DIGITS));
+  const text = formatNumber(
+    value.toSignificantDigits(ACCURATE_DIGITS),
+    Math.max(decimals, MIN_DECIMALS),
+  );
   return text === '1' && !complement.isZero() ? 'almost 1' : text;
 }

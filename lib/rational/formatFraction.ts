@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { dropGuardDigits } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
+import { formatOperand } from '@/lib/text/mathNotation';
 
 import { convertToDecimal, convertToFraction } from './fraction';
 
@@ -20,4 +21,21 @@ export function formatDecimalOrFraction(fraction: Fraction, formatter: NumberFor
   return convertToFraction(decimal).equals(fraction)
     ? formatter.formatExact(decimal)
     : formatFraction(fraction, formatter);
+}
+
+/** Like formatDecimalOrFraction, with parentheses where an operator needs them: "(−7/12)". */
+export function formatFractionOperand(fraction: Fraction, formatter: NumberFormatter): string {
+  return formatOperand(formatDecimalOrFraction(fraction, formatter));
+}
+
+/** Like formatDecimalOrFraction, but an integer never has an exponent. */
+export function formatInFull(fraction: Fraction, formatter: NumberFormatter): string {
+  return fraction.d === 1n
+    ? formatFraction(fraction, formatter)
+    : formatDecimalOrFraction(fraction, formatter);
+}
+
+/** Rounds to the `decimals` of `formatter`. */
+export function formatAsDecimal(fraction: Fraction, { formatNumber }: NumberFormatter): string {
+  return formatNumber(convertToDecimal(fraction));
 }

@@ -1,3 +1,4 @@
+import { formatTerms } from '@/lib/algebra/formatTerms';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import type { Regression } from './regression';
@@ -7,9 +8,5 @@ export function formatLineEquation(
   { slope, intercept }: Regression,
   { formatNumber }: NumberFormatter,
 ): string {
-  if (slope.isZero()) return `y = ${formatNumber(intercept)}`;
-
-  const slopeTerm = `${formatNumber(slope).replace(/^(\D?)1$/, '$1')}x`;
-  if (intercept.isZero()) return `y = ${slopeTerm}`;
-  return `y = ${slopeTerm} ${intercept.isNegative() ? '−' : '+'} ${formatNumber(intercept.abs())}`;
+  return `y = ${formatTerms([formatNumber(slope), formatNumber(intercept)], ['x', ''])}`;
 }

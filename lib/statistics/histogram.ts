@@ -1,6 +1,6 @@
+import { unscaleInteger } from '@/lib/integers/decimalScale';
+import { calculateModulo } from '@/lib/integers/modular';
 import type { Decimal } from '@/lib/number/decimal';
-
-import { unscaleInteger } from './scaledIntegers';
 
 /** Counts the values from `start` up to, but not including, `end`. */
 export type Bin = { start: Decimal; end: Decimal; count: number };
@@ -23,7 +23,7 @@ export function buildHistogram(sortedIntegers: readonly bigint[], scale: number)
   const max = sortedIntegers[valueCount - 1];
   // Two more than Sturges' rule, because rounding the width up removes bins.
   const width = findBinWidth(max - min, Math.ceil(Math.log2(valueCount)) + 3);
-  const firstEdge = min - (((min % width) + width) % width);
+  const firstEdge = min - calculateModulo(min, width);
 
   const bins: Bin[] = [];
   let index = 0;

@@ -1,6 +1,7 @@
 // A list is scaled to integers once, so that its sums are exact and sorting it allocates no Decimals.
 
 import { InputError } from '@/lib/InputError';
+import { scaleToInteger, unscaleInteger } from '@/lib/integers/decimalScale';
 import { Decimal } from '@/lib/number/decimal';
 
 /** Keeps the integers short: one long value lengthens every value of its list. */
@@ -13,15 +14,8 @@ export function scaleToIntegers(values: readonly Decimal[]): ScaledList {
   const scale = values.reduce((maxScale, value) => Math.max(maxScale, value.decimalPlaces()), 0);
   if (scale > MAX_SCALE) throw new InputError(`Enter values with at most ${MAX_SCALE} decimals`);
 
-  const integers = values.map((value) => {
-    const parts = value.toFixed().split('.');
-    return BigInt(parts[0] + (parts[1] ?? '').padEnd(scale, '0'));
-  });
+  const integers = values.map((value) => scaleToInteger(value, scale));
   return { integers, integerSum: integers.reduce((sum, integer) => sum + integer, 0n), scale };
-}
-
-export function unscaleInteger(integer: bigint, scale: number): Decimal {
-  return new Decimal(`${integer}e-${scale}`);
 }
 
 export function calculateMean({ integers, integerSum, scale }: ScaledList): Decimal {

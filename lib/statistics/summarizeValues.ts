@@ -1,12 +1,8 @@
+import { unscaleInteger } from '@/lib/integers/decimalScale';
 import type { Decimal } from '@/lib/number/decimal';
 
 import { buildHistogram } from './histogram';
-import {
-  calculateMean,
-  scaleToIntegers,
-  sumDeviationProducts,
-  unscaleInteger,
-} from './scaledIntegers';
+import { calculateMean, scaleToIntegers, sumDeviationProducts } from './scaledIntegers';
 
 function compareIntegers(left: bigint, right: bigint): number {
   if (left < right) return -1;

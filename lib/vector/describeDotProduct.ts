@@ -1,16 +1,13 @@
 import type Fraction from 'fraction.js';
 
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
-import { formatOperand } from '@/lib/text/mathNotation';
+import { formatDecimalOrFraction, formatFractionOperand } from '@/lib/rational/formatFraction';
 
 import { calculateDotProduct, type Vector } from './vector';
 
 /** Returns text such as "2 × (−5)". */
 export function formatProduct(factors: readonly Fraction[], formatter: NumberFormatter): string {
-  return factors
-    .map((factor) => formatOperand(formatDecimalOrFraction(factor, formatter)))
-    .join(' × ');
+  return factors.map((factor) => formatFractionOperand(factor, formatter)).join(' × ');
 }
 
 /** Returns text such as "1 × 4 + 2 × (−5) = −6". */

@@ -2,6 +2,7 @@ import { createFractionField } from '@/components/form/fields/fractionField';
 import { createIntegerField, createNumberField } from '@/components/form/fields/numberFields';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import {
   formatPower,
   formatRadical,
@@ -71,7 +72,10 @@ const rootMode = createMode({
     }),
   },
   buildResult({ radicand, degree }, formatter) {
-    const radicalText = formatRadical(formatter.formatExact(radicand), degree);
+    const radicalText = formatRadical(
+      createStepFormatter(formatter).formatNumber(radicand),
+      degree,
+    );
     const simplestText = formatSimplestRadical(radicand, degree, formatter);
     return {
       primary: { label: 'Result', value: formatter.formatNumber(calculateRoot(radicand, degree)) },
@@ -96,12 +100,13 @@ const logarithmMode = createMode({
     }),
   },
   buildResult({ argument, logarithmBase }, formatter) {
-    const { formatExact, formatNumber } = formatter;
+    const { formatNumber } = formatter;
+    const formatStepValue = createStepFormatter(formatter).formatNumber;
     const { logarithm, natural, common, binary } = calculateLogarithms(argument, logarithmBase);
-    const baseText = logarithmBase.equals(EULER_NUMBER) ? 'e' : formatExact(logarithmBase);
+    const baseText = logarithmBase.equals(EULER_NUMBER) ? 'e' : formatStepValue(logarithmBase);
     return {
       primary: { label: 'Result', value: formatNumber(logarithm) },
-      caption: `Logarithm of ${formatExact(argument)} in base ${baseText}`,
+      caption: `Logarithm of ${formatStepValue(argument)} in base ${baseText}`,
       details: [
         { label: 'Natural (ln)', value: formatNumber(natural) },
         { label: 'Base 10 (log)', value: formatNumber(common) },
@@ -109,7 +114,7 @@ const logarithmMode = createMode({
       ],
       formula: 'Logarithm = ln(number) ÷ ln(base)',
       steps: [
-        `Change the base:\nln(${formatExact(argument)}) ÷ ln(${baseText}) ${formatEquality(logarithm, formatter)}`,
+        `Change the base:\nln(${formatStepValue(argument)}) ÷ ln(${baseText}) ${formatEquality(logarithm, formatter)}`,
       ],
       explanation: 'The logarithm is the exponent that turns the base into the number.',
     };

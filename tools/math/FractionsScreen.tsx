@@ -23,7 +23,7 @@ import {
 } from '@/lib/arithmetic/unreducedFraction';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatFraction } from '@/lib/rational/formatFraction';
+import { formatAsDecimal, formatFraction } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import { formatCount } from '@/lib/text/formatCount';
 
@@ -46,7 +46,7 @@ function buildFractionResult(
     primary: { label: 'Result', value: formatFraction(value, formatter) },
     tiles: [
       ...(mixedText === null ? [] : [{ label: 'Mixed number', value: mixedText }]),
-      { label: 'As a decimal', value: formatter.formatNumber(convertToDecimal(value)) },
+      { label: 'As a decimal', value: formatAsDecimal(value, formatter) },
     ],
     steps: [...steps, ...describeSimplificationSteps(result, formatter)],
   };

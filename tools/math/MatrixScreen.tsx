@@ -3,26 +3,34 @@ import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 
-import { createMatrixField } from './matrix/matrixField';
 import {
-  buildDeterminantResult,
   buildDifferenceResult,
-  buildEchelonResult,
-  buildInverseResult,
   buildProductResult,
-  buildRankResult,
   buildSumResult,
   buildTransposeResult,
-} from './matrix/matrixResults';
+} from './matrix/arithmeticResults';
+import { DimensionPickers } from './matrix/DimensionPickers';
+import {
+  buildDeterminantResult,
+  buildEchelonResult,
+  buildInverseResult,
+  buildRankResult,
+} from './matrix/eliminationResults';
+import { createMatrixField } from './matrix/matrixField';
+import { SquareSizeStepper } from './matrix/SquareSizeStepper';
 
-const matrixA = createMatrixField('Matrix A', [
+const INITIAL_CELLS_A = [
   ['4', '7'],
   ['2', '6'],
-]);
-const matrixB = createMatrixField('Matrix B', [
+];
+const INITIAL_CELLS_B = [
   ['1', '2'],
   ['3', '4'],
-]);
+];
+
+const matrixA = createMatrixField('Matrix A', INITIAL_CELLS_A, DimensionPickers);
+const squareMatrixA = createMatrixField('Matrix A', INITIAL_CELLS_A, SquareSizeStepper);
+const matrixB = createMatrixField('Matrix B', INITIAL_CELLS_B, DimensionPickers);
 const notation = createChoiceField({
   label: 'Show result as',
   options: [
@@ -31,6 +39,7 @@ const notation = createChoiceField({
   ],
 });
 
+const squareFields = { matrixA: squareMatrixA, notation };
 const unaryFields = { matrixA, notation };
 const binaryFields = { matrixA, matrixB, notation };
 
@@ -38,13 +47,13 @@ const modes = [
   createMode({
     id: 'determinant',
     label: 'Determinant',
-    fields: unaryFields,
+    fields: squareFields,
     buildResult: buildDeterminantResult,
   }),
   createMode({
     id: 'inverse',
     label: 'Inverse',
-    fields: unaryFields,
+    fields: squareFields,
     buildResult: buildInverseResult,
   }),
   createMode({

@@ -1,6 +1,7 @@
 import { createNumberField, createPercentField } from '@/components/form/fields/numberFields';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import { calculatePartPercent, calculatePercentOf } from '@/lib/arithmetic/percentage';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
@@ -23,20 +24,21 @@ const percentOfMode = createMode({
     value: createNumberField({ label: 'Value', initialValue: '80' }),
   },
   buildResult({ percent, value }, formatter) {
-    const { formatExact, formatNumber } = formatter;
+    const { formatNumber } = formatter;
+    const formatStepValue = createStepFormatter(formatter).formatNumber;
     const amount = calculatePercentOf(percent, value);
-    const rateText = formatExact(percent.dividedBy(100));
+    const rateText = formatStepValue(percent.dividedBy(100));
     return {
       primary: { label: 'Result', value: formatNumber(amount) },
-      caption: `${formatExact(percent)}% of ${formatExact(value)}`,
+      caption: `${formatStepValue(percent)}% of ${formatStepValue(value)}`,
       formula: 'Result = percent ÷ 100 × value',
       details: [
         { label: 'Value plus result', value: formatNumber(value.plus(amount)) },
         { label: 'Value minus result', value: formatNumber(subtractWithoutResidue(value, amount)) },
       ],
       steps: [
-        `Write the percent as a decimal:\n${formatExact(percent)} ÷ 100 = ${rateText}`,
-        `Multiply by the value:\n${rateText} × ${formatOperand(formatExact(value))} ${formatEquality(amount, formatter)}`,
+        `Write the percent as a decimal:\n${formatStepValue(percent)} ÷ 100 = ${rateText}`,
+        `Multiply by the value:\n${rateText} × ${formatOperand(formatStepValue(value))} ${formatEquality(amount, formatter)}`,
       ],
     };
   },

@@ -2,7 +2,8 @@ import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 
 import { binomialMode, poissonMode } from './probability/discreteModes';
-import { inverseNormalMode, normalMode } from './probability/normalModes';
+import { inverseNormalMode } from './probability/inverseNormalMode';
+import { normalMode } from './probability/normalMode';
 
 const modes = [normalMode, binomialMode, poissonMode, inverseNormalMode];
 

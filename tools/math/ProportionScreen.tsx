@@ -15,8 +15,7 @@ import {
 } from '@/lib/arithmetic/proportion';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatFraction } from '@/lib/rational/formatFraction';
-import { convertToDecimal } from '@/lib/rational/fraction';
+import { formatAsDecimal, formatFraction } from '@/lib/rational/formatFraction';
 
 const EXPLANATIONS = {
   direct: 'Both quantities grow together. If A items cost B, then C items cost D.',
@@ -54,15 +53,13 @@ function buildProportionResult(
   return {
     primary: {
       label: `Value of ${unknownName}`,
-      value: formatter.formatNumber(convertToDecimal(solution)),
+      value: formatAsDecimal(solution, formatter),
     },
     caption: formatProportion({ kind, terms: { ...terms, [unknownName]: solution } }, formatter),
-    tiles: [
-      { label: 'Equation', value: PROPORTION_EQUATIONS[kind] },
-      ...(solution.d === 1n
+    details:
+      solution.d === 1n
         ? []
-        : [{ label: 'Fraction', value: formatFraction(solution, formatter) }]),
-    ],
+        : [{ label: 'As a fraction', value: formatFraction(solution, formatter) }],
     formula: PROPORTION_EQUATIONS[kind],
     steps: describeProportionSteps(proportion, formatter),
     explanation: EXPLANATIONS[kind],
@@ -73,7 +70,7 @@ function createProportionMode(kind: ProportionKind, label: string) {
   return createMode({
     id: kind,
     label,
-    heading: kind === 'direct' ? 'A / B = C / D' : 'A × B = C × D',
+    heading: PROPORTION_EQUATIONS[kind],
     fields,
     buildResult: (values, formatter) => buildProportionResult(kind, values, formatter),
   });

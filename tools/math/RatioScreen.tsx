@@ -24,8 +24,7 @@ import {
 } from '@/lib/arithmetic/ratioSteps';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
-import { convertToDecimal } from '@/lib/rational/fraction';
+import { formatAsDecimal, formatDecimalOrFraction } from '@/lib/rational/formatFraction';
 
 const termFields = {
   A: createFractionField({ label: 'A', initialValue: '1920', min: 0, width: 'third' }),
@@ -79,7 +78,7 @@ const splitMode = createMode({
       primary: { label: 'Shares', value: formatRoundedRatio(shares, formatter) },
       tiles: shares.map((share, index) => ({
         label: `Share of ${RATIO_TERM_NAMES[index]}`,
-        value: formatter.formatNumber(convertToDecimal(share)),
+        value: formatAsDecimal(share, formatter),
       })),
       formula: 'Share = total ÷ sum of the terms × term',
       steps: describeSplitSteps(ratio, total, formatter),

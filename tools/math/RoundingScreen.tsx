@@ -2,7 +2,6 @@ import { createChoiceField } from '@/components/form/fields/choiceField';
 import { createIntegerField, createNumberField } from '@/components/form/fields/numberFields';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
-import { formatPlainText } from '@/lib/arithmetic/formatPlainText';
 import {
   MAX_ROUNDING_DIGITS,
   roundToDecimalPlaces,
@@ -115,7 +114,7 @@ const notationMode = createMode({
       details: [
         engineering,
         { label: 'E notation', value: scientific.copyText },
-        { label: 'Written out', value: formatPlainText(number.toFixed(), formatter) },
+        { label: 'Written out', value: formatter.localizeText(number.toFixed()) },
       ],
       formula: 'Number = m × 10^n',
       explanation:

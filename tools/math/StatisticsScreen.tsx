@@ -2,17 +2,22 @@ import type { FieldValues } from '@/components/form/field';
 import { createListField } from '@/components/form/fields/listField';
 import { ToolForm } from '@/components/form/ToolForm';
 import type { ResultItem, ToolResult } from '@/components/results/toolResult';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { summarizeValues, type Summary } from '@/lib/statistics/summarizeValues';
 
+import { addPasteButton } from './paste/addPasteButton';
 import { Histogram } from './statistics/Histogram';
 
 const MAX_LISTED_MODES = 10;
 
 const fields = {
-  values: createListField({ label: 'Values', initialValue: '2, 4, 4, 4, 5, 5, 7, 9' }),
+  values: addPasteButton(
+    createListField({ label: 'Values', initialValue: '2, 4, 4, 4, 5, 5, 7, 9' }),
+  ),
 };
 
 function buildModeItem(
@@ -32,17 +37,14 @@ function buildModeItem(
   };
 }
 
-function buildSteps(
-  summary: Summary,
-  { formatNumber, formatExact, formatInteger }: NumberFormatter,
-): string[] {
-  const { count, sum, mean, population, sample } = summary;
-  const squaresText = formatNumber(summary.squaredDeviationSum);
+function buildSteps(summary: Summary, formatter: NumberFormatter): string[] {
+  const { formatNumber, formatExact, formatInteger } = formatter;
+  const { count, sum, mean, squaredDeviationSum, population, sample } = summary;
   const formatDeviation = (divisor: number, deviation: Decimal) =>
-    `√(${squaresText} ÷ ${formatInteger(divisor)}) = ${formatNumber(deviation)}`;
+    `√(${formatNumber(squaredDeviationSum)} ÷ ${formatInteger(divisor)}) ${formatEquality(deviation, formatter)}`;
   return [
-    `Mean = ${formatExact(sum)} ÷ ${formatInteger(count)} = ${formatNumber(mean)}`,
-    `Σ(x − mean)² = ${squaresText}`,
+    `Mean = ${formatExact(sum)} ÷ ${formatInteger(count)} ${formatEquality(mean, formatter)}`,
+    `Σ(x − mean)² ${formatEquality(squaredDeviationSum, formatter)}`,
     `σ = ${formatDeviation(count, population.standardDeviation)}`,
     ...(sample ? [`s = ${formatDeviation(count - 1, sample.standardDeviation)}`] : []),
   ];
@@ -79,7 +81,7 @@ function buildStatisticsResult(
     ],
     content: <Histogram bins={summary.bins} />,
     formula: 'Mean = Σx ÷ n\nσ = √(Σ(x − mean)² ÷ n)\ns = √(Σ(x − mean)² ÷ (n − 1))',
-    steps: buildSteps(summary, formatter),
+    steps: buildSteps(summary, createStepFormatter(formatter)),
     explanation:
       'Use the standard deviation s when the values are a sample of a larger group, and σ when they are the whole group. Quartiles are inclusive, like QUARTILE.INC in a spreadsheet; some textbooks use another rule.',
   };

@@ -4,6 +4,7 @@ import { createRowsField } from '@/components/form/fields/rowsField';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { sumDecimals } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
@@ -75,7 +76,7 @@ function buildAverageResult(
     formula: 'Average = Σ(value × weight) ÷ Σ weight',
     steps: [
       `${formatProducts(rows, formatter)} = ${formatExact(weightedSum)}`,
-      `${formatExact(weightedSum)} ÷ ${formatExact(totalWeight)} = ${formatNumber(average)}`,
+      `${formatExact(weightedSum)} ÷ ${formatExact(totalWeight)} ${formatEquality(average, formatter)}`,
     ],
     explanation: 'Weights can be percentages, credits or counts. They need not add up to 100.',
   };
@@ -87,8 +88,7 @@ function buildTargetResult(
 ): ToolResult {
   const { formatNumber, formatExact, formatPercent } = formatter;
   const result = calculateRequiredScore(values);
-  const { status, remainingWeight, courseWeight, weightedSum } = result;
-  const scoreText = formatNumber(result.requiredScore);
+  const { requiredScore, status, remainingWeight, courseWeight, weightedSum } = result;
   const remainingPercent = remainingWeight.dividedBy(courseWeight).times(100);
   const captions = {
     secured: `Already secured: even with 0 you finish at ${formatNumber(result.minGrade)}`,
@@ -96,7 +96,10 @@ function buildTargetResult(
     unreachable: 'Above 100: out of reach without extra credit',
   };
   return {
-    primary: { label: 'Score needed', value: status === 'secured' ? formatNumber(0) : scoreText },
+    primary: {
+      label: 'Score needed',
+      value: formatNumber(status === 'secured' ? 0 : requiredScore),
+    },
     caption: captions[status],
     tiles: [
       { label: 'Average so far', value: formatNumber(result.currentAverage) },
@@ -106,7 +109,7 @@ function buildTargetResult(
       'Points = Σ(score × weight)\nScore needed = (target × total weight − points) ÷ weight left',
     steps: [
       `${formatProducts(values.scores, formatter)} = ${formatExact(weightedSum)}`,
-      `(${formatExact(values.targetGrade)} × ${formatExact(courseWeight)} − ${formatOperand(formatExact(weightedSum))}) ÷ ${formatExact(remainingWeight)} = ${scoreText}`,
+      `(${formatExact(values.targetGrade)} × ${formatExact(courseWeight)} − ${formatOperand(formatExact(weightedSum))}) ÷ ${formatExact(remainingWeight)} ${formatEquality(requiredScore, formatter)}`,
     ],
     explanation:
       'Scores are out of 100. When “Weight left” is empty, the weights are percentages and the rest of 100 is left.',

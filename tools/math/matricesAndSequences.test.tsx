@@ -49,6 +49,12 @@ describe('matrix', () => {
     expect(getResultText('Inverse')).toBe('[0,6; −0,7]\n[−0,2; 0,4]');
   });
 
+  it('multiplies the divisors in the last step of a determinant', async () => {
+    await renderTool('matrix');
+    await pasteMatrix('[0 2 0; 3 0 0; 0 0 5]');
+    expect(screen.getByText(/det A = \(−1\) × 3 × 2 × 5 = −30$/)).toBeOnTheScreen();
+  });
+
   it('reports a singular matrix', async () => {
     await renderTool('matrix');
     await pasteMatrix('[0.1 0.3; 0.3 0.9]');
@@ -73,10 +79,24 @@ describe('matrix', () => {
 
   it('keeps hidden cells while the grid is smaller', async () => {
     await renderTool('matrix');
-    pickOption('Matrix A rows', '1 row');
+    pressButton('Make Matrix A smaller');
     fillFields({ 'Matrix A, row 1, column 1': '5' });
-    pickOption('Matrix A rows', '2 rows');
+    pressButton('Make Matrix A larger');
     expect(getResultText('Determinant')).toBe('16');
+  });
+
+  it('changes one dimension in a mode that accepts any size', async () => {
+    await renderTool('matrix');
+    selectOption('Transpose');
+    pickOption('Matrix A rows', '1 row');
+    expect(getResultText('Transpose')).toBe('[4]\n[7]');
+  });
+
+  it('shrinks a 2×3 matrix to a square one', async () => {
+    await renderTool('matrix');
+    await pasteMatrix('[1 2 3; 4 5 6]');
+    pressButton('Make Matrix A smaller');
+    expect(getResultText('Determinant')).toBe('−3');
   });
 
   it('names the invalid cell', async () => {

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 
 import { createRange } from '@/lib/createRange';
 import {
   fillFields,
   getFieldError,
   getResultText,
+  pressButton,
   renderTool,
   selectOption,
 } from '@/tests/toolScreen';
@@ -20,6 +22,14 @@ describe('statistics', () => {
     await renderTool('statistics');
     fillFields({ Values: '7' });
     expect(getResultText('Sample std. dev. s')).toBe('Needs 2 values');
+  });
+
+  it('keeps the values when the clipboard is empty', async () => {
+    await renderTool('statistics');
+    await setStringAsync('');
+    pressButton('Paste');
+    await screen.findByText('There is nothing to paste');
+    expect(getResultText('Count')).toBe('8');
   });
 
   it('says when there is no mode', async () => {
@@ -101,6 +111,13 @@ describe('probability', () => {
     await renderTool('probability');
     selectOption('Binomial');
     expect(screen.getByText('P(X = 3) = C(10, 3) × 0.5³ × (1 − 0.5)⁷')).toBeOnTheScreen();
+  });
+
+  it('writes a fraction exactly in the binomial formula', async () => {
+    await renderTool('probability');
+    selectOption('Binomial');
+    fillFields({ 'Probability p': '1/6' });
+    expect(screen.getByText('P(X = 3) = C(10, 3) × (1/6)³ × (1 − (1/6))⁷')).toBeOnTheScreen();
   });
 
   it('reads a fraction as the probability of success', async () => {

@@ -1,5 +1,4 @@
 import type { ResultItem } from '@/components/results/toolResult';
-import { formatPlainText } from '@/lib/arithmetic/formatPlainText';
 import {
   convertToEngineering,
   convertToScientific,
@@ -14,7 +13,7 @@ export function buildRoundedItem(
   { value, decimalCount }: RoundedNumber,
   formatter: NumberFormatter,
 ): ResultItem {
-  return { label: 'Rounded', value: formatPlainText(value.toFixed(decimalCount), formatter) };
+  return { label: 'Rounded', value: formatter.localizeText(value.toFixed(decimalCount)) };
 }
 
 /** Shows "1.23 × 10³" and copies "1.23E3", which calculators and spreadsheets read. */
@@ -23,7 +22,7 @@ function buildNotationItem(
   { mantissa, exponent }: ExponentNotation,
   formatter: NumberFormatter,
 ) {
-  const mantissaText = formatPlainText(mantissa, formatter);
+  const mantissaText = formatter.localizeText(mantissa);
   const exponentText = formatter.formatInteger(exponent);
   const powerText = exponent < 0 ? `10^${exponentText}` : `10${formatSuperscript(exponent)}`;
   return {

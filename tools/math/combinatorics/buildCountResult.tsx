@@ -20,7 +20,7 @@ export function buildCountResult(
   if (isExact) return { primary: { label, value: formatInteger(value) }, tiles };
   return {
     primary: { label, value: formatNumber(value) },
-    caption: 'Rounded. The exact value is below.',
+    caption: 'The exact value is written out below',
     tiles,
     content: <ExactDigitsCard key={label} factorization={factorization} />,
   };

@@ -1,10 +1,10 @@
 import { createMode, type ToolMode } from '@/components/form/toolMode';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import {
   buildDifferenceSteps,
   buildProductSteps,
   buildQuotientSteps,
   buildSumSteps,
-  createStepFormatter,
 } from '@/lib/complex/arithmeticSteps';
 import { addComplex, divideComplex, multiplyComplex, subtractComplex } from '@/lib/complex/complex';
 

@@ -2,12 +2,13 @@ import type { FieldValues } from '@/components/form/field';
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import { formatAngle, formatPolar } from '@/lib/complex/formatComplex';
 import { raiseComplex, type ComplexPower } from '@/lib/complex/powers';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
+import { formatFractionOperand } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
-import { formatOperand } from '@/lib/text/mathNotation';
 
 import { buildComplexResult } from './buildComplexResult';
 import { angleUnitField, firstOperandFields, readFirstOperand } from './complexFields';
@@ -23,13 +24,13 @@ function buildPowerSteps(
   { exponent, angleUnit }: FieldValues<typeof fields>,
   formatter: NumberFormatter,
 ): string[] {
-  const exponentText = formatOperand(formatDecimalOrFraction(exponent, formatter));
+  const exponentText = formatFractionOperand(exponent, formatter);
   const [baseAngle, powerAngle] = [polarBase, polarPower].map(({ angleDegrees }) =>
     formatAngle(angleDegrees, angleUnit, formatter),
   );
   return [
     `z = ${formatPolar(polarBase, angleUnit, formatter)}`,
-    `Modulus:\n${formatter.formatNumber(polarBase.modulus)}^${exponentText} = ${formatter.formatNumber(polarPower.modulus)}`,
+    `Modulus:\n${formatter.formatNumber(polarBase.modulus)}^${exponentText} ${formatEquality(polarPower.modulus, formatter)}`,
     `Angle:\n${baseAngle} × ${exponentText} = ${powerAngle}`,
   ];
 }
@@ -47,7 +48,7 @@ function buildPowerResult(
       operands: [base],
       angleUnit: values.angleUnit,
       formula: 'Modulus = |z|^n\nAngle = n × arg z',
-      steps: buildPowerSteps(power, values, formatter),
+      steps: buildPowerSteps(power, values, createStepFormatter(formatter)),
       explanation:
         'An exponent that is not a whole number gives the principal value, for which arg z is above −180° and at most 180°.',
     },

@@ -2,8 +2,10 @@ import type { FieldValues } from '@/components/form/field';
 import { createIntegerField } from '@/components/form/fields/numberFields';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import { formatAngle, formatComplex, formatPolar } from '@/lib/complex/formatComplex';
-import { convertToPolar } from '@/lib/complex/polar';
+import { convertToPolar, type Polar } from '@/lib/complex/polar';
 import { findComplexRoots } from '@/lib/complex/powers';
 import { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
@@ -23,13 +25,26 @@ const fields = {
   angleUnit: angleUnitField,
 };
 
+function buildRootSteps(
+  radicand: Polar,
+  principalRoot: Polar,
+  { degree, angleUnit }: FieldValues<typeof fields>,
+  formatter: NumberFormatter,
+): string[] {
+  const formatDegrees = (angleDegrees: Decimal) => formatAngle(angleDegrees, angleUnit, formatter);
+  return [
+    `z = ${formatPolar(radicand, angleUnit, formatter)}`,
+    `Modulus of each root:\n${formatter.formatNumber(radicand.modulus)}^(1/${degree}) ${formatEquality(principalRoot.modulus, formatter)}`,
+    `Angle of the principal root:\n${formatDegrees(radicand.angleDegrees)} ÷ ${degree} = ${formatDegrees(principalRoot.angleDegrees)}`,
+    `Add ${formatDegrees(Decimal.div(360, degree))} for each further root`,
+  ];
+}
+
 function buildRootsResult(
   values: FieldValues<typeof fields>,
   formatter: NumberFormatter,
 ): ToolResult {
   const { degree, angleUnit } = values;
-  const { formatNumber } = formatter;
-  const formatDegrees = (angleDegrees: Decimal) => formatAngle(angleDegrees, angleUnit, formatter);
   const radicand = convertToPolar(readFirstOperand(values));
   const roots = findComplexRoots(radicand, degree);
   const [principalRoot] = roots;
@@ -54,12 +69,7 @@ function buildRootsResult(
       />
     ),
     formula: `Modulus = |z|^(1/n)\nAngle = (arg z + k × ${angleUnit === 'deg' ? '360°' : '2π'}) ÷ n\nfor k from 0 to n − 1`,
-    steps: [
-      `z = ${formatPolar(radicand, angleUnit, formatter)}`,
-      `Modulus of each root:\n${formatNumber(radicand.modulus)}^(1/${degree}) = ${formatNumber(principalRoot.polar.modulus)}`,
-      `Angle of the principal root:\n${formatDegrees(radicand.angleDegrees)} ÷ ${degree} = ${formatDegrees(principalRoot.polar.angleDegrees)}`,
-      `Add ${formatDegrees(Decimal.div(360, degree))} for each further root`,
-    ],
+    steps: buildRootSteps(radicand, principalRoot.polar, values, createStepFormatter(formatter)),
   };
 }
 

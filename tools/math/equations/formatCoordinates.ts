@@ -1,15 +1,11 @@
 import type Fraction from 'fraction.js';
 
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { convertToDecimal } from '@/lib/rational/fraction';
+import { formatAsDecimal } from '@/lib/rational/formatFraction';
 
-export function formatCoordinates(
-  x: Fraction,
-  y: Fraction,
-  { formatList, formatNumber }: NumberFormatter,
-): string {
-  return formatList([
-    `x = ${formatNumber(convertToDecimal(x))}`,
-    `y = ${formatNumber(convertToDecimal(y))}`,
+export function formatCoordinates(x: Fraction, y: Fraction, formatter: NumberFormatter): string {
+  return formatter.formatList([
+    `x = ${formatAsDecimal(x, formatter)}`,
+    `y = ${formatAsDecimal(y, formatter)}`,
   ]);
 }

@@ -1,26 +1,36 @@
-import { createNumberField } from '@/components/form/fields/numberFields';
+import type Fraction from 'fraction.js';
+
 import { createMode } from '@/components/form/toolMode';
 import { InputError } from '@/lib/InputError';
 import { divideWithRemainder } from '@/lib/integers/modular';
-import type { Decimal } from '@/lib/number/decimal';
+import { formatInFull } from '@/lib/rational/formatFraction';
+import { parseUnboundedFraction } from '@/lib/rational/fraction';
 import { formatOperand } from '@/lib/text/mathNotation';
+import { createNotationField } from '@/tools/math/arithmetic/notationField';
 
 export const remainderMode = createMode({
   id: 'remainder',
   label: 'Remainder',
   fields: {
-    dividend: createNumberField({ label: 'Dividend', initialValue: '17' }),
-    divisor: createNumberField({ label: 'Divisor', initialValue: '5' }),
+    dividend: createNotationField({
+      label: 'Dividend',
+      initialValue: '17',
+      parseInput: parseUnboundedFraction,
+    }),
+    divisor: createNotationField({
+      label: 'Divisor',
+      initialValue: '5',
+      parseInput: parseUnboundedFraction,
+    }),
   },
-  buildResult({ dividend, divisor }, { formatExact, formatInteger }) {
-    if (divisor.isZero()) throw new InputError('Cannot divide by zero', 'divisor');
+  buildResult({ dividend, divisor }, formatter) {
+    if (divisor.equals(0)) throw new InputError('Cannot divide by zero', 'divisor');
 
-    const formatValue = (value: Decimal) =>
-      value.isInteger() ? formatInteger(value) : formatExact(value);
+    const formatValue = (value: Fraction) => formatInFull(value, formatter);
     const { quotient, remainder, truncatedRemainder } = divideWithRemainder(dividend, divisor);
     const dividendText = formatValue(dividend);
     const divisorText = formatOperand(formatValue(divisor));
-    const quotientText = formatInteger(quotient);
+    const quotientText = formatValue(quotient);
     const truncationNote = `The % operator of C, Java and JavaScript rounds the quotient toward 0, and gives ${formatValue(truncatedRemainder)}.`;
 
     return {

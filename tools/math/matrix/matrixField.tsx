@@ -1,12 +1,11 @@
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '@/components/AppButton';
 import { createField, type ControlProps, type Field } from '@/components/form/field';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { GroupingHint } from '@/components/form/GroupingHint';
 import { SPACING } from '@/constants/theme';
-import type { Matrix } from '@/lib/matrix/matrix';
+import type { Matrix, MatrixSize } from '@/lib/matrix/matrix';
 import {
   createMatrixInput,
   getCellText,
@@ -16,12 +15,22 @@ import {
   type CellPosition,
   type MatrixInput,
 } from '@/lib/matrix/matrixInput';
+import { PasteButton } from '@/tools/math/paste/PasteButton';
 
 import { CellGrid } from './CellGrid';
-import { DimensionPicker } from './DimensionPicker';
 import { useMatrixEditor } from './useMatrixEditor';
 
-function MatrixControl({ label, input, error, onChange }: ControlProps<MatrixInput>) {
+export type SizeControlProps = {
+  matrixLabel: string;
+  size: MatrixSize;
+  onChange: (size: MatrixSize) => void;
+};
+
+type MatrixControlProps = ControlProps<MatrixInput> & {
+  SizeControl: ComponentType<SizeControlProps>;
+};
+
+function MatrixControl({ label, input, error, onChange, SizeControl }: MatrixControlProps) {
   const { changeCell, pasteMatrix } = useMatrixEditor(input, onChange);
   const [editedPosition, setEditedPosition] = useState<CellPosition>({
     rowIndex: 0,
@@ -36,25 +45,12 @@ function MatrixControl({ label, input, error, onChange }: ControlProps<MatrixInp
   return (
     <FieldFrame label={label} error={error}>
       <View style={styles.toolbar}>
-        <DimensionPicker
+        <SizeControl
           matrixLabel={label}
-          dimension="row"
-          count={input.rowCount}
-          onChange={(rowCount) => onChange({ ...input, rowCount })}
+          size={input}
+          onChange={(size) => onChange({ ...input, ...size })}
         />
-        <DimensionPicker
-          matrixLabel={label}
-          dimension="column"
-          count={input.columnCount}
-          onChange={(columnCount) => onChange({ ...input, columnCount })}
-        />
-        <AppButton
-          mode="text"
-          icon="clipboard-outline"
-          label="Paste"
-          onPress={pasteMatrix}
-          style={styles.pasteButton}
-        />
+        <PasteButton onPaste={pasteMatrix} />
       </View>
       <CellGrid
         label={label}
@@ -70,17 +66,20 @@ function MatrixControl({ label, input, error, onChange }: ControlProps<MatrixInp
   );
 }
 
-export function createMatrixField(label: string, initialCells: string[][]): Field<Matrix> {
+export function createMatrixField(
+  label: string,
+  initialCells: string[][],
+  SizeControl: ComponentType<SizeControlProps>,
+): Field<Matrix> {
   return createField({
     label,
     inputSchema: matrixInputSchema,
     getInitialInput: () => createMatrixInput(initialCells),
     parseInput: parseMatrixInput,
-    renderControl: (props) => <MatrixControl {...props} />,
+    renderControl: (props) => <MatrixControl {...props} SizeControl={SizeControl} />,
   });
 }
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginVertical: -6 },
-  pasteButton: { marginLeft: 'auto', marginRight: -SPACING.md },
 });

@@ -34,12 +34,7 @@ export function useMatrixEditor(input: MatrixInput, onChange: (input: MatrixInpu
     );
   }
 
-  function pasteMatrix() {
-    getStringAsync().then(
-      (text) => pasteBlock(text, createMatrixInput),
-      () => dispatch(showMessage({ text: "Couldn't read the clipboard" })),
-    );
-  }
+  const pasteMatrix = (text: string) => pasteBlock(text, createMatrixInput);
 
   async function changeCell(position: CellPosition, text: string) {
     // TextInput has no paste event. Typing enters a delimiter and the next value one at a time.

@@ -1,4 +1,4 @@
-import { mapField, type FieldValues } from '@/components/form/field';
+import type { FieldValues } from '@/components/form/field';
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createIntegerField, createNumberField } from '@/components/form/fields/numberFields';
 import { createMode } from '@/components/form/toolMode';
@@ -11,6 +11,7 @@ import {
   type DiscreteDistribution,
 } from '@/lib/probability/discreteDistributions';
 import { formatProbability } from '@/lib/probability/probability';
+import { formatFractionOperand } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import { formatSuperscript } from '@/lib/text/mathNotation';
 
@@ -25,16 +26,13 @@ const binomialFields = {
     max: 1_000_000,
     width: 'half',
   }),
-  successProbability: mapField(
-    createFractionField({
-      label: 'Probability p',
-      initialValue: '0.5',
-      min: 0,
-      max: 1,
-      width: 'half',
-    }),
-    convertToDecimal,
-  ),
+  successProbability: createFractionField({
+    label: 'Probability p',
+    initialValue: '0.5',
+    min: 0,
+    max: 1,
+    width: 'half',
+  }),
   ...createEventFields('Successes k'),
 };
 
@@ -90,14 +88,13 @@ function buildBinomialResult(
       );
     }
   }
-  const { formatInteger, formatList, formatNumber } = formatter;
-  const probabilityText = formatNumber(successProbability);
+  const probabilityText = formatFractionOperand(successProbability, formatter);
   const model: CountModel = {
-    distribution: createBinomial(trialCount, successProbability),
+    distribution: createBinomial(trialCount, convertToDecimal(successProbability)),
     xLabel: 'Successes',
     formatMassFormula: (count) =>
       [
-        `C(${formatList([trialCount, count].map(formatInteger))})`,
+        `C(${formatter.formatList([trialCount, count].map(String))})`,
         probabilityText + formatSuperscript(count),
         `(1 − ${probabilityText})${formatSuperscript(trialCount - count)}`,
       ].join(' × '),

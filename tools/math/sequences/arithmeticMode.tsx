@@ -2,8 +2,10 @@ import type { FieldValues } from '@/components/form/field';
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
+import { formatDecimalOrFraction, formatFractionOperand } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import { calculateArithmeticSum, calculateArithmeticTerm } from '@/lib/sequences/progressions';
 import { formatOperand } from '@/lib/text/mathNotation';
@@ -26,13 +28,14 @@ function buildResult(
     difference: convertToDecimal(difference),
   };
   const firstText = formatDecimalOrFraction(firstTerm, formatter);
-  const differenceText = formatOperand(formatDecimalOrFraction(difference, formatter));
+  const differenceText = formatFractionOperand(difference, formatter);
   const countText = formatter.formatInteger(termCount);
-  const termText = formatter.formatNumber(calculateArithmeticTerm(sequence, termCount));
-  const sumText = formatter.formatNumber(calculateArithmeticSum(sequence, termCount));
+  const lastTerm = calculateArithmeticTerm(sequence, termCount);
+  const sum = calculateArithmeticSum(sequence, termCount);
+  const lastTermText = formatOperand(createStepFormatter(formatter).formatNumber(lastTerm));
   return {
-    primary: { label: `Term ${countText}`, value: termText },
-    tiles: [{ label: 'Sum', value: sumText }],
+    primary: { label: `Term ${countText}`, value: formatter.formatNumber(lastTerm) },
+    tiles: [{ label: 'Sum', value: formatter.formatNumber(sum) }],
     content: (
       <TermTable
         termCount={termCount}
@@ -43,8 +46,8 @@ function buildResult(
     ),
     formula: 'Term n = a + (n − 1) × d\nSum = n × (a + term n) ÷ 2',
     steps: [
-      `Term ${countText} = ${firstText} + (${countText} − 1) × ${differenceText} = ${termText}`,
-      `Sum = ${countText} × (${firstText} + ${formatOperand(termText)}) ÷ 2 = ${sumText}`,
+      `Term ${countText} = ${firstText} + (${countText} − 1) × ${differenceText} ${formatEquality(lastTerm, formatter)}`,
+      `Sum = ${countText} × (${firstText} + ${lastTermText}) ÷ 2 ${formatEquality(sum, formatter)}`,
     ],
     explanation: 'a is the first term, d the difference and n the number of terms.',
   };

@@ -2,8 +2,9 @@ import type { FieldValues } from '@/components/form/field';
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
+import { formatFractionOperand } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import {
   calculateGeometricSum,
@@ -11,7 +12,7 @@ import {
   calculateInfiniteSum,
   hasUnitRatio,
 } from '@/lib/sequences/progressions';
-import { formatOperand, formatSuperscript } from '@/lib/text/mathNotation';
+import { formatSuperscript } from '@/lib/text/mathNotation';
 
 import { createTermCountField, firstTermField } from './sequenceFields';
 import { TermTable } from './TermTable';
@@ -28,30 +29,32 @@ function buildResult(
 ): ToolResult {
   const sequence = { firstTerm: convertToDecimal(firstTerm), ratio: convertToDecimal(ratio) };
   const [firstText, ratioText] = [firstTerm, ratio].map((value) =>
-    formatOperand(formatDecimalOrFraction(value, formatter)),
+    formatFractionOperand(value, formatter),
   );
   const countText = formatter.formatInteger(termCount);
-  const termText = formatter.formatNumber(calculateGeometricTerm(sequence, termCount));
-  const sumText = formatter.formatNumber(calculateGeometricSum(sequence, termCount));
+  const lastTerm = calculateGeometricTerm(sequence, termCount);
+  const sum = calculateGeometricSum(sequence, termCount);
   const infiniteSum = calculateInfiniteSum(sequence);
   const infiniteSumText = infiniteSum && formatter.formatNumber(infiniteSum);
 
   const steps = [
     termCount === 1
-      ? `Term 1 = ${termText}`
-      : `Term ${countText} = ${firstText} × ${ratioText}${formatSuperscript(termCount - 1)} = ${termText}`,
+      ? `Term 1 ${formatEquality(lastTerm, formatter)}`
+      : `Term ${countText} = ${firstText} × ${ratioText}${formatSuperscript(termCount - 1)} ${formatEquality(lastTerm, formatter)}`,
     hasUnitRatio(sequence)
-      ? `Sum = ${countText} × ${firstText} = ${sumText}`
-      : `Sum = ${firstText} × (1 − ${ratioText}${formatSuperscript(termCount)}) ÷ (1 − ${ratioText}) = ${sumText}`,
+      ? `Sum = ${countText} × ${firstText} ${formatEquality(sum, formatter)}`
+      : `Sum = ${firstText} × (1 − ${ratioText}${formatSuperscript(termCount)}) ÷ (1 − ${ratioText}) ${formatEquality(sum, formatter)}`,
   ];
   if (infiniteSum && !infiniteSum.isZero()) {
-    steps.push(`Infinite sum = ${firstText} ÷ (1 − ${ratioText}) = ${infiniteSumText}`);
+    steps.push(
+      `Infinite sum = ${firstText} ÷ (1 − ${ratioText}) ${formatEquality(infiniteSum, formatter)}`,
+    );
   }
 
   return {
-    primary: { label: `Term ${countText}`, value: termText },
+    primary: { label: `Term ${countText}`, value: formatter.formatNumber(lastTerm) },
     tiles: [
-      { label: 'Sum', value: sumText },
+      { label: 'Sum', value: formatter.formatNumber(sum) },
       { label: 'Infinite sum', value: infiniteSumText ?? 'Diverges' },
     ],
     content: (

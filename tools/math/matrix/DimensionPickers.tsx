@@ -4,6 +4,8 @@ import { createRange } from '@/lib/createRange';
 import { MAX_DIMENSION } from '@/lib/matrix/matrixInput';
 import { formatCount } from '@/lib/text/formatCount';
 
+import type { SizeControlProps } from './matrixField';
+
 type DimensionPickerProps = {
   matrixLabel: string;
   dimension: 'row' | 'column';
@@ -11,7 +13,7 @@ type DimensionPickerProps = {
   onChange: (count: number) => void;
 };
 
-export function DimensionPicker({ matrixLabel, dimension, count, onChange }: DimensionPickerProps) {
+function DimensionPicker({ matrixLabel, dimension, count, onChange }: DimensionPickerProps) {
   const options = createRange(MAX_DIMENSION, 1).map((optionCount) => ({
     value: String(optionCount),
     label: formatCount(optionCount, dimension),
@@ -27,5 +29,24 @@ export function DimensionPicker({ matrixLabel, dimension, count, onChange }: Dim
         {formatCount(count, dimension)}
       </AppText>
     </PickerButton>
+  );
+}
+
+export function DimensionPickers({ matrixLabel, size, onChange }: SizeControlProps) {
+  return (
+    <>
+      <DimensionPicker
+        matrixLabel={matrixLabel}
+        dimension="row"
+        count={size.rowCount}
+        onChange={(rowCount) => onChange({ ...size, rowCount })}
+      />
+      <DimensionPicker
+        matrixLabel={matrixLabel}
+        dimension="column"
+        count={size.columnCount}
+        onChange={(columnCount) => onChange({ ...size, columnCount })}
+      />
+    </>
   );
 }
