@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type FocusEvent, type TextInputProps } from 'react-native';
 
 import { FONTS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -7,6 +7,13 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { useAppDispatch } from '@/store/hooks';
 import { showMessage } from '@/store/messageSlice';
+
+/**
+ * On Android, `selectTextOnFocus` selects again when a focused input first moves or resizes
+ * (ReactEditText.onLayout), so the next key would replace what was typed. On iOS it applies only
+ * to a focus() call. A phone therefore selects with setSelection, which the browser lacks.
+ */
+const HAS_SET_SELECTION = Platform.OS !== 'web';
 
 export type AppTextInputProps = Omit<TextInputProps, 'maxLength'> & {
   ref?: Ref<TextInput>;
@@ -21,7 +28,9 @@ export type AppTextInputProps = Omit<TextInputProps, 'maxLength'> & {
 export function AppTextInput({
   label,
   characterLimit,
+  selectTextOnFocus = true,
   onChangeText,
+  onFocus,
   style,
   ...inputProps
 }: AppTextInputProps) {
@@ -39,6 +48,13 @@ export function AppTextInput({
     );
   }
 
+  function handleFocus(event: FocusEvent) {
+    if (selectTextOnFocus && HAS_SET_SELECTION) {
+      (event.currentTarget as TextInput).setSelection(0, inputProps.value.length);
+    }
+    onFocus?.(event);
+  }
+
   return (
     <TextInput
       aria-label={label}
@@ -46,7 +62,7 @@ export function AppTextInput({
       autoComplete="off"
       autoCorrect={false}
       disableFullscreenUI
-      selectTextOnFocus
+      selectTextOnFocus={selectTextOnFocus && !HAS_SET_SELECTION}
       // iOS adds a Done bar to a number pad, which has no return key.
       returnKeyType="done"
       keyboardAppearance={colorScheme}
@@ -55,6 +71,7 @@ export function AppTextInput({
       placeholderTextColor={colors.secondaryText}
       {...inputProps}
       onChangeText={changeText}
+      onFocus={handleFocus}
       style={[styles.input, inputProps.value === '' && styles.placeholder, style]}
     />
   );
