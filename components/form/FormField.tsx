@@ -1,12 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SavedInputs } from '@/hooks/useToolInputs';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import type { Field } from './field';
-
-/** From this font scale a narrow field has no room for its text, so each field takes a row. */
-const LARGE_FONT_SCALE = 1.3;
 
 type FormFieldProps = {
   name: string;
@@ -26,7 +24,7 @@ export const FormField = memo(function FormField({
   error,
   onSave,
 }: FormFieldProps) {
-  const width = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 'full' : field.width;
+  const width = useWindowLayout().hasLargeFont ? 'full' : field.width;
   return (
     <View testID={`field-${name}`} style={[styles.cell, styles[width]]}>
       {field.render({
@@ -41,8 +39,9 @@ export const FormField = memo(function FormField({
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexShrink: 1 },
-  // The bases leave room for the gaps, and the cells grow to fill their row.
-  full: { flexBasis: '100%' },
-  half: { flexBasis: '40%' },
-  third: { flexBasis: '26%' },
+  // The widths leave room for the gaps, and the cells grow to fill their row. Yoga caches a
+  // percent flexBasis, which would keep its old size after a rotation.
+  full: { width: '100%' },
+  half: { width: '40%' },
+  third: { width: '26%' },
 });

@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 
 import { getItemText, type ResultItem } from './toolResult';
 
-/** Repeats the primary result in one line over the top of the screen. */
+/** Repeats the primary result in one line. */
 export function ResultBar({ item }: { item: ResultItem }) {
   return (
     <GradientCard testID="result-bar" style={styles.bar}>
@@ -30,10 +30,6 @@ export function ResultBar({ item }: { item: ResultItem }) {
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
