@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
@@ -12,34 +13,51 @@ import { HeaderButton } from './HeaderButton';
 
 type BottomSheetProps = {
   title: string;
-  /** Fills the available height, so that the sheet does not resize while its content is filtered. */
-  isFullHeight?: boolean;
+  /** Shown above the children, or beside the title in a short window. */
+  searchField?: ReactNode;
+  /** Shown below the children, or beside the title in a short window. */
+  actionButton?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 };
 
 /** A titled sheet, open while it is mounted. Its children bring their own padding and scrolling. */
-export function BottomSheet({ title, isFullHeight = false, onClose, children }: BottomSheetProps) {
+export function BottomSheet({
+  title,
+  searchField,
+  actionButton,
+  onClose,
+  children,
+}: BottomSheetProps) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { isShort } = useWindowLayout();
+  // A fixed height keeps the sheet from resizing while its content is filtered.
+  const isFullHeight = Boolean(searchField);
+  const safeAreaPadding = {
+    paddingTop: isShort ? top : top + SPACING.xl,
+    paddingLeft: left,
+    paddingRight: right,
+  };
   return (
     <AppModal onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: top + SPACING.xl }]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, safeAreaPadding]}>
         <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, isFullHeight && styles.fullHeight, { paddingBottom: bottom }]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, isShort && styles.shortHeader]}>
             <AppText role="heading" variant="title" style={styles.title}>
               {title}
             </AppText>
+            {isShort && searchField && <View style={styles.headerSearch}>{searchField}</View>}
+            {isShort && actionButton}
             <HeaderButton icon="close" label="Close" onPress={onClose} />
           </View>
+          {!isShort && searchField && <View style={styles.search}>{searchField}</View>}
           {children}
+          {!isShort && actionButton && <View style={styles.footer}>{actionButton}</View>}
         </View>
       </KeyboardAvoidingView>
     </AppModal>
@@ -61,8 +79,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     padding: SPACING.md,
     paddingLeft: SPACING.lg,
   },
+  shortHeader: { paddingVertical: SPACING.xs },
   title: { flex: 1 },
+  headerSearch: { flex: 2 },
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  footer: { padding: SPACING.lg, paddingTop: 0 },
 }));

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useSheet } from '@/hooks/useSheet';
 
 import { Icon } from './Icon';
 import type { SelectionProps } from './option';
@@ -20,13 +21,8 @@ export function PickerButton<Value extends string>({
   children,
   ...selection
 }: PickerButtonProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isSheetOpen, openSheet, closeSheet } = useSheet();
   const selectedOption = selection.options.find((option) => option.value === selection.value);
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
 
   return (
     <>
@@ -39,7 +35,7 @@ export function PickerButton<Value extends string>({
         {children}
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      {isOpen && <PickerSheet {...selection} onClose={() => setIsOpen(false)} />}
+      {isSheetOpen && <PickerSheet {...selection} onClose={closeSheet} />}
     </>
   );
 }

@@ -63,12 +63,11 @@ export function PickerSheet<Value extends string>({
   }
 
   return (
-    <BottomSheet title={label} isFullHeight={hasSearch} onClose={onClose}>
-      {hasSearch && (
-        <View style={styles.search}>
-          <SearchField label="Search" query={query} onChange={setQuery} />
-        </View>
-      )}
+    <BottomSheet
+      title={label}
+      searchField={hasSearch && <SearchField label="Search" query={query} onChange={setQuery} />}
+      onClose={onClose}
+    >
       <FlatList
         testID="picker-options"
         data={searchOptions(query)}
@@ -88,7 +87,6 @@ export function PickerSheet<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   list: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.lg },
   row: {
     flexDirection: 'row',

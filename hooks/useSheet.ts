@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** The open state of a field's bottom sheet, which replaces the keyboard. */
+/** The open state of a sheet, which replaces the keyboard. */
 export function useSheet() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

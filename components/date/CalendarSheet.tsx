@@ -1,4 +1,5 @@
 import { getCalendars } from 'expo-localization';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
@@ -6,8 +7,8 @@ import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { AppButton } from '@/components/AppButton';
 import { BottomSheet } from '@/components/BottomSheet';
 import type { AppTheme } from '@/constants/appTheme';
-import { SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getLocalCalendarDate, type CalendarDate } from '@/lib/datetime/calendarDate';
 
 registerTranslation('en', en);
@@ -36,44 +37,56 @@ type CalendarSheetProps = {
 
 export function CalendarSheet({ title, date, onChange, onClose }: CalendarSheetProps) {
   const theme = useAppTheme();
+  const { isShort } = useWindowLayout();
   const isListed =
     date && date.getFullYear() >= FIRST_LISTED_YEAR && date.getFullYear() <= LAST_LISTED_YEAR;
+  const selectedDate = isListed
+    ? new Date(date.getFullYear(), date.getMonth(), date.getDate(), NOON)
+    : undefined;
 
   function selectDate(localDate: Date | undefined) {
     onClose();
     onChange(getLocalCalendarDate(localDate));
   }
 
+  // A short window cuts off a month's last weeks, and the single mode cannot scroll vertically.
+  const modeProps: ComponentProps<typeof Calendar> = isShort
+    ? {
+        locale: 'en',
+        mode: 'multiple',
+        dates: selectedDate ? [selectedDate] : [],
+        onChange: ({ datePressed }) => selectDate(datePressed),
+      }
+    : {
+        locale: 'en',
+        mode: 'single',
+        date: selectedDate,
+        onChange: (selection) => selectDate(selection.date),
+      };
+
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet
+      title={title}
+      actionButton={
+        <AppButton mode="contained-tonal" label="Today" onPress={() => selectDate(new Date())} />
+      }
+      onClose={onClose}
+    >
       <View testID="calendar" style={styles.calendar}>
         <ThemeProvider theme={createCalendarTheme(theme)}>
           <Calendar
-            locale="en"
-            mode="single"
-            date={
-              isListed
-                ? new Date(date.getFullYear(), date.getMonth(), date.getDate(), NOON)
-                : undefined
-            }
+            key={modeProps.mode}
+            {...modeProps}
             startYear={FIRST_LISTED_YEAR}
             endYear={LAST_LISTED_YEAR}
             startWeekOnMonday={getCalendars()[0].firstWeekday !== SUNDAY}
-            onChange={(selection) => selectDate(selection.date)}
           />
         </ThemeProvider>
       </View>
-      <AppButton
-        mode="contained-tonal"
-        label="Today"
-        onPress={() => selectDate(new Date())}
-        style={styles.todayButton}
-      />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   calendar: { height: CALENDAR_HEIGHT, flexShrink: 1 },
-  todayButton: { margin: SPACING.lg, marginTop: 0 },
 });

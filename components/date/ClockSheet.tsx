@@ -30,7 +30,11 @@ export function ClockSheet({ title, initialTime, onChange, onClose }: ClockSheet
   }
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet
+      title={title}
+      actionButton={<AppButton label="Set time" onPress={confirmTime} />}
+      onClose={onClose}
+    >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.clock}>
         <TimePicker
           locale="en"
@@ -46,12 +50,10 @@ export function ClockSheet({ title, initialTime, onChange, onClose }: ClockSheet
           }}
         />
       </ScrollView>
-      <AppButton mode="contained" label="Set time" onPress={confirmTime} style={styles.button} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  clock: { alignItems: 'center' },
-  button: { margin: SPACING.lg },
+  clock: { alignItems: 'center', paddingBottom: SPACING.lg },
 });
