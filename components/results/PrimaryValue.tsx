@@ -6,6 +6,15 @@ import { useFittingFontSize } from '@/hooks/useFittingFontSize';
 import { getItemDescription, getItemText, type ResultItem } from './toolResult';
 
 const FIT_OPTIONS = { minSize: 20, maxSize: 36, horizontalPadding: 0 };
+const LONG_GROUPED_NUMBER = /(?:[.,]\d{3}){5,}/g;
+const ZERO_WIDTH_SPACE = '\u200B';
+
+/** Without a break opportunity after each separator, a long number wraps inside a digit group. */
+function addBreakOpportunities(text: string): string {
+  return text.replace(LONG_GROUPED_NUMBER, (groups) =>
+    groups.replace(/[.,]/g, (separator) => separator + ZERO_WIDTH_SPACE),
+  );
+}
 
 /** The main value of a result. It shrinks to fit one line and then wraps; it is never cut. */
 export function PrimaryValue({ item }: { item: ResultItem }) {
@@ -22,7 +31,7 @@ export function PrimaryValue({ item }: { item: ResultItem }) {
         color="onGradient"
         style={{ fontSize }}
       >
-        {text}
+        {fontSize === FIT_OPTIONS.minSize ? addBreakOpportunities(text) : text}
       </AppText>
     </View>
   );

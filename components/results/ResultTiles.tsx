@@ -2,14 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { ON_GRADIENT, RADII, SPACING } from '@/constants/theme';
+import { ON_GRADIENT, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 
 import { getItemDescription, getItemText, type ResultItem } from './toolResult';
+
+/** With a longer value the tiles use a smaller font, so that two still share a row at 360 dp. */
+const MAX_SHORT_VALUE_LENGTH = 10;
 
 type ResultTilesProps = { items: ResultItem[]; onCopy: (index: number) => void };
 
 /** Tiles are as wide as their text and wrap to a new row, so a long value is not broken. */
 export function ResultTiles({ items, onCopy }: ResultTilesProps) {
+  const hasLongValue = items.some((item) => getItemText(item).length > MAX_SHORT_VALUE_LENGTH);
   return (
     <View style={styles.row}>
       {items.map((item, index) => (
@@ -20,7 +24,7 @@ export function ResultTiles({ items, onCopy }: ResultTilesProps) {
           onPress={() => onCopy(index)}
           style={styles.tile}
         >
-          <AppText variant="value" color="onGradient">
+          <AppText variant={hasLongValue ? 'strong' : 'value'} color="onGradient">
             {getItemText(item)}
           </AppText>
           <AppText variant="caption" color="onGradient">
@@ -37,8 +41,10 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.sm,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.md,
     borderWidth: 1,
     borderColor: ON_GRADIENT.border,
