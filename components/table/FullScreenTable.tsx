@@ -1,4 +1,5 @@
-import { FlatList } from 'react-native';
+import { useRef } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
 
 import { AppModal } from '@/components/AppModal';
 import { HeaderButton } from '@/components/HeaderButton';
@@ -9,7 +10,7 @@ import { createRange } from '@/lib/createRange';
 
 import { CopyTableButton } from './CopyTableButton';
 import type { Table } from './table';
-import { TableRow } from './TableRow';
+import { getRowHeight, TableRow } from './TableRow';
 import { TableScrollView } from './TableScrollView';
 import { useColumnWidths } from './useColumnWidths';
 
@@ -24,6 +25,22 @@ export function FullScreenTable({ table, onClose }: { table: Table; onClose: () 
     formatRow(Math.round((sampleIndex * (rowCount - 1)) / (SAMPLE_ROW_COUNT - 1)), formatter),
   );
   const layout = { columns, columnWidths: useColumnWidths(columns, sampleRows) };
+  const listRef = useRef<FlatList<number>>(null);
+  const rowHeight = getRowHeight(useWindowDimensions().fontScale);
+
+  function scrollToHighlightedRow() {
+    if (
+      highlightedRowIndex === undefined ||
+      highlightedRowIndex < 0 ||
+      highlightedRowIndex >= rowCount
+    )
+      return;
+    listRef.current?.scrollToIndex({
+      index: highlightedRowIndex,
+      viewPosition: 0.5,
+      animated: false,
+    });
+  }
 
   return (
     <AppModal onClose={onClose}>
@@ -36,11 +53,14 @@ export function FullScreenTable({ table, onClose }: { table: Table; onClose: () 
         <TableScrollView>
           <TableRow {...layout} />
           <FlatList
+            ref={listRef}
             testID="full-table"
             data={createRange(rowCount)}
             keyExtractor={String}
             initialNumToRender={24}
             windowSize={7}
+            getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+            onLayout={scrollToHighlightedRow}
             style={{ backgroundColor: colors.card }}
             renderItem={({ index }) => (
               <TableRow

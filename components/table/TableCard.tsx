@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
 import { SPACING } from '@/constants/theme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { useSheet } from '@/hooks/useSheet';
 import { createRange } from '@/lib/createRange';
 import { clampNumber } from '@/lib/number/clampNumber';
 
@@ -22,7 +23,7 @@ const MAX_INLINE_ROWS = 12;
 export function TableCard({ children, ...table }: Table & { children?: ReactNode }) {
   const { title, columns, rowCount, formatRow, highlightedRowIndex } = table;
   const formatter = useNumberFormatter();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isSheetOpen, openSheet, closeSheet } = useSheet();
 
   const inlineCount = Math.min(rowCount, MAX_INLINE_ROWS);
   const firstIndex = clampNumber(
@@ -59,11 +60,11 @@ export function TableCard({ children, ...table }: Table & { children?: ReactNode
         <AppButton
           mode="contained-tonal"
           label={`Show all ${formatter.formatInteger(rowCount)} rows`}
-          onPress={() => setIsExpanded(true)}
+          onPress={openSheet}
           style={styles.expandButton}
         />
       )}
-      {isExpanded && <FullScreenTable table={table} onClose={() => setIsExpanded(false)} />}
+      {isSheetOpen && <FullScreenTable table={table} onClose={closeSheet} />}
     </Card>
   );
 }

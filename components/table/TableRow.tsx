@@ -4,6 +4,15 @@ import { AppText } from '@/components/AppText';
 import { FONTS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
+const LINE_HEIGHT = 16;
+const VERTICAL_PADDING = 10;
+const BORDER_WIDTH = 1;
+
+/** Returns the height of a row whose cells take one line. */
+export function getRowHeight(fontScale: number): number {
+  return LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING + BORDER_WIDTH;
+}
+
 type TableRowProps = {
   columns: readonly string[];
   columnWidths: readonly number[];
@@ -43,12 +52,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
-    borderTopWidth: 1,
+    paddingVertical: VERTICAL_PADDING,
+    borderTopWidth: BORDER_WIDTH,
     borderTopColor: colors.border,
   },
   headerRow: { backgroundColor: colors.inputBackground },
   highlightedRow: { backgroundColor: colors.primaryContainer },
-  cell: { flexGrow: 1, fontFamily: FONTS.medium },
+  cell: { flexGrow: 1, fontFamily: FONTS.medium, lineHeight: LINE_HEIGHT },
   valueCell: { textAlign: 'right' },
 }));
