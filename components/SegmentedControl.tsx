@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import type { SelectionProps } from './option';
@@ -15,8 +16,13 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SelectionProps<Value>) {
   const styles = useStyles();
+  const { hasLargeFont } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, hasLargeFont && styles.wrappingTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -52,16 +58,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.inputBackground,
   },
+  wrappingTrack: { flexWrap: 'wrap', borderRadius: RADII.xl },
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    justifyContent: 'center',
     minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
     padding: SPACING.xs,
   },
   segment: {
-    flexGrow: 1,
     justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE - 2 * SPACING.xs,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: colors.inputBackground,

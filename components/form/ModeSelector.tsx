@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -22,9 +23,11 @@ export const ModeSelector = memo(function ModeSelector({
   selectedModeId,
   onSave,
 }: ModeSelectorProps) {
+  const { fontScale } = useWindowDimensions();
   const labels = modes.map(({ label }) => label);
   const fitsOneRow =
-    labels.length <= MAX_SEGMENT_COUNT && labels.join('').length <= MAX_SEGMENT_CHARACTERS;
+    labels.length <= MAX_SEGMENT_COUNT &&
+    labels.join('').length * fontScale <= MAX_SEGMENT_CHARACTERS;
   const Control = fitsOneRow ? SegmentedControl : ChipRow;
   return (
     <Control
