@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
@@ -15,6 +16,12 @@ const TAB_BAR_CLEARANCE = 56;
 export function MessageBar() {
   const dispatch = useAppDispatch();
   const message = useAppSelector(selectMessage);
+
+  useEffect(() => {
+    // Snackbar is a live region, which iOS does not have.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text);
+  }, [message]);
+
   if (!message) return null;
 
   const { id, text, undoAction } = message;
