@@ -19,8 +19,10 @@ const getX = ({ x }: Point) => x;
 const getY = ({ y }: Point) => y;
 const isFinitePoint = ({ x, y }: Point) => Number.isFinite(x) && Number.isFinite(y);
 
+type SeriesPathProps = Omit<Series, 'label'> & { baselineY?: number };
+
 /** Draws a series whose points are in pixels. An area is filled down, or up, to `baselineY`. */
-export function SeriesPath({ points, shape, accent, baselineY }: Series & { baselineY: number }) {
+export function SeriesPath({ points, shape, accent, baselineY = 0 }: SeriesPathProps) {
   const color = ACCENTS[accent][useAppTheme().colorScheme];
 
   if (shape === 'dots') {

@@ -15,6 +15,18 @@ it.each([
     { isLogarithmic: true },
     ['10', '100', '1k', '10k'],
   ],
+  [
+    'uses SI prefixes on a logarithmic axis',
+    [1e8, 1e10],
+    { isLogarithmic: true },
+    ['100M', '1G', '10G'],
+  ],
+  [
+    'keeps close ticks apart near 1E15',
+    [1e15, 1e15 + 2],
+    { isInteger: true },
+    ['1E15', '1.000000000000001E15', '1.000000000000002E15'],
+  ],
   ['widens a single value', [4, 4], {}, ['2', '3', '4', '5', '6']],
   ['ignores values that are not finite', [0, NaN, 3, Infinity], {}, ['0', '1', '2', '3']],
 ])('%s', (_description, values, options, expected) => {

@@ -1,5 +1,6 @@
 import { scaleLinear, scaleLog } from 'd3-scale';
 
+import { clampNumber } from '@/lib/number/clampNumber';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 export type Point = { x: number; y: number };
@@ -23,14 +24,12 @@ type AxisLayout = {
 };
 
 const TICK_COUNT = 4;
-/** Enough digits to tell ticks apart, and few enough to hide binary rounding. */
-const TICK_DIGIT_COUNT = 12;
-const MAGNITUDE_SUFFIXES = [
-  [1e12, 'T'],
-  [1e9, 'B'],
-  [1e6, 'M'],
-  [1e3, 'k'],
-] as const;
+/** Few enough digits to hide binary rounding. */
+const MIN_TICK_DIGIT_COUNT = 12;
+const MAX_TICK_DIGIT_COUNT = 17;
+/** By power of 1,000. A logarithmic axis shows a physical quantity, such as hertz. */
+const COUNT_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
+const SI_SUFFIXES = ['', 'k', 'M', 'G', 'T'];
 
 /** Returns the least and greatest finite value. A single value is widened, so the axis has a length. */
 function getExtent(values: readonly number[]): [number, number] {
@@ -42,18 +41,28 @@ function getExtent(values: readonly number[]): [number, number] {
   return min === 0 ? [0, 1] : [min - Math.abs(min) / 2, max + Math.abs(max) / 2];
 }
 
-function formatTick(value: number, { formatSignificant }: NumberFormatter): string {
-  const fullText = formatSignificant(value, TICK_DIGIT_COUNT);
-  const magnitude = Math.abs(value);
-  if (magnitude >= 1e15 || (magnitude > 0 && magnitude < 1e-3)) {
-    const [mantissa, exponent] = value.toExponential(TICK_DIGIT_COUNT).split('e');
-    return `${formatSignificant(mantissa, TICK_DIGIT_COUNT)}E${formatSignificant(Number(exponent), TICK_DIGIT_COUNT)}`;
-  }
-  const [divisor, suffix] = MAGNITUDE_SUFFIXES.find(([threshold]) => magnitude >= threshold) ?? [
-    1,
-    '',
-  ];
-  const shortText = formatSignificant(value / divisor, TICK_DIGIT_COUNT) + suffix;
+/** Returns the number of significant digits that tells ascending ticks apart. */
+function getTickDigitCount(tickValues: readonly number[]): number {
+  if (tickValues.length < 2) return MIN_TICK_DIGIT_COUNT;
+  const [first, second] = tickValues;
+  const digitCount = Math.ceil(Math.log10(Math.abs(second / (second - first)))) + 1;
+  return clampNumber(digitCount, MIN_TICK_DIGIT_COUNT, MAX_TICK_DIGIT_COUNT);
+}
+
+function formatTick(
+  value: number,
+  digitCount: number,
+  suffixes: readonly string[],
+  formatter: NumberFormatter,
+): string {
+  const formatDigits = (number: number | string) => formatter.formatSignificant(number, digitCount);
+  const [mantissa, exponentText] = value.toExponential(digitCount).split('e');
+  const exponent = Number(exponentText);
+  if (exponent >= 15 || exponent < -3) return `${formatDigits(mantissa)}E${formatDigits(exponent)}`;
+
+  const suffixIndex = Math.max(0, Math.floor(exponent / 3));
+  const shortText = formatDigits(value / 1000 ** suffixIndex) + suffixes[suffixIndex];
+  const fullText = formatDigits(value);
   return shortText.length < fullText.length ? shortText : fullText;
 }
 
@@ -73,9 +82,11 @@ export function createAxis(
     .ticks(TICK_COUNT)
     .filter((value) => !isInteger || Number.isInteger(value))
     .filter((value) => !isLogarithmic || value.toExponential(0).startsWith('1'));
+  const digitCount = getTickDigitCount(tickValues);
+  const suffixes = isLogarithmic ? SI_SUFFIXES : COUNT_SUFFIXES;
   const ticks: Tick[] = tickValues.map((value) => ({
     position: scale(value),
-    label: formatTick(value, formatter),
+    label: formatTick(value, digitCount, suffixes, formatter),
   }));
   return { scale, ticks };
 }
