@@ -7,6 +7,7 @@ it.each([
   ['Population σ', 'POPULATION σ'],
   ['Price per kg', 'PRICE PER kg'],
   ['Energy (kWh)', 'ENERGY (kWh)'],
+  ['Std. deviation', 'STD. DEVIATION'],
   ['r²', 'r²'],
 ])('converts %j to %j', (label, expected) => {
   expect(uppercaseWords(label)).toBe(expected);

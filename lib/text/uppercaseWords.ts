@@ -9,7 +9,7 @@ export function uppercaseWords(label: string): string {
   return label
     .split(' ')
     .map((token, index, tokens) => {
-      const isWord = /^\(?[A-Za-z][a-z'’-]+[,:)]?$/.test(token);
+      const isWord = /^\(?[A-Za-z][a-z'’-]+[,.:)]?$/.test(token);
       const isUnit =
         UNIT_PREPOSITIONS.includes(tokens[index - 1]?.toLowerCase()) && token.length <= 2;
       const isArticle = token === 'a' && /^[a-z]{4,}/.test(tokens[index + 1] ?? '');
