@@ -4,6 +4,7 @@ import { createMode, type ToolMode } from '@/components/form/toolMode';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { formatResultValue } from '@/lib/electrical/formatElectricalValue';
 import { CIRCUIT_QUANTITIES, solveOhmsLaw, type CircuitQuantity } from '@/lib/electrical/ohmsLaw';
+import { formatWithSiPrefix } from '@/lib/units/formatWithSiPrefix';
 import { CURRENT } from '@/lib/units/quantities/current';
 import { POWER } from '@/lib/units/quantities/power';
 import { RESISTANCE } from '@/lib/units/quantities/resistance';
@@ -11,6 +12,13 @@ import { VOLTAGE } from '@/lib/units/quantities/voltage';
 
 const LABELS = { voltage: 'Voltage', current: 'Current', resistance: 'Resistance', power: 'Power' };
 const SYMBOLS = { voltage: 'V', current: 'A', resistance: 'Ω', power: 'W' };
+
+const VARIABLES: Record<string, CircuitQuantity> = {
+  V: 'voltage',
+  I: 'current',
+  R: 'resistance',
+  P: 'power',
+};
 
 const fields = {
   voltage: createQuantityField({
@@ -44,6 +52,15 @@ const fields = {
   }),
 };
 
+/** Turns "P = V² ÷ R" into "P = (12 V)² ÷ 8 Ω = 18 W". */
+function buildStep(formula: string, formatQuantity: (name: CircuitQuantity) => string): string {
+  const [unknownVariable, expression] = formula.split(' = ');
+  const substitutedExpression = expression
+    .replace(/(\w)²/, '($1)²')
+    .replace(/\w/g, (variable) => formatQuantity(VARIABLES[variable]));
+  return `${unknownVariable} = ${substitutedExpression} = ${formatQuantity(VARIABLES[unknownVariable])}`;
+}
+
 function createPairMode(
   first: CircuitQuantity,
   second: CircuitQuantity,
@@ -59,14 +76,19 @@ function createPairMode(
         [first]: values[first].baseValue,
         [second]: values[second].baseValue,
       });
+      const formatQuantity = (name: CircuitQuantity) =>
+        unknownNames.includes(name)
+          ? formatResultValue(circuit[name], SYMBOLS[name], formatter)
+          : formatWithSiPrefix(values[name].baseValue, SYMBOLS[name], formatter.formatExact);
       const [primary, ...tiles] = unknownNames.map((name) => ({
         label: LABELS[name],
-        value: formatResultValue(circuit[name], SYMBOLS[name], formatter),
+        value: formatQuantity(name),
       }));
       return {
         primary,
         tiles,
         formula,
+        steps: formula.split('\n').map((line) => buildStep(line, formatQuantity)),
         explanation:
           'V is voltage, I current, R resistance and P power. The formulas hold for direct current, and for RMS values in a purely resistive AC circuit.',
       };

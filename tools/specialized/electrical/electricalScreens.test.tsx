@@ -15,6 +15,11 @@ describe('ohms-law', () => {
     await renderTool('ohms-law');
     expect(['Current', 'Power'].map(getResultText)).toEqual(['1.5 A', '18 W']);
   });
+
+  it('shows the steps with the entered values', async () => {
+    await renderTool('ohms-law');
+    expect(screen.getByText('P = (12 V)² ÷ 8 Ω = 18 W')).toBeOnTheScreen();
+  });
 });
 
 describe('rlc-circuit', () => {
