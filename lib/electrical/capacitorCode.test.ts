@@ -64,6 +64,8 @@ describe('decodeCapacitor', () => {
     ['104M100', 100],
     ['104J 630V', 630],
     ['4n7J63', 63],
+    ['47n63', 63],
+    ['22u25V', 25],
     ['1uF 50V', 50],
     ['104K', null],
   ])('reads the rated voltage of %s as %s', (code, expected) => {

@@ -87,9 +87,9 @@ function normalizeMarking(text: string): string {
     .replace(/\s/g, '');
 }
 
-/** Separates the volts that end 104M100, 4N7J63 and 10UF25V. The starts of 2A104 and 4N75 are too short. */
+/** Separates the volts of 104M100, 47N63 and 1UF50V. A letter at index 1, as in 2A104, has none. */
 function splitPrintedVoltage(marking: string): { code: string; printedVoltage: number | null } {
-  const match = /^(.{3,}[A-Z]|.[PNU]F)([1-9]\d{1,3})V?$/.exec(marking);
+  const match = /^(.{2,}[A-Z])([1-9]\d{1,3})V?$/.exec(marking);
   return match
     ? { code: match[1], printedVoltage: Number(match[2]) }
     : { code: marking, printedVoltage: null };
