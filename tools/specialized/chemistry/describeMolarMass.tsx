@@ -1,5 +1,6 @@
 import type { ToolResult } from '@/components/results/toolResult';
 import { TableCard } from '@/components/table/TableCard';
+import { describeCapitalPairs } from '@/lib/chemistry/describeCapitalPairs';
 import { describeIsotopeMass } from '@/lib/chemistry/describeElement';
 import { formatAtomCount, formatFormula } from '@/lib/chemistry/formatFormula';
 import type { ElementShare, MolarMass } from '@/lib/chemistry/molarMass';
@@ -11,12 +12,13 @@ export const STEP_DECIMALS = 9;
 
 export type Substance = Formula & MolarMass;
 
-function listNotes({ atoms, hasCharge }: Formula): string[] {
+function listNotes(formula: Formula): string[] {
+  const { atoms, hasCharge } = formula;
   const isotopeNotes = atoms
     .filter(({ element }) => !element.hasStandardAtomicWeight)
     .map(({ element }) => describeIsotopeMass(element));
   const chargeNotes = hasCharge ? ['The charge is left out: electrons weigh almost nothing.'] : [];
-  return [...chargeNotes, ...isotopeNotes];
+  return [...describeCapitalPairs(formula), ...chargeNotes, ...isotopeNotes];
 }
 
 function formatShareRow(share: ElementShare, formatter: NumberFormatter): string[] {
