@@ -9,6 +9,7 @@ import {
 } from './pastedToken';
 
 type TokenPredicate = (tokens: PastedToken[], index: number) => boolean;
+type ProseRule = (tokens: PastedToken[]) => PastedToken[];
 
 /** A parenthesis of a pair that encloses no number: "Total (net)". */
 function isProseParenthesis(tokens: PastedToken[], index: number): boolean {
@@ -53,14 +54,6 @@ function isProseFunctionName(tokens: PastedToken[], index: number): boolean {
   return tokens[index].kind === 'function' && !isCalled;
 }
 
-/** A "!" or "%" without an operand: "Thanks!", "Rate in %". */
-function isProsePostfix(tokens: PastedToken[], index: number): boolean {
-  if (tokens[index].text !== '!' && tokens[index].text !== '%') return false;
-  let operandIndex = index - 1;
-  while (hasKind(tokens[operandIndex], 'postfix')) operandIndex -= 1;
-  return !endsOperand(tokens[operandIndex]);
-}
-
 /** An operator that belongs to the word after it: "$5/month", "Tax - total: 5", "5 + tax". */
 function isWordOperator(tokens: PastedToken[], index: number): boolean {
   const [operator, word, tokenAfterWord] = tokens.slice(index, index + 3);
@@ -74,30 +67,42 @@ function isWordOperator(tokens: PastedToken[], index: number): boolean {
   return !startsSignedOperand(tokens, findNeighborIndex(tokens, index, 1));
 }
 
-function isTrailingOperator(tokens: PastedToken[], index: number): boolean {
-  if (tokens[index].kind !== 'operator') return false;
-  let nextIndex = index;
-  while (hasKind(tokens[nextIndex], 'operator'))
-    nextIndex = findNeighborIndex(tokens, nextIndex, 1);
-  return nextIndex === tokens.length;
+/** Marks a "!" or "%" without an operand: "Thanks!", "Rate in %". */
+function markProsePostfixes(tokens: PastedToken[]): PastedToken[] {
+  let hasOperand = false;
+  return tokens.map((token) => {
+    if (token.kind !== 'postfix') hasOperand = endsOperand(token);
+    return !hasOperand && ['!', '%'].includes(token.text) ? { ...token, kind: 'word' } : token;
+  });
+}
+
+function markTrailingOperators(tokens: PastedToken[]): PastedToken[] {
+  const markedTokens = [...tokens];
+  let index = findNeighborIndex(tokens, tokens.length, -1);
+  while (hasKind(tokens[index], 'operator')) {
+    markedTokens[index] = { ...tokens[index], kind: 'word' };
+    index = findNeighborIndex(tokens, index, -1);
+  }
+  return markedTokens;
+}
+
+function createProseRule(isMatch: TokenPredicate, kind: 'word' | 'ignored'): ProseRule {
+  return (tokens) =>
+    tokens.map((token, index) => (isMatch(tokens, index) ? { ...token, kind } : token));
 }
 
 /** Each rule sees the result of the rules before it. */
-const PROSE_RULES: readonly (readonly [TokenPredicate, 'word' | 'ignored'])[] = [
-  [isProseParenthesis, 'ignored'],
-  [isLetterX, 'word'],
-  [isLetterE, 'word'],
-  [isProseFunctionName, 'word'],
-  [isProsePostfix, 'word'],
-  [isWordOperator, 'ignored'],
-  [isTrailingOperator, 'word'],
+const PROSE_RULES: readonly ProseRule[] = [
+  createProseRule(isProseParenthesis, 'ignored'),
+  createProseRule(isLetterX, 'word'),
+  createProseRule(isLetterE, 'word'),
+  createProseRule(isProseFunctionName, 'word'),
+  markProsePostfixes,
+  createProseRule(isWordOperator, 'ignored'),
+  markTrailingOperators,
 ];
 
 /** Turns the tokens that look like mathematics, but are not in their context, into prose. */
 export function markProse(pastedTokens: PastedToken[]): PastedToken[] {
-  return PROSE_RULES.reduce(
-    (tokens, [isMatch, kind]) =>
-      tokens.map((token, index) => (isMatch(tokens, index) ? { ...token, kind } : token)),
-    pastedTokens,
-  );
+  return PROSE_RULES.reduce((tokens, applyRule) => applyRule(tokens), pastedTokens);
 }
