@@ -59,7 +59,11 @@ export function CalculatorDisplay() {
         />
       )}
       {isMenuOpen && (
-        <ClipboardMenu expression={editor.expression} onClose={() => setIsMenuOpen(false)} />
+        <ClipboardMenu
+          expression={editor.expression}
+          angleUnit={angleUnit}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </GradientCard>
   );

@@ -5,20 +5,21 @@ import { AppButton } from '@/components/AppButton';
 import { BottomSheet } from '@/components/BottomSheet';
 import { SPACING } from '@/constants/theme';
 import { useCopyText } from '@/hooks/useCopyText';
+import type { AngleUnit } from '@/lib/expression/angleUnit';
 import { formatClipboardText } from '@/lib/expression/editor/formatClipboardText';
 import { pasteText } from '@/store/calculatorThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { showMessage } from '@/store/messageSlice';
 
-type ClipboardMenuProps = { expression: string; onClose: () => void };
+type ClipboardMenuProps = { expression: string; angleUnit: AngleUnit; onClose: () => void };
 
-export function ClipboardMenu({ expression, onClose }: ClipboardMenuProps) {
+export function ClipboardMenu({ expression, angleUnit, onClose }: ClipboardMenuProps) {
   const dispatch = useAppDispatch();
   const copyText = useCopyText();
 
   function copyExpression() {
     onClose();
-    copyText(({ numberFormat }) => formatClipboardText(expression, numberFormat));
+    copyText(({ numberFormat }) => formatClipboardText(expression, numberFormat, angleUnit));
   }
 
   function pasteClipboardText() {

@@ -2,7 +2,10 @@ import { SIGNIFICANT_DIGITS } from '@/lib/number/decimal';
 import { convertSeparators, type NumberFormat } from '@/lib/number/numberFormat';
 import { toSignificantText } from '@/lib/number/plainText';
 
+import type { AngleUnit } from '../angleUnit';
+import { MAX_EXPRESSION_LENGTH } from '../limits';
 import { tokenizeExpression, type Token } from '../tokenizeExpression';
+import { calculatePreview } from './describeValue';
 import { needsParentheses } from './tokenNotation';
 import { getLoneValue, isImplicitProduct } from './tokenQueries';
 
@@ -15,10 +18,17 @@ function formatToken(token: Token, index: number, tokens: Token[]): string {
 }
 
 /** Returns text that has the value of `expression` when it is pasted in `numberFormat`. */
-export function formatClipboardText(expression: string, numberFormat: NumberFormat): string {
-  const loneValue = getLoneValue(expression);
-  const plainText = loneValue
-    ? toSignificantText(loneValue, SIGNIFICANT_DIGITS)
-    : tokenizeExpression(expression).map(formatToken).join('');
+export function formatClipboardText(
+  expression: string,
+  numberFormat: NumberFormat,
+  angleUnit: AngleUnit,
+): string {
+  const expressionText = tokenizeExpression(expression).map(formatToken).join('');
+  // Value tokens can expand beyond the length that Paste accepts, so the result replaces such text.
+  const value =
+    expressionText.length > MAX_EXPRESSION_LENGTH
+      ? calculatePreview(expression, angleUnit)
+      : getLoneValue(expression);
+  const plainText = value ? toSignificantText(value, SIGNIFICANT_DIGITS) : expressionText;
   return convertSeparators(plainText, numberFormat);
 }

@@ -90,7 +90,10 @@ it.each(NUMBER_FORMATS)(
       ).value;
       fc.pre(expected !== undefined);
 
-      const pasted = parsePastedText(formatClipboardText(expression, numberFormat), numberFormat);
+      const pasted = parsePastedText(
+        formatClipboardText(expression, numberFormat, 'deg'),
+        numberFormat,
+      );
 
       expect(calculateExpression(pasted.expression, 'deg').toString()).toBe(expected);
     });
