@@ -1,5 +1,6 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ChipRow } from '@/components/ChipRow';
 import type { Option } from '@/components/option';
@@ -51,7 +52,7 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
   }, []);
 
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.catalog}>
       <View style={styles.controls}>
         <SearchField
           label="Search tools"
@@ -78,11 +79,12 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
         // A new key starts the list at its top.
         <ToolGrid key={filter} sections={groupByCategory(tools, filter)} onOpenTool={openTool} />
       )}
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  catalog: { flex: 1 },
   controls: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
