@@ -7,9 +7,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
-void SplashScreen.preventAutoHideAsync();
-
-/** Keeps the splash screen up until the fonts have loaded and its children have rendered. */
+/** Hides the splash screen when the fonts have loaded and its children have rendered. */
 export function SplashGate({ children }: { children: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts({
     SpaceGrotesk_400Regular,
