@@ -1,6 +1,6 @@
 import { webcrypto } from 'node:crypto';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -46,4 +46,9 @@ export async function restartApp(options) {
   await flushPendingWork();
   screen.unmount();
   return renderApp(options);
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await flushPendingWork();
 }

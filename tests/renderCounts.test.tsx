@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressKeys } from './calculatorActions';
 import { createHistoryEntry } from './createHistoryEntry';
 import { createMemoryStorage } from './createMemoryStorage';
-import { flushPendingWork, renderApp } from './renderApp';
+import { flushPendingWork, openTab, renderApp } from './renderApp';
 import { serializeSlice } from './serializeSlice';
 import { fillFields, renderTool } from './toolScreen';
 
@@ -35,11 +35,6 @@ async function recordRenders(componentName: string, action: () => unknown): Prom
   await action();
   await flushPendingWork();
   return mockOnRender.mock.calls.filter(([name]) => name === componentName).map(([, id]) => id);
-}
-
-async function openTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await flushPendingWork();
 }
 
 describe('a character in a tool field', () => {

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
-import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useLazyComponent } from '@/components/app/useLazyComponent';
 import { AppText } from '@/components/AppText';
 import { APP_ACCENT, SPACING } from '@/constants/theme';
 
@@ -11,14 +11,14 @@ import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
 // The router can evaluate this module at start-up, and the row needs the bundled rates.
-const RatesRow = lazy(() => import('./RatesRow'));
+const loadRatesRow = () => import('./RatesRow');
 
 export function AboutSettings() {
+  const { Component: RatesRow } = useLazyComponent(loadRatesRow);
+
   return (
     <SettingsGroup title="About">
-      <Suspense fallback={<ActivityIndicator />}>
-        <RatesRow />
-      </Suspense>
+      {RatesRow ? <RatesRow /> : <ActivityIndicator />}
       <SettingsRow
         icon="shield-checkmark-outline"
         accent="green"

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { flushPendingWork, renderApp } from '@/tests/renderApp';
+import { flushPendingWork, openTab, renderApp } from '@/tests/renderApp';
 import { fillFields, pressButton } from '@/tests/toolScreen';
 
 async function toggleBmiStar(starLabel) {
@@ -14,7 +14,7 @@ async function starBmiAndOpenFavorites() {
   await renderApp({ route: '/tools' });
   fillFields({ 'Search tools': 'bmi' });
   await toggleBmiStar('Add to favorites');
-  fireEvent.press(screen.getByRole('tab', { name: 'Favorites' }));
+  await openTab('Favorites');
 }
 
 describe('favorites', () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getExpressionField } from '@/tests/calculatorActions';
 import { createHistoryEntry } from '@/tests/createHistoryEntry';
 import { createMemoryStorage } from '@/tests/createMemoryStorage';
-import { renderApp, restartApp } from '@/tests/renderApp';
+import { openTab, renderApp, restartApp } from '@/tests/renderApp';
 import { serializeSlice } from '@/tests/serializeSlice';
 import { pressButton } from '@/tests/toolScreen';
 
@@ -112,10 +112,10 @@ describe('history list', () => {
 
   it('updates the headings when the tab is opened on another day', async () => {
     await renderHistory();
-    fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    await openTab('Settings');
     jest.setSystemTime(new Date('2020-03-03T08:00'));
 
-    fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+    await openTab('History');
 
     expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
   });

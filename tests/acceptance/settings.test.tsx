@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp, restartApp } from '@/tests/renderApp';
+import { openTab, renderApp, restartApp } from '@/tests/renderApp';
 import { selectOption } from '@/tests/toolScreen';
 
 const LIGHT_THEME_TEXT = { color: '#0B1120' };
@@ -28,7 +28,7 @@ describe('acceptance check 11: theme', () => {
     await renderApp({ route });
     expect(screen.getByRole('heading', { name: tabName })).toHaveStyle(LIGHT_THEME_TEXT);
 
-    pressControl('tab', 'Settings');
+    await openTab('Settings');
     selectOption('Dark');
     pressControl('tab', tabName);
 
