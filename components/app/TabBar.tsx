@@ -20,6 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const safeAreaPadding = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -38,9 +39,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
-            style={[styles.tab, width > height && styles.landscapeTab]}
+            style={[styles.tab, isLandscape && styles.landscapeTab]}
           >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+            <View
+              style={[
+                styles.indicator,
+                isLandscape && styles.landscapeIndicator,
+                isSelected && styles.selectedIndicator,
+              ]}
+            >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={colors[color]} />
             </View>
             <AppText
@@ -74,7 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingVertical: 5,
   },
-  landscapeTab: { flexDirection: 'row', gap: SPACING.sm },
+  landscapeTab: { flexDirection: 'row', gap: SPACING.xs },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -83,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  landscapeIndicator: { width: 36 },
   selectedIndicator: { backgroundColor: colors.primaryContainer },
   title: { fontFamily: FONTS.semiBold },
 }));

@@ -9,13 +9,17 @@ import { KEY_INSET } from './CalculatorKey';
 import { Keypad } from './Keypad';
 import { MemoryKeys } from './MemoryKeys';
 
+/** In landscape, a lower window has no room for the display above the keys. */
+const MIN_STACKED_HEIGHT = 600;
+
 export function Calculator() {
   const mode = useAppSelector(selectCalculatorMode);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const isSideBySide = isLandscape && height < MIN_STACKED_HEIGHT;
 
   return (
-    <View style={[styles.calculator, isLandscape && styles.landscape]}>
+    <View style={[styles.calculator, isSideBySide && styles.sideBySide]}>
       <View style={styles.displayPane}>
         <View style={styles.display}>
           <CalculatorDisplay />
@@ -31,7 +35,7 @@ export function Calculator() {
 
 const styles = StyleSheet.create({
   calculator: { flex: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
-  landscape: { flexDirection: 'row' },
+  sideBySide: { flexDirection: 'row' },
   displayPane: { flex: 2, minHeight: 192 },
   display: { flex: 1, padding: KEY_INSET },
   basicKeypad: { flex: 3 },

@@ -22,9 +22,8 @@ export function AppearanceSettings() {
         accent="violet"
         title="Theme"
         description="System follows your device"
-      >
-        <SegmentedControl label="Theme" options={THEME_OPTIONS} {...theme} />
-      </SettingsRow>
+        control={<SegmentedControl label="Theme" options={THEME_OPTIONS} {...theme} />}
+      />
     </SettingsGroup>
   );
 }

@@ -24,13 +24,14 @@ export function CalculatorSettings() {
         accent="teal"
         title="Default angle unit"
         description="For sin, cos, tan and their inverses"
-      >
-        <SegmentedControl
-          label="Default angle unit"
-          options={ANGLE_UNIT_OPTIONS}
-          {...defaultAngle}
-        />
-      </SettingsRow>
+        control={
+          <SegmentedControl
+            label="Default angle unit"
+            options={ANGLE_UNIT_OPTIONS}
+            {...defaultAngle}
+          />
+        }
+      />
       <SwitchRow
         leading={<IconTile icon="pulse-outline" accent="orange" />}
         label="Haptics"

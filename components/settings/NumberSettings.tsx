@@ -27,17 +27,21 @@ export function NumberSettings() {
         accent="blue"
         title="Decimal places"
         description={`π is shown as ${formatDecimal(PI, displayOptions)}`}
-      >
-        <DecimalsStepper />
-      </SettingsRow>
+        control={<DecimalsStepper />}
+      />
       <SettingsRow
         icon="globe-outline"
         accent="cyan"
         title="Number format"
         description={`Decimals follow a ${numberFormat.value}`}
-      >
-        <SegmentedControl label="Number format" options={NUMBER_FORMAT_OPTIONS} {...numberFormat} />
-      </SettingsRow>
+        control={
+          <SegmentedControl
+            label="Number format"
+            options={NUMBER_FORMAT_OPTIONS}
+            {...numberFormat}
+          />
+        }
+      />
     </SettingsGroup>
   );
 }
