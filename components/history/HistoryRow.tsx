@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { FONTS, SPACING } from '@/constants/theme';
 import { formatExpression } from '@/lib/expression/editor/formatExpression';
 import type { HistoryEntry } from '@/lib/history/historyEntry';
 import { usesAngleUnit } from '@/lib/history/usesAngleUnit';
@@ -79,6 +79,6 @@ export const HistoryRow = memo(function HistoryRow({ entry, uses24HourClock }: H
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  expression: { flex: 1, minWidth: 0, fontSize: 16 },
+  expression: { flex: 1, minWidth: 0, fontFamily: FONTS.medium, fontSize: 18 },
   result: { fontSize: 22 },
 });
