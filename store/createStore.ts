@@ -17,15 +17,20 @@ type StoreOptions = { storage: KeyValueStorage; deviceNumberFormat: NumberFormat
 /** The backups that can hold history entries. */
 const HISTORY_BACKUP_KEYS = [historySlice.name, WIDGET_SLICE_NAME].map(getBackupKey);
 
+const DEVELOPMENT_CHECKS = {
+  // Immer freezes the state, so a mutation throws without this traversal.
+  immutableCheck: false,
+  // The first traversal of a full history outlasts the default of 32 ms; later ones are cached.
+  serializableCheck: { ignoredActions: [FLUSH, PERSIST], warnAfter: 1000 },
+};
+
 /** Creates the store and starts to load the stored slices; `persistor` tells when they are loaded. */
 export function createStore({ storage, deviceNumberFormat }: StoreOptions) {
   const listenerMiddleware = createListenerMiddleware();
   const store = configureStore({
     reducer: createRootReducer({ storage, reportFailure }, deviceNumberFormat),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST] } }).prepend(
-        listenerMiddleware.middleware,
-      ),
+      getDefaultMiddleware(DEVELOPMENT_CHECKS).prepend(listenerMiddleware.middleware),
   });
 
   function reportFailure(failure: StorageFailure): void {
