@@ -7,7 +7,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { selectHistoryEntries } from '@/store/historySlice';
 import { useAppSelector } from '@/store/hooks';
 
-export default function HistoryScreen() {
+export default function HistoryRoute() {
   const entries = useAppSelector(selectHistoryEntries);
   const hasEntries = entries.length > 0;
 

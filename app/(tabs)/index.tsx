@@ -4,7 +4,7 @@ import { CalculatorHeaderControls } from '@/components/calculator/CalculatorHead
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { CALCULATOR_ACCENT } from '@/constants/theme';
 
-export default function CalculatorScreen() {
+export default function CalculatorRoute() {
   return (
     <AccentProvider accent={CALCULATOR_ACCENT}>
       <ScreenLayout title="Calculator" headerRight={<CalculatorHeaderControls />}>

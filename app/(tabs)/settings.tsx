@@ -5,7 +5,7 @@ import { AppearanceSettings } from '@/components/settings/AppearanceSettings';
 import { CalculatorSettings } from '@/components/settings/CalculatorSettings';
 import { NumberSettings } from '@/components/settings/NumberSettings';
 
-export default function SettingsScreen() {
+export default function SettingsRoute() {
   return (
     <ScreenLayout title="Settings">
       <ScreenScrollView>

@@ -1,11 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Option } from '@/components/option';
-import { ACCENTS, FONTS, ON_GRADIENT, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import {
+  ACCENTS,
+  CALCULATOR_ACCENT,
+  FONTS,
+  ON_GRADIENT,
+  RADII,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from '@/constants/theme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import type { AngleUnit } from '@/lib/expression/angleUnit';
 import type { EditorState } from '@/lib/expression/editor/editorState';
 import { formatExpression } from '@/lib/expression/editor/formatExpression';
+import { usesAngleUnit } from '@/lib/history/usesAngleUnit';
 import { selectAngleUnit, selectCalculatorMode, setAngleUnit } from '@/store/calculatorSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectMemoryValue } from '@/store/memorySlice';
@@ -23,10 +32,8 @@ const ANGLE_UNIT_OPTIONS: Option<AngleUnit>[] = [
 const TOGGLE_COLORS = {
   track: ON_GRADIENT.border,
   accent: ON_GRADIENT.text,
-  onAccent: ACCENTS.blue.light,
+  onAccent: ACCENTS[CALCULATOR_ACCENT].light,
 };
-
-const TRIGONOMETRY_PATTERN = /(sin|cos|tan)\(/;
 
 /** The top row of the display: the angle unit, the memory indicator and the evaluated expression. */
 export function DisplayStatusRow({ editor }: { editor: EditorState }) {
@@ -37,8 +44,7 @@ export function DisplayStatusRow({ editor }: { editor: EditorState }) {
   const memoryValue = useAppSelector(selectMemoryValue);
   const displayOptions = useAppSelector(selectDisplayOptions);
   const { formatNumber } = useNumberFormatter();
-  const showsAngleUnit =
-    mode === 'scientific' || TRIGONOMETRY_PATTERN.test(evaluatedExpression ?? expression);
+  const showsAngleUnit = mode === 'scientific' || usesAngleUnit(evaluatedExpression ?? expression);
 
   return (
     <View style={styles.row}>

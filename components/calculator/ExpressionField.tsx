@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { EditorState } from '@/lib/expression/editor/editorState';
 import { joinSegments, type DisplaySegment } from '@/lib/expression/editor/formatExpression';
 import { getLoneValue } from '@/lib/expression/editor/tokenQueries';
@@ -36,12 +36,12 @@ export function ExpressionField({
 }: ExpressionFieldProps) {
   const { expression, cursor, evaluatedExpression } = editor;
   const { fontScale } = useWindowDimensions();
-  const [fieldSize, setFieldSize] = useState({ width: 0, height: 0 });
+  const { width, height, onLayout } = useLayoutSize();
 
   const minFontSize = getLoneValue(expression)
     ? MIN_RESULT_FONT_SIZE
     : MIN_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
-  const layout = layOutExpression(segments, fieldSize, minFontSize);
+  const layout = layOutExpression(segments, { width, height }, minFontSize);
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     const previousSegment = segments.filter(({ startIndex }) => startIndex < cursor).pop();
@@ -69,12 +69,12 @@ export function ExpressionField({
         aria-label={`Expression: ${joinSegments(segments) || 'empty'}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
-        onLayout={({ nativeEvent }) => setFieldSize(nativeEvent.layout)}
+        onLayout={onLayout}
         style={styles.field}
       >
         <ExpressionLine
           layout={layout}
-          fieldWidth={fieldSize.width}
+          fieldWidth={width}
           cursor={cursor}
           showsCursor={evaluatedExpression === null}
           onTap={onSelectPosition}

@@ -7,6 +7,7 @@ import { AppButton } from '@/components/AppButton';
 import { AppModal } from '@/components/AppModal';
 import { AppText } from '@/components/AppText';
 import { RADII } from '@/constants/theme';
+import { formatCount } from '@/lib/text/formatCount';
 import { clearHistory } from '@/store/historySlice';
 import { useAppDispatch } from '@/store/hooks';
 import { dismissMessage } from '@/store/messageSlice';
@@ -36,8 +37,7 @@ export function ClearHistoryButton({ entryCount }: { entryCount: number }) {
             <Dialog.Title>Clear all history?</Dialog.Title>
             <Dialog.Content>
               <AppText color="secondaryText">
-                {entryCount === 1 ? '1 calculation' : `${entryCount} calculations`} will be deleted.
-                This cannot be undone.
+                {formatCount(entryCount, 'calculation')} will be deleted. This cannot be undone.
               </AppText>
             </Dialog.Content>
             <Dialog.Actions style={styles.actions}>

@@ -6,13 +6,14 @@ import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_DECIMALS, MIN_DECIMALS } from '@/lib/settings/settings';
+import { formatCount } from '@/lib/text/formatCount';
 
 import { useSetting } from './useSetting';
 
 export function DecimalsStepper() {
   const styles = useStyles();
   const { value, onChange } = useSetting('decimals');
-  const valueText = value === 1 ? '1 place' : `${value} places`;
+  const valueText = formatCount(value, 'place');
   useAnnouncement(valueText);
 
   return (

@@ -1,3 +1,5 @@
+import { clampNumber } from '@/lib/number/clampNumber';
+
 import { tokenizeExpression, type Token } from '../tokenizeExpression';
 import type { EditorState } from './editorState';
 import { getDisplayNotation, needsMultiplicationSign } from './tokenNotation';
@@ -14,7 +16,7 @@ function isCursorInside(token: Token, cursor: number): boolean {
 
 /** Returns the cursor position nearest to `index` that is on a token boundary or inside a number. */
 export function snapCursor(expression: string, index: number): number {
-  const cursor = Math.min(Math.max(index, 0), expression.length);
+  const cursor = clampNumber(index, 0, expression.length);
   const token = tokenizeExpression(expression).find((token) => isCursorInside(token, cursor));
   if (!token || isNumeric(token)) return cursor;
   return cursor - token.startIndex < token.endIndex - cursor ? token.startIndex : token.endIndex;
