@@ -55,8 +55,14 @@ describe('text', () => {
   it('writes steps in the comma format', () => {
     const commaFormatter = createDisplayFormatter({ decimals: 2, numberFormat: 'comma' });
     expect(listSteps(solveTexts(square, ['1.5'])[0], commaFormatter)[2]).toBe(
-      'Diagonal = 1,5 × √2 ≈ 2,12 cm',
+      'Diagonal = 1,5 × √2 ≈ 2,12132 cm',
     );
+  });
+
+  it('keeps the digits of a converted input at 0 decimals', () => {
+    const integerFormatter = createDisplayFormatter({ decimals: 0, numberFormat: 'dot' });
+    const [figure] = solveTexts(rectangle, ['4 m', '35.5 cm']);
+    expect(listSteps(figure, integerFormatter)[1]).toBe('Area = 4 × 0.355 = 1.42 m²');
   });
 
   it.each([

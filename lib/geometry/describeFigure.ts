@@ -1,3 +1,4 @@
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { ANGLE_MARKS } from '@/lib/units/formatMeasurement';
@@ -15,6 +16,10 @@ function appendUnit(text: string, { unit }: Amount): string {
   return ANGLE_MARKS.includes(unit.symbol) ? text + unit.symbol : `${text} ${unit.symbol}`;
 }
 
+export function formatAmount(amount: Amount, formatter: NumberFormatter): string {
+  return appendUnit(formatter.formatNumber(amount.value), amount);
+}
+
 export function getVariable({ inputs, outputs }: Figure, symbol: string): Variable {
   const variable = [...inputs, ...outputs].find((candidate) => candidate.symbol === symbol);
   if (!variable) throw new RangeError(`The figure has no variable with symbol "${symbol}"`);
@@ -28,7 +33,8 @@ export function listFormulas({ outputs }: Figure): string[] {
 }
 
 /** Returns the conversion of each input that needs one, then each formula with its numbers. */
-export function listSteps(figure: Figure, formatter: NumberFormatter): string[] {
+export function listSteps(figure: Figure, displayFormatter: NumberFormatter): string[] {
+  const formatter = createStepFormatter(displayFormatter);
   const formatResult = (amount: Amount) =>
     appendUnit(formatEquality(amount.value, formatter), amount);
   const isConverted = ({ amount, stepAmount }: Variable) => amount.unit !== stepAmount.unit;
@@ -65,13 +71,18 @@ function formatShortEquality(amount: Amount, formatter: NumberFormatter): string
   return `${text === formatter.formatExact(amount.value) ? '=' : '≈'} ${appendUnit(text, amount)}`;
 }
 
-/** Returns text such as "r = 3 cm", or the symbol alone when that is too long for a drawing. */
+/** Returns text such as "r = 3 cm" or "A ≈ 53.13°". */
+export function formatEquation(figure: Figure, symbol: string, formatter: NumberFormatter): string {
+  return `${symbol} ${formatShortEquality(getVariable(figure, symbol).amount, formatter)}`;
+}
+
+/** Returns the equation of `symbol`, or `symbol` alone when that is too long for a drawing. */
 export function formatDrawingLabel(
   figure: Figure,
   symbol: string,
   formatter: NumberFormatter,
 ): string {
-  const text = `${symbol} ${formatShortEquality(getVariable(figure, symbol).amount, formatter)}`;
+  const text = formatEquation(figure, symbol, formatter);
   return text.length <= MAX_LABEL_LENGTH ? text : symbol;
 }
 

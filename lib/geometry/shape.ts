@@ -28,6 +28,8 @@ export type Shape<InputName extends string = string> = {
   inputs: Record<InputName, ShapeInput>;
   /** The outputs of the result panel, the primary one first. */
   highlights: Measure[];
+  /** The outputs that the panel lists in one line, rounded as in the drawing. */
+  summary?: Measure[];
   /**
    * Lengths are in one unit, areas and volumes in its square and cube, and angles in degrees. All
    * values are positive. Throws an InputError that names an input when the figure is impossible.

@@ -1,3 +1,4 @@
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { convertUnit } from '@/lib/units/convertUnit';
@@ -62,7 +63,7 @@ export function solveShape(
     Object.fromEntries(
       inputs.map((input) => [input.name, convertAmount(input.amount, input, workingUnits).value]),
     ),
-    (length) => formatMeasurement(length, workingUnits.length, formatter),
+    (length) => formatMeasurement(length, workingUnits.length, createStepFormatter(formatter)),
   );
 
   const createFigure = ({ outputs, drawing }: Solution): Figure => ({

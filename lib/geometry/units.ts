@@ -1,5 +1,3 @@
-import { defineUnit } from '@/lib/units/defineUnit';
-import { MILE } from '@/lib/units/factors';
 import { ANGLE } from '@/lib/units/quantities/angle';
 import { AREA } from '@/lib/units/quantities/area';
 import { LENGTH } from '@/lib/units/quantities/length';
@@ -20,9 +18,6 @@ const LENGTH_UNIT_IDS = [
   'yard',
   'mile',
 ];
-
-/** Every length unit needs its cube, and the unit table has none for the mile. */
-const CUBIC_MILE = defineUnit('Cubic mile', 'mi³', MILE.pow(3));
 
 /** The length unit that suits an area or volume unit that is no square or cube of one. */
 const MATCHING_LENGTH_UNIT_IDS: Record<string, string> = {
@@ -50,7 +45,7 @@ function listUnitIds(prefix: 'square' | 'cubic'): string[] {
 export const QUANTITIES: Record<UnitKind, Quantity> = {
   length: restrictUnits(LENGTH, LENGTH_UNIT_IDS),
   area: restrictUnits(AREA, listUnitIds('square')),
-  volume: restrictUnits({ ...VOLUME, units: [...VOLUME.units, CUBIC_MILE] }, listUnitIds('cubic')),
+  volume: restrictUnits(VOLUME, listUnitIds('cubic')),
   angle: restrictUnits(ANGLE, ['degree', 'radian']),
 };
 

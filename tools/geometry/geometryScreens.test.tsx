@@ -42,6 +42,15 @@ it('shows the perimeter of an ellipse', async () => {
 describe('triangle solver', () => {
   beforeEach(() => renderTool('triangle-solver'));
 
+  it('lists the rounded angles in the result panel', () => {
+    expect(screen.getByText('A ≈ 53.13°, B ≈ 59.49°, C ≈ 67.38°')).toBeOnTheScreen();
+  });
+
+  it('copies a listed value without grouping or unit', async () => {
+    fillFields({ 'Side a': '13000', 'Side b': '14000', 'Side c': '15000' });
+    expect(await copyToClipboard('Circumradius: 8,125 cm')).toBe('8125');
+  });
+
   it('shows both SSA solutions', () => {
     selectOption('SSA');
     expect(getResultText('Angle B')).toMatch(/^49\.886\d*° or 130\.113[5-9]\d*°$/);

@@ -52,7 +52,7 @@ export const GEOMETRY_TOOLS: readonly Tool[] = [
     name: 'Pythagorean theorem',
     description: 'Any side of a right triangle',
     keywords: ['Pythagoras', 'hypotenuse', 'leg', 'diagonal'],
-    icon: 'play-outline',
+    icon: 'resize-outline',
     accent: 'orange',
     screenLoader: () => import('./PythagoreanScreen'),
   },

@@ -63,7 +63,7 @@ function buildBodyFatResult(
   return {
     primary: { label: 'Body fat', value: percentText },
     caption: 'US Navy method, an estimate for adults',
-    notes: weight ? [] : ['Add your weight to see fat and lean mass.'],
+    notes: weight ? [] : ['Add your weight for fat and lean mass.'],
     details: weight ? buildMassItems(weight, fatPercent, formatter) : [],
     content: (
       <Card title="How to measure">

@@ -9,7 +9,7 @@ type DrawingLayout = { height: number; strokes: Stroke[]; labels: LabelBox[] };
 type LabelMeasurer = (symbol: string) => number;
 
 const MAX_FIGURE_WIDTH = 300;
-const MAX_FIGURE_HEIGHT = 180;
+const MAX_FIGURE_HEIGHT = 150;
 const LABEL_HEIGHT = 18;
 const LABEL_GAP = 4;
 const PADDING = 4;

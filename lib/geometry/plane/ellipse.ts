@@ -34,8 +34,7 @@ export const ellipse = defineShape({
   id: 'ellipse',
   name: 'Ellipse',
   assumption: 'A semi-axis runs from center to edge',
-  explanation:
-    'E(m) is the complete elliptic integral of the second kind. It is found with the arithmetic-geometric mean, so every digit shown is right.',
+  explanation: 'E is the complete elliptic integral of the second kind.',
   inputs: {
     semiAxisA: createInput(defineMeasure('Semi-axis a', 'a'), '5'),
     semiAxisB: createInput(defineMeasure('Semi-axis b', 'b'), '3'),

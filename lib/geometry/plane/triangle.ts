@@ -12,6 +12,7 @@ export const triangle: Shape = {
   id: 'triangle',
   modeLabel: 'Triangle',
   highlights: [TRIANGLE_AREA, PERIMETER],
+  summary: undefined,
 };
 
 export const triangleFromHeight = defineShape({

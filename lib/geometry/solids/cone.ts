@@ -18,7 +18,7 @@ import { createInput, createOutput, defineShape } from '../shape';
 export const cone = defineShape({
   id: 'cone',
   name: 'Cone',
-  assumption: 'Right circular cone',
+  explanation: 'The tip is above the center of the base. The surface area includes the base.',
   inputs: { radius: createInput(RADIUS, '3'), height: createInput(HEIGHT, '4') },
   highlights: [VOLUME, SURFACE_AREA],
   solve({ radius, height }) {
@@ -46,7 +46,7 @@ export const cone = defineShape({
 export const frustum = defineShape({
   id: 'frustum',
   name: 'Frustum',
-  assumption: 'Right cone cut parallel to its base',
+  assumption: 'A cone with its tip cut off',
   inputs: {
     bottomRadius: createInput(defineMeasure('Bottom radius', 'R'), '5'),
     topRadius: createInput(defineMeasure('Top radius', 'r'), '2'),

@@ -10,7 +10,7 @@ import { createInput, createOutput, defineShape, type Shape } from '../shape';
 export const cylinder = defineShape({
   id: 'cylinder',
   name: 'Cylinder',
-  assumption: 'Right circular cylinder',
+  explanation: 'The surface area includes both ends. The lateral area is the wall alone.',
   inputs: { radius: createInput(RADIUS, '3'), height: createInput(HEIGHT, '10') },
   highlights: [VOLUME, SURFACE_AREA],
   solve({ radius, height }) {

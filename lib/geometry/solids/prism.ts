@@ -46,7 +46,7 @@ export const cuboid = defineShape({
 export const prism = defineShape({
   id: 'prism',
   name: 'Prism',
-  assumption: 'Right prism on a regular polygon',
+  assumption: 'The base is a regular polygon',
   inputs: {
     sideCount: createInput(SIDE_COUNT, '6'),
     side: createInput(SIDE, '2'),

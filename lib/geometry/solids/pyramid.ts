@@ -34,7 +34,7 @@ function drawPyramid([width, depth, height]: number[]): Drawing {
 export const pyramid = defineShape({
   id: 'pyramid',
   name: 'Pyramid',
-  assumption: 'Right pyramid on a rectangle',
+  assumption: 'Rectangular base, centered tip',
   inputs: {
     length: createInput(LENGTH, '6'),
     width: createInput(WIDTH, '6'),

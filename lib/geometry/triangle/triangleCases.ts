@@ -40,7 +40,8 @@ export const sideSideSide = defineShape({
     sideB: createInput(SIDE_B, '14'),
     sideC: createInput(SIDE_C, '15'),
   },
-  highlights: [TRIANGLE_AREA, ANGLE_A, ANGLE_B, ANGLE_C],
+  highlights: [TRIANGLE_AREA],
+  summary: [ANGLE_A, ANGLE_B, ANGLE_C],
   solve({ sideA, sideB, sideC }) {
     const solved = solveFromSides([sideA, sideB, sideC]);
     return createTriangleSolution(solved, [
@@ -61,13 +62,14 @@ const sideAngleSide = defineShape({
   id: 'sas',
   name: 'Triangle',
   modeLabel: 'SAS',
-  assumption: 'Two sides and the included angle',
+  assumption: 'Two sides and the angle between',
   inputs: {
     sideA: createInput(SIDE_A, '5'),
     sideB: createInput(SIDE_B, '8'),
     angleC: createInput(ANGLE_C, '60'),
   },
-  highlights: [TRIANGLE_AREA, SIDE_C, ANGLE_A, ANGLE_B],
+  highlights: [TRIANGLE_AREA],
+  summary: [SIDE_C, ANGLE_A, ANGLE_B],
   solve({ sideA, sideB, angleC }) {
     const solved = solveFromIncludedAngle(sideA, sideB, angleC);
     return createTriangleSolution(solved, [
@@ -85,9 +87,10 @@ const angleSideAngle = defineShape({
   id: 'asa',
   name: 'Triangle',
   modeLabel: 'ASA',
-  assumption: 'Two angles and the included side',
+  assumption: 'Two angles and the side between',
   inputs: { ...angleInputs, sideC: createInput(SIDE_C, '10') },
-  highlights: [TRIANGLE_AREA, SIDE_A, SIDE_B, ANGLE_C],
+  highlights: [TRIANGLE_AREA],
+  summary: [SIDE_A, SIDE_B, ANGLE_C],
   solve({ angleA, angleB, sideC }) {
     const solved = solveFromAngles(angleA, angleB, sideC, 2);
     return createTriangleSolution(solved, [
@@ -105,7 +108,8 @@ const angleAngleSide = defineShape({
   modeLabel: 'AAS',
   assumption: 'Two angles and the side opposite A',
   inputs: { ...angleInputs, sideA: createInput(SIDE_A, '10') },
-  highlights: [TRIANGLE_AREA, SIDE_B, SIDE_C, ANGLE_C],
+  highlights: [TRIANGLE_AREA],
+  summary: [SIDE_B, SIDE_C, ANGLE_C],
   solve({ angleA, angleB, sideA }) {
     const solved = solveFromAngles(angleA, angleB, sideA, 0);
     return createTriangleSolution(solved, [
@@ -130,7 +134,8 @@ const sideSideAngle = defineShape({
     sideB: createInput(SIDE_B, '8'),
     angleA: createInput(ANGLE_A, '35'),
   },
-  highlights: [ANGLE_B, ANGLE_C, SIDE_C, TRIANGLE_AREA],
+  highlights: [ANGLE_B],
+  summary: [ANGLE_C, SIDE_C],
   solve({ sideA, sideB, angleA }, formatLength) {
     const triangles = solveFromOppositeAngle(sideA, sideB, angleA, formatLength);
     const [solution, alternative] = triangles.map((solved, index) =>

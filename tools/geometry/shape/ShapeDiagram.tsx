@@ -47,15 +47,17 @@ function FigureDrawing({ figure, width }: { figure: Figure; width: number }) {
   );
 }
 
-export function ShapeDiagram({ title, figure }: { title: string; figure: Figure }) {
+type ShapeDiagramProps = { name: string; figure: Figure; isNameVisible?: boolean };
+
+export function ShapeDiagram({ name, figure, isNameVisible = false }: ShapeDiagramProps) {
   const formatter = useNumberFormatter();
   const { width, onLayout } = useLayoutSize();
   return (
-    <Card title={title}>
+    <Card title={isNameVisible ? name : undefined}>
       <View
         accessible
         role="img"
-        aria-label={`${title}: ${summarizeDrawing(figure, formatter)}`}
+        aria-label={`${name}: ${summarizeDrawing(figure, formatter)}`}
         onLayout={onLayout}
       >
         {width > 0 && <FigureDrawing figure={figure} width={width} />}

@@ -1,47 +1,55 @@
-import { getItemText, type ResultItem, type ToolResult } from '@/components/results/toolResult';
-import { getVariable, listFormulas, listSteps } from '@/lib/geometry/describeFigure';
+// The drawing explains the inputs, so it must follow them directly. ToolResult.details would come
+// before it, so the remaining values are listed inside ToolResult.content.
+
+import type { ResultItem, ToolResult } from '@/components/results/toolResult';
+import {
+  formatAmount,
+  formatEquation,
+  getVariable,
+  listFormulas,
+  listSteps,
+} from '@/lib/geometry/describeFigure';
 import type { Shape } from '@/lib/geometry/shape';
 import type { Figure, Variable } from '@/lib/geometry/solveShape';
 import { LITER } from '@/lib/geometry/units';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { convertUnit } from '@/lib/units/convertUnit';
-import { formatMeasurement } from '@/lib/units/formatMeasurement';
 
 import { ShapeDiagram } from './ShapeDiagram';
+import { VariableList, type LabelledAmount } from './VariableList';
 
 type FigureResult = Omit<ToolResult, 'formula'>;
 
-function createItem(
-  { label, kind, amount: { value, unit } }: Variable,
-  formatter: NumberFormatter,
-): ResultItem {
-  return kind === 'angle' && unit
-    ? {
-        label,
-        value: formatMeasurement(value, unit, formatter),
-        copyText: formatter.formatNumber(value),
-      }
-    : { label, value: formatter.formatNumber(value), unit: unit?.symbol };
+function createItem({ label, amount }: Variable, formatter: NumberFormatter): ResultItem {
+  return {
+    label,
+    value: formatAmount(amount, formatter),
+    copyText: formatter.formatNumber(amount.value),
+  };
 }
 
-function listCapacityItems({ outputs }: Figure, formatter: NumberFormatter): ResultItem[] {
+function listLiterVolumes({ outputs }: Figure): LabelledAmount[] {
   const volume = outputs.find(({ kind }) => kind === 'volume')?.amount;
   if (!volume?.unit || volume.unit === LITER) return [];
   const liters = convertUnit(volume.value, volume.unit, LITER);
-  return [{ label: 'Volume in liters', value: formatter.formatNumber(liters), unit: LITER.symbol }];
+  return [{ label: 'Volume in liters', amount: { value: liters, unit: LITER } }];
 }
 
 function buildSingleResult(shape: Shape, figure: Figure, formatter: NumberFormatter): FigureResult {
   const highlights = shape.highlights.map(({ symbol }) => getVariable(figure, symbol));
   const [primary, ...tiles] = highlights.map((variable) => createItem(variable, formatter));
-  const details = figure.outputs
-    .filter((output) => !highlights.includes(output))
-    .map((output) => createItem(output, formatter));
+  const otherOutputs = figure.outputs.filter((output) => !highlights.includes(output));
+  const equations = shape.summary?.map(({ symbol }) => formatEquation(figure, symbol, formatter));
   return {
     primary,
+    caption: equations && formatter.formatList(equations),
     tiles,
-    details: [...listCapacityItems(figure, formatter), ...details],
-    content: <ShapeDiagram title={shape.name} figure={figure} />,
+    content: (
+      <>
+        <ShapeDiagram name={shape.name} figure={figure} />
+        <VariableList variables={[...listLiterVolumes(figure), ...otherOutputs]} />
+      </>
+    ),
     steps: listSteps(figure, formatter),
   };
 }
@@ -54,20 +62,25 @@ function buildAmbiguousResult(
   const getTitle = (index: number) => `${shape.name} ${index + 1}`;
   const [{ label, symbol }] = shape.highlights;
   const primaryTexts = figures.map((figure) =>
-    getItemText(createItem(getVariable(figure, symbol), formatter)),
+    formatAmount(getVariable(figure, symbol).amount, formatter),
+  );
+  const numberedOutputs = figures.flatMap(({ outputs }, index) =>
+    outputs.map((output) => ({
+      ...output,
+      label: `${output.label} (${getTitle(index).toLowerCase()})`,
+    })),
   );
   return {
     primary: { label, value: primaryTexts.join(' or ') },
     caption: 'There are two solutions',
-    details: figures.flatMap(({ outputs }, index) =>
-      outputs.map((output) => ({
-        ...createItem(output, formatter),
-        label: `${output.label} (${getTitle(index).toLowerCase()})`,
-      })),
+    content: (
+      <>
+        {figures.map((figure, index) => (
+          <ShapeDiagram key={index} name={getTitle(index)} figure={figure} isNameVisible />
+        ))}
+        <VariableList variables={numberedOutputs} />
+      </>
     ),
-    content: figures.map((figure, index) => (
-      <ShapeDiagram key={index} title={getTitle(index)} figure={figure} />
-    )),
     steps: figures.flatMap((figure, index) =>
       listSteps(figure, formatter).map((step) => `${getTitle(index)}: ${step}`),
     ),

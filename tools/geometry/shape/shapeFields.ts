@@ -1,6 +1,4 @@
-import { createUnitOption } from '@/components/form/createUnitOption';
 import { mapField, type Field, type FieldWidth } from '@/components/form/field';
-import { createChoiceField } from '@/components/form/fields/choiceField';
 import { createIntegerField } from '@/components/form/fields/numberFields';
 import { createQuantityField } from '@/components/form/fields/quantityField';
 import type { UnitKind } from '@/lib/geometry/measure';
@@ -8,7 +6,8 @@ import type { Shape, ShapeInput } from '@/lib/geometry/shape';
 import type { Amount } from '@/lib/geometry/solveShape';
 import { QUANTITIES, type UnitSet } from '@/lib/geometry/units';
 import { Decimal } from '@/lib/number/decimal';
-import { getUnit } from '@/lib/units/unit';
+
+import { createResultUnitField } from './resultUnitField';
 
 /** Each field adds to the arguments of solveShape. */
 type ShapeFieldValue = {
@@ -17,24 +16,12 @@ type ShapeFieldValue = {
 };
 
 const MAX_SIDE_COUNT = 1_000_000;
-const AUTOMATIC_UNIT = {
-  value: 'automatic',
-  label: 'Automatic',
-  description: 'Follows the first input',
-};
 
 const INITIAL_UNIT_IDS: Record<UnitKind, string> = {
   length: 'centimeter',
   area: 'square-centimeter',
   volume: 'cubic-centimeter',
   angle: 'degree',
-};
-
-const RESULT_UNIT_LABELS: Record<UnitKind, string> = {
-  length: 'Show lengths in',
-  area: 'Show area in',
-  volume: 'Show volume in',
-  angle: 'Show angles in',
 };
 
 function createAmountField(
@@ -54,28 +41,16 @@ function createAmountField(
   });
 }
 
-function createResultUnitField(kind: UnitKind, width: FieldWidth): Field<ShapeFieldValue> {
-  const quantity = QUANTITIES[kind];
-  const unitIdField = createChoiceField({
-    label: RESULT_UNIT_LABELS[kind],
-    options: [AUTOMATIC_UNIT, ...quantity.units.map(createUnitOption)],
-    control: 'picker',
-    width,
-  });
-  return mapField(unitIdField, (unitId) =>
-    unitId === AUTOMATIC_UNIT.value ? {} : { selectedUnits: { [kind]: getUnit(quantity, unitId) } },
-  );
-}
-
 /** Fields pair up, and an odd last one fills its row. */
 function getFieldWidth(index: number, fieldCount: number): FieldWidth {
   return index % 2 === 0 && index === fieldCount - 1 ? 'full' : 'half';
 }
 
-/** The inputs of `shape`, then a picker for each kind of unit among its main results. */
+/** The inputs of `shape`, then unit pickers for lengths, areas and the kinds in its result panel. */
 export function createShapeFields({
   inputs,
   highlights,
+  summary = [],
 }: Shape): Record<string, Field<ShapeFieldValue>> {
   const inputFields = Object.entries(inputs).map(([name, input], index, { length }) => [
     name,
@@ -83,11 +58,13 @@ export function createShapeFields({
       amounts: { [name]: amount },
     })),
   ]);
-  const highlightKinds = highlights.map(({ kind }) => kind).filter((kind) => kind !== 'count');
-  const unitKinds = Array.from(new Set<UnitKind>(['length', ...highlightKinds]));
-  const unitFields = unitKinds.map((kind, index, { length }) => [
+  const resultKinds = [...highlights, ...summary]
+    .map(({ kind }) => kind)
+    .filter((kind) => kind !== 'count');
+  const unitKinds = Array.from(new Set<UnitKind>(['length', 'area', ...resultKinds]));
+  const unitFields = unitKinds.map((kind) => [
     `${kind}Unit`,
-    createResultUnitField(kind, getFieldWidth(index, length)),
+    mapField(createResultUnitField(kind), (unit) => ({ selectedUnits: unit && { [kind]: unit } })),
   ]);
   return Object.fromEntries([...inputFields, ...unitFields]);
 }
