@@ -11,6 +11,9 @@ import { parseRadixField } from './radixField';
 
 const BITS_PER_HEX_DIGIT = 4;
 
+/** The values of a wider word take a row of the panel each, which pushes the inputs off the screen. */
+const MAX_TILED_BIT_COUNT = 32;
+
 export const wordFields = {
   wordRadix: mapField(
     createChoiceField({
@@ -63,15 +66,14 @@ export function buildWordResult(
   value: bigint,
   bitCount: number,
   formatter: NumberFormatter,
-): Pick<ToolResult, 'primary' | 'tiles'> {
+): Pick<ToolResult, 'primary' | 'tiles' | 'details'> {
   const unsignedValue = BigInt.asUintN(bitCount, value);
   const hexDigits = formatInRadix(unsignedValue, 16).padStart(bitCount / BITS_PER_HEX_DIGIT, '0');
-  return {
-    primary: createBitsItem(value, bitCount, formatter),
-    tiles: [
-      { label: 'Signed', value: formatter.formatInteger(BigInt.asIntN(bitCount, value)) },
-      { label: 'Unsigned', value: formatter.formatInteger(unsignedValue) },
-      createRadixItem(hexDigits, 16, formatter),
-    ],
-  };
+  const primary = createBitsItem(value, bitCount, formatter);
+  const items = [
+    { label: 'Signed', value: formatter.formatInteger(BigInt.asIntN(bitCount, value)) },
+    { label: 'Unsigned', value: formatter.formatInteger(unsignedValue) },
+    createRadixItem(hexDigits, 16, formatter),
+  ];
+  return bitCount <= MAX_TILED_BIT_COUNT ? { primary, tiles: items } : { primary, details: items };
 }
