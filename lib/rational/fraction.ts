@@ -12,7 +12,6 @@ import { toggleSign } from '@/lib/number/toggleSign';
 /** Keeps exact arithmetic quick, and far below the 65,536 bits that a BigInt holds on Hermes. */
 const MAX_TERM_DIGITS = 40;
 
-const ZERO_DENOMINATOR_PATTERN = /\/ *0+$/;
 const NEGATIVE_DENOMINATOR_PATTERN = /\/ *-/;
 
 export function convertToFraction(value: Decimal): Fraction {
@@ -33,7 +32,6 @@ function moveSignToNumerator(text: string): string {
 /** Reads the stored text of a field without reducing it. Throws an InputError. */
 export function parseFieldQuotient(fieldText: string) {
   const text = moveSignToNumerator(normalizeCharacters(fieldText).trim());
-  if (ZERO_DENOMINATOR_PATTERN.test(text)) throw new InputError('The denominator cannot be 0');
   return parseRequiredText(text, () => parseQuotient(text, 'dot'));
 }
 

@@ -11,21 +11,20 @@ type PlotCurveProps = Size & { plot: Plot; viewport: Viewport };
 
 /** The line of a function, with a dot on each listed zero. Tracing does not render it again. */
 export const PlotCurve = memo(function PlotCurve({ plot, viewport, ...size }: PlotCurveProps) {
-  const { label, accent, evaluateFloat, samples, zeros } = plot;
+  const { accent, evaluateFloat, samples, zeros } = plot;
   const zeroPoints = zeros
     .filter(({ startX, endX }) => startX === endX)
     .map(({ startX }) => convertToPixels({ x: startX, y: 0 }, viewport, size))
     .filter(({ y }) => y >= 0 && y <= size.height);
-  const series = { label, accent, baselineY: 0 };
   return (
     <>
       <SeriesPath
-        {...series}
+        accent={accent}
         shape="line"
         points={buildCurve(evaluateFloat, samples, viewport, size)}
       />
       {zeros.length <= MAX_ZERO_COUNT && (
-        <SeriesPath {...series} shape="dots" points={zeroPoints} />
+        <SeriesPath accent={accent} shape="dots" points={zeroPoints} />
       )}
     </>
   );
