@@ -12,5 +12,6 @@ export const useBoxStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inputBackground,
   },
   focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.error },
+  // The background tells an error from the focus of a rose or orange tool.
+  invalid: { borderColor: colors.error, backgroundColor: colors.errorContainer },
 }));
