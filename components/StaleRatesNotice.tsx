@@ -8,7 +8,7 @@ export function StaleRatesNotice({ capturedAt }: { capturedAt: string }) {
   if (!isCaptureDateStale(capturedAt, today)) return null;
   return (
     <Notice
-      text={`These rates are more than ${MAX_FRESH_AGE_DAYS} days old. Refresh them in Currency or Settings when online.`}
+      text={`These rates are more than ${MAX_FRESH_AGE_DAYS} days old. Refresh them when online.`}
     />
   );
 }
