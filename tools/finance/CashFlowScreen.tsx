@@ -79,7 +79,7 @@ function buildCashFlowResult(
 
   return {
     primary: { label: 'Net present value', value: formatMoney(discounted.netPresentValue) },
-    caption: 'Counting the first cash flow as today',
+    caption: 'The first cash flow happens today',
     tiles: [
       { label: 'IRR', value: rateTexts.length > 0 ? formatList(rateTexts) : 'None' },
       { label: 'Payback', ...describePayback(summary.paybackPeriods, formatter) },

@@ -47,6 +47,6 @@ export function buildComparisonResult(
     }),
     formula: 'Unit price = price ÷ quantity',
     explanation:
-      'Quantities are converted to one unit and compared before rounding. The saving is against the next cheapest offer. Weight, volume, length and count each have their own list, because the weight of a liter depends on the product. Empty offers are left out.',
+      'Quantities are converted to one unit and compared before rounding. The saving is against the next cheapest offer.',
   };
 }

@@ -81,7 +81,7 @@ function buildMarginResult(
       `Markup = ${signedProfit} ÷ ${cost.value} = ${markup.value}`,
     ],
     explanation:
-      'Amounts are before tax and rounded half up to the cent. The margin and markup shown are those of the rounded amounts, and are negative for a loss. A margin and a markup alone give no amount, so one of your two values is the cost or the price.',
+      'Amounts are before tax and rounded half up to the cent. The margin and markup shown are those of the rounded amounts, and are negative for a loss.',
   };
 }
 
