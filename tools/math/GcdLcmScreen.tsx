@@ -9,6 +9,7 @@ import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { buildGcdSteps } from './integers/gcdSteps';
+import { addPasteButton } from './paste/addPasteButton';
 
 const MAX_VALUE_COUNT = 1000;
 
@@ -27,7 +28,7 @@ function convertToIntegers(
 
 const fields = {
   values: mapField(
-    createListField({ label: 'Numbers', initialValue: '12, 18, 30' }),
+    addPasteButton(createListField({ label: 'Numbers', initialValue: '12, 18, 30' })),
     convertToIntegers,
   ),
 };

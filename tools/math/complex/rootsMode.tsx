@@ -52,7 +52,7 @@ function buildRootsResult(
   return {
     primary: { label: 'Principal root', value: formatComplex(principalRoot.value, formatter) },
     tiles: [{ label: 'Polar form', value: formatPolar(principalRoot.polar, angleUnit, formatter) }],
-    caption: `All ${degree} roots are listed below`,
+    caption: `The ${degree} roots are listed below`,
     details: roots.map(({ value, polar }, index) => {
       const rectangularText = formatComplex(value, formatter);
       return {
