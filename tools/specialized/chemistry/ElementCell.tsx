@@ -1,10 +1,12 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { RADII } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import type { ChemicalElement } from '@/lib/chemistry/elements';
+
+import { getCategoryColors } from './categoryAccents';
 
 type ElementCellProps = {
   element: ChemicalElement;
@@ -14,16 +16,16 @@ type ElementCellProps = {
 };
 
 export function ElementCell({ element, massText, frame, onPress }: ElementCellProps) {
-  const styles = useStyles();
+  const { colorScheme } = useAppTheme();
   const { name, symbol, number, category } = element;
   return (
     <Touchable
       label={`${name}, ${symbol}, ${number}, ${category}`}
       onPress={onPress}
-      style={[styles.cell, frame]}
+      style={[styles.cell, getCategoryColors(category, colorScheme), frame]}
     >
       <AppText variant="caption">{number}</AppText>
-      <AppText variant="title" color="primary" style={styles.symbol}>
+      <AppText variant="title" style={styles.symbol}>
         {symbol}
       </AppText>
       <AppText variant="caption">{massText}</AppText>
@@ -31,14 +33,12 @@ export function ElementCell({ element, massText, frame, onPress }: ElementCellPr
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   cell: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.sm,
     borderWidth: 1,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryContainer,
   },
   symbol: { lineHeight: 22 },
-}));
+});

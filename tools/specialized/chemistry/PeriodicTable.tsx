@@ -20,6 +20,10 @@ type PeriodicTableProps = {
   onSelect: (element: ChemicalElement) => void;
 };
 
+/**
+ * A ScrollView has one axis on Android, so a horizontal one is nested in a vertical one. Both need
+ * `keyboardShouldPersistTaps`: either would otherwise take the first tap to close the keyboard.
+ */
 export function PeriodicTable({ highlightedElement, onSelect }: PeriodicTableProps) {
   const styles = useStyles();
   const { getCellFrame, gridSize } = useTableLayout();
