@@ -38,7 +38,7 @@ export function listRadiusOutputs(radius: Decimal): Output[] {
 export function createDiameterInverse(shape: Shape<'radius'>, initialValue: string): Shape {
   return createInverse(shape, {
     id: 'from-diameter',
-    modeLabel: 'From diameter',
+    modeLabel: 'By diameter',
     inputs: { diameter: createInput(DIAMETER, initialValue) },
     unknownName: 'radius',
     formula: '{d} ÷ 2',
@@ -47,11 +47,11 @@ export function createDiameterInverse(shape: Shape<'radius'>, initialValue: stri
 }
 
 export const CIRCLE_VARIANTS: Shape[] = [
-  { ...circle, modeLabel: 'From radius' },
+  { ...circle, modeLabel: 'By radius' },
   createDiameterInverse(circle, '10'),
   createInverse(circle, {
     id: 'from-circumference',
-    modeLabel: 'From circumference',
+    modeLabel: 'By circumference',
     inputs: { circumference: createInput(CIRCUMFERENCE, '100') },
     unknownName: 'radius',
     formula: '{C} ÷ (2 × π)',
@@ -59,7 +59,7 @@ export const CIRCLE_VARIANTS: Shape[] = [
   }),
   createInverse(circle, {
     id: 'from-area',
-    modeLabel: 'From area',
+    modeLabel: 'By area',
     inputs: { area: createInput(AREA, '100') },
     unknownName: 'radius',
     formula: '√({A} ÷ π)',

@@ -81,8 +81,8 @@ export const ring = defineShape({
   name: 'Ring',
   explanation: 'The perimeter is the outer and the inner circle together.',
   inputs: {
-    outerRadius: createInput(defineMeasure('Outer radius', 'R'), '5'),
-    innerRadius: createInput(defineMeasure('Inner radius', 'r'), '3'),
+    outerRadius: createInput(defineMeasure('Outer radius', 'R'), '10'),
+    innerRadius: createInput(defineMeasure('Inner radius', 'r'), '6'),
   },
   highlights: [AREA, PERIMETER],
   solve({ outerRadius, innerRadius }) {

@@ -46,10 +46,10 @@ function drawRectangle([width, height]: number[], sideSymbols: string[]): Drawin
 }
 
 export const RECTANGLE_VARIANTS: Shape[] = [
-  { ...rectangle, modeLabel: 'From sides' },
+  { ...rectangle, modeLabel: 'By sides' },
   createInverse(rectangle, {
     id: 'from-area',
-    modeLabel: 'From area',
+    modeLabel: 'By area',
     inputs: { length: rectangle.inputs.length, area: createInput(AREA, '48') },
     unknownName: 'width',
     formula: '{A} ÷ {l}',
@@ -57,7 +57,7 @@ export const RECTANGLE_VARIANTS: Shape[] = [
   }),
   createInverse(rectangle, {
     id: 'from-perimeter',
-    modeLabel: 'From perimeter',
+    modeLabel: 'By perimeter',
     inputs: { length: rectangle.inputs.length, perimeter: createInput(PERIMETER, '28') },
     unknownName: 'width',
     formula: '{P} ÷ 2 − {l}',
@@ -70,7 +70,7 @@ export const RECTANGLE_VARIANTS: Shape[] = [
   }),
   createInverse(rectangle, {
     id: 'from-diagonal',
-    modeLabel: 'From diagonal',
+    modeLabel: 'By diagonal',
     inputs: { length: rectangle.inputs.length, diagonal: createInput(DIAGONAL, '10') },
     unknownName: 'width',
     formula: '√({d}² − {l}²)',

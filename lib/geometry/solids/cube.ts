@@ -23,10 +23,10 @@ export const cube = defineShape({
 });
 
 export const CUBE_VARIANTS: Shape[] = [
-  { ...cube, modeLabel: 'From edge' },
+  { ...cube, modeLabel: 'By edge' },
   createInverse(cube, {
     id: 'from-volume',
-    modeLabel: 'From volume',
+    modeLabel: 'By volume',
     inputs: { volume: createInput(VOLUME, '27') },
     unknownName: 'edge',
     formula: '³√{V}',
@@ -34,7 +34,7 @@ export const CUBE_VARIANTS: Shape[] = [
   }),
   createInverse(cube, {
     id: 'from-surface',
-    modeLabel: 'From surface',
+    modeLabel: 'By surface',
     inputs: { surfaceArea: createInput(SURFACE_AREA, '54') },
     unknownName: 'edge',
     formula: '√({S} ÷ 6)',
@@ -42,7 +42,7 @@ export const CUBE_VARIANTS: Shape[] = [
   }),
   createInverse(cube, {
     id: 'from-diagonal',
-    modeLabel: 'From diagonal',
+    modeLabel: 'By diagonal',
     inputs: { spaceDiagonal: createInput(SPACE_DIAGONAL, '10') },
     unknownName: 'edge',
     formula: '{d} ÷ √3',

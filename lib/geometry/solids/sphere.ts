@@ -59,11 +59,11 @@ export const hemisphere = defineShape({
 });
 
 export const SPHERE_VARIANTS: Shape[] = [
-  { ...sphere, modeLabel: 'From radius' },
+  { ...sphere, modeLabel: 'By radius' },
   createDiameterInverse(sphere, '4'),
   createInverse(sphere, {
     id: 'from-volume',
-    modeLabel: 'From volume',
+    modeLabel: 'By volume',
     inputs: { volume: createInput(VOLUME, '1000') },
     unknownName: 'radius',
     formula: '³√(3 × {V} ÷ (4 × π))',
@@ -71,7 +71,7 @@ export const SPHERE_VARIANTS: Shape[] = [
   }),
   createInverse(sphere, {
     id: 'from-surface',
-    modeLabel: 'From surface',
+    modeLabel: 'By surface',
     inputs: { surfaceArea: createInput(SURFACE_AREA, '100') },
     unknownName: 'radius',
     formula: '√({S} ÷ (4 × π))',

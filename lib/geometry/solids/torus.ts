@@ -52,8 +52,8 @@ export const torus = defineShape({
   name: 'Torus',
   assumption: 'The major radius ends at mid-tube',
   inputs: {
-    majorRadius: createInput(defineMeasure('Major radius', 'R'), '6'),
-    tubeRadius: createInput(defineMeasure('Tube radius', 'r'), '2'),
+    majorRadius: createInput(defineMeasure('Major radius', 'R'), '9'),
+    tubeRadius: createInput(defineMeasure('Tube radius', 'r'), '3'),
   },
   highlights: [VOLUME, SURFACE_AREA],
   solve({ majorRadius, tubeRadius }) {
