@@ -23,7 +23,7 @@ type Capacitor = { picofarads: Decimal; tolerance: CapacitorTolerance | null };
 const METHOD = {
   formula: 'Picofarads = first two digits × multiplier',
   explanation:
-    'The third digit counts the zeros to add, except that 8 divides by 100 and 9 by 10. One or two digits alone are picofarads. In 4R7, 4n7 and 4u7 the letter is the decimal point and the unit: pF, nF or µF. A letter after the value is the tolerance. In 2A104J and 104J100, 2A and 100 are the rated voltage.',
+    'The third digit counts the zeros to add, except that 8 divides by 100 and 9 by 10. One or two digits alone are picofarads. In 4R7, 4n7 and 4u7 the letter is the decimal point and the unit: pF, nF or µF. In 2A104J and 104J100, J is the tolerance, and both 2A and 100 mean 100 V.',
 };
 
 function formatCapacitor({ picofarads, tolerance }: Capacitor, formatter: NumberFormatter): string {

@@ -128,7 +128,7 @@ export const SPECIALIZED_TOOLS: readonly Tool[] = [
     description: 'Strong random passwords, never saved',
     keywords: ['secure', 'passcode', 'PIN', 'entropy'],
     icon: 'key-outline',
-    accent: 'rose',
+    accent: 'violet',
     screenLoader: () => import('./PasswordGeneratorScreen'),
   },
 ];

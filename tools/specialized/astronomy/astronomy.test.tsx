@@ -121,7 +121,7 @@ describe('orbital period and escape velocity', () => {
 
   it('doubles the escape velocity for four Earth masses', async () => {
     await renderMode('Escape velocity');
-    pickOption('Body', 'Another body');
+    pickOption('Celestial body', 'Another body');
     fillFields({ Mass: '4' });
     expect(getResultText('Escape velocity')).toBe('22.4 km/s');
   });

@@ -36,7 +36,7 @@ const UNIT_GRAVITATIONAL_PARAMETERS = {
 
 export const centralBodyFields = {
   centralBody: createChoiceField({
-    label: 'Body',
+    label: 'Celestial body',
     options: [...createBodyOptions(BODY_NAMES), { value: 'custom', label: 'Another body' }],
     initialValue: 'Earth',
     control: 'picker',

@@ -28,10 +28,11 @@ export const moonMode = createMode({
       ],
     }),
   },
-  buildResult({ date, moonCity: { zoneName }, hemisphere }, { formatPercent }) {
+  buildResult({ date, moonCity: { zoneName }, hemisphere }, { formatFixed }) {
     const { phaseName, illuminatedFraction, isWaxing, nextFullMoon, nextNewMoon } =
       calculateMoonDay(resolveZonedDay(date, zoneName));
-    const illuminationText = `${formatPercent(Math.round(illuminatedFraction * 100))} illuminated`;
+    // One decimal, so that a thin crescent is not 0% illuminated.
+    const illuminationText = `${formatFixed(illuminatedFraction * 100, 1)}% illuminated`;
     return {
       primary: { label: 'Moon phase', value: `${phaseName}, ${illuminationText}` },
       primaryContent: (

@@ -64,7 +64,7 @@ export function buildRlcResult(
       { label: 'Lower cutoff', value: formatFrequency(resonance.lowerCutoff) },
       { label: 'Upper cutoff', value: formatFrequency(resonance.upperCutoff) },
       {
-        label: 'Angular frequency',
+        label: 'Resonance in rad/s',
         value: formatResultValue(resonance.angularFrequency, 'rad/s', formatter),
       },
     ],
