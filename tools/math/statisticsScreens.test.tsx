@@ -24,11 +24,14 @@ describe('statistics', () => {
     expect(getResultText('Sample std. dev. s')).toBe('Needs 2 values');
   });
 
-  it('keeps the values when the clipboard is empty', async () => {
+  it.each([
+    ['There is nothing to paste', ''],
+    ['That is too long. The limit is 200,000 characters.', '1\n'.repeat(100_001)],
+  ])('keeps the values when a paste is refused with "%s"', async (message, clipboardText) => {
     await renderTool('statistics');
-    await setStringAsync('');
+    await setStringAsync(clipboardText);
     pressButton('Paste');
-    await screen.findByText('There is nothing to paste');
+    await screen.findByText(message);
     expect(getResultText('Count')).toBe('8');
   });
 

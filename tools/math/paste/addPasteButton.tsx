@@ -5,16 +5,29 @@ import { SPACING } from '@/constants/theme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import type { Decimal } from '@/lib/number/decimal';
 import type { ListInput } from '@/lib/number/listInput';
+import { useAppDispatch } from '@/store/hooks';
+import { showMessage } from '@/store/messageSlice';
 
 import { PasteButton } from './PasteButton';
+
+/** Must not exceed the character limit of the list's text box, or the list could not be edited. */
+const MAX_PASTED_LENGTH = 200_000;
 
 type ListField = Field<readonly Decimal[]>;
 
 function PasteListButton({ onChange }: { onChange: (input: ListInput) => void }) {
-  const { numberFormat } = useNumberFormatter();
+  const { formatInteger, numberFormat } = useNumberFormatter();
+  const dispatch = useAppDispatch();
+
+  function pasteList(text: string) {
+    if (text.length <= MAX_PASTED_LENGTH) return onChange({ text, numberFormat });
+    const limitText = formatInteger(MAX_PASTED_LENGTH);
+    dispatch(showMessage({ text: `That is too long. The limit is ${limitText} characters.` }));
+  }
+
   return (
     <View style={styles.container}>
-      <PasteButton onPaste={(text) => onChange({ text, numberFormat })} />
+      <PasteButton onPaste={pasteList} />
     </View>
   );
 }
