@@ -4,9 +4,7 @@ import { Platform, TextInput, type FocusEvent, type TextInputProps } from 'react
 import { FONTS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useNumberFormatter } from '@/hooks/useNumberFormatter';
-import { useAppDispatch } from '@/store/hooks';
-import { showMessage } from '@/store/messageSlice';
+import { useCharacterLimit } from '@/hooks/useCharacterLimit';
 
 /**
  * On Android, `selectTextOnFocus` selects again when a focused input first moves or resizes
@@ -36,17 +34,7 @@ export function AppTextInput({
 }: AppTextInputProps) {
   const styles = useStyles();
   const { colors, colorScheme } = useAppTheme();
-  const { formatInteger } = useNumberFormatter();
-  const dispatch = useAppDispatch();
-
-  function changeText(text: string) {
-    if (text.length <= characterLimit) return onChangeText(text);
-    dispatch(
-      showMessage({
-        text: `That is too long. The limit is ${formatInteger(characterLimit)} characters.`,
-      }),
-    );
-  }
+  const changeText = useCharacterLimit(characterLimit, onChangeText);
 
   function handleFocus(event: FocusEvent) {
     if (selectTextOnFocus && HAS_SET_SELECTION) {

@@ -1,21 +1,21 @@
-import { getStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { BottomSheet } from '@/components/BottomSheet';
 import { SPACING } from '@/constants/theme';
 import { useCopyText } from '@/hooks/useCopyText';
+import { usePasteText } from '@/hooks/usePasteText';
 import type { AngleUnit } from '@/lib/expression/angleUnit';
 import { formatClipboardText } from '@/lib/expression/editor/formatClipboardText';
 import { pasteText } from '@/store/calculatorThunks';
 import { useAppDispatch } from '@/store/hooks';
-import { showMessage } from '@/store/messageSlice';
 
 type ClipboardMenuProps = { expression: string; angleUnit: AngleUnit; onClose: () => void };
 
 export function ClipboardMenu({ expression, angleUnit, onClose }: ClipboardMenuProps) {
   const dispatch = useAppDispatch();
   const copyText = useCopyText();
+  const readClipboard = usePasteText((text) => dispatch(pasteText(text)));
 
   function copyExpression() {
     onClose();
@@ -24,10 +24,7 @@ export function ClipboardMenu({ expression, angleUnit, onClose }: ClipboardMenuP
 
   function pasteClipboardText() {
     onClose();
-    getStringAsync().then(
-      (text) => dispatch(pasteText(text)),
-      () => dispatch(showMessage({ text: "Couldn't read the clipboard" })),
-    );
+    readClipboard();
   }
 
   return (

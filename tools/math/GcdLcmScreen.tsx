@@ -9,7 +9,6 @@ import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { buildGcdSteps } from './integers/gcdSteps';
-import { addPasteButton } from './paste/addPasteButton';
 
 const MAX_VALUE_COUNT = 1000;
 
@@ -28,7 +27,7 @@ function convertToIntegers(
 
 const fields = {
   values: mapField(
-    addPasteButton(createListField({ label: 'Numbers', initialValue: '12, 18, 30' })),
+    createListField({ label: 'Numbers', initialValue: '12, 18, 30' }),
     convertToIntegers,
   ),
 };

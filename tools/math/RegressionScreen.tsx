@@ -14,12 +14,11 @@ import { formatLineEquation } from '@/lib/statistics/formatLineEquation';
 import { fitLine, predictY, type Regression } from '@/lib/statistics/regression';
 import { formatOperand } from '@/lib/text/mathNotation';
 
-import { addPasteButton } from './paste/addPasteButton';
 import { ScatterPlot } from './statistics/ScatterPlot';
 
 const fields = {
-  xValues: addPasteButton(createListField({ label: 'x values', initialValue: '1, 2, 3, 4, 5' })),
-  yValues: addPasteButton(createListField({ label: 'y values', initialValue: '2, 4, 5, 4, 5' })),
+  xValues: createListField({ label: 'x values', initialValue: '1, 2, 3, 4, 5' }),
+  yValues: createListField({ label: 'y values', initialValue: '2, 4, 5, 4, 5' }),
   predictionX: makeOptional(createNumberField({ label: 'Predict y at x' })),
 };
 

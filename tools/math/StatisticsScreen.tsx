@@ -9,15 +9,12 @@ import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { summarizeValues, type Summary } from '@/lib/statistics/summarizeValues';
 
-import { addPasteButton } from './paste/addPasteButton';
 import { Histogram } from './statistics/Histogram';
 
 const MAX_LISTED_MODES = 10;
 
 const fields = {
-  values: addPasteButton(
-    createListField({ label: 'Values', initialValue: '2, 4, 4, 4, 5, 5, 7, 9' }),
-  ),
+  values: createListField({ label: 'Values', initialValue: '2, 4, 4, 4, 5, 5, 7, 9' }),
 };
 
 function buildModeItem(

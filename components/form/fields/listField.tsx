@@ -1,9 +1,10 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { SPACING } from '@/constants/theme';
+import { useCharacterLimit } from '@/hooks/useCharacterLimit';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { catchInputError } from '@/lib/InputError';
 import type { Decimal } from '@/lib/number/decimal';
@@ -15,6 +16,7 @@ import { truncateText } from '@/lib/text/truncateText';
 
 import { createField, type ControlProps, type Field } from '../field';
 import { FieldFrame } from '../FieldFrame';
+import { PasteButton } from '../PasteButton';
 import { TextBox } from '../TextBox';
 
 const MAX_LIST_TEXT_LENGTH = 200_000;
@@ -59,36 +61,44 @@ function ListControl({
   const { numberFormat } = formatter;
   const displayText = convertCachedText(input.text, input.numberFormat, numberFormat);
   const description = describeList(displayText, formatter);
+  const changeText = (text: string) => onChange({ text, numberFormat });
+  const replaceText = useCharacterLimit(MAX_LIST_TEXT_LENGTH, changeText);
   return (
-    <FieldFrame label={label} error={error}>
-      <TextBox
-        multiline
-        label={label}
-        value={displayText}
-        onChangeText={(text) => onChange({ text, numberFormat })}
-        characterLimit={MAX_LIST_TEXT_LENGTH}
-        placeholder={placeholder}
-        isInvalid={error !== undefined}
-        keyboardType="numbers-and-punctuation"
-        returnKeyType="default"
-        // One key press would otherwise replace a long list.
-        selectTextOnFocus={false}
-        style={styles.input}
-      >
-        {input.text !== '' && (
-          <IconButton
-            icon="close-circle-outline"
-            label={`Clear ${label}`}
-            onPress={() => onChange({ text: '', numberFormat })}
-          />
+    <>
+      {/* The system's Paste would append to the values that are already there. */}
+      <View style={styles.pasteButton}>
+        <PasteButton onPaste={replaceText} />
+      </View>
+      <FieldFrame label={label} error={error}>
+        <TextBox
+          multiline
+          label={label}
+          value={displayText}
+          onChangeText={changeText}
+          characterLimit={MAX_LIST_TEXT_LENGTH}
+          placeholder={placeholder}
+          isInvalid={error !== undefined}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="default"
+          // One key press would otherwise replace a long list.
+          selectTextOnFocus={false}
+          style={styles.input}
+        >
+          {input.text !== '' && (
+            <IconButton
+              icon="close-circle-outline"
+              label={`Clear ${label}`}
+              onPress={() => changeText('')}
+            />
+          )}
+        </TextBox>
+        {description !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {description}
+          </AppText>
         )}
-      </TextBox>
-      {description !== undefined && (
-        <AppText variant="caption" color="secondaryText">
-          {description}
-        </AppText>
-      )}
-    </FieldFrame>
+      </FieldFrame>
+    </>
   );
 }
 
@@ -112,5 +122,12 @@ export function createListField({
 }
 
 const styles = StyleSheet.create({
+  // The button shares the line of the field's label.
+  pasteButton: {
+    alignSelf: 'flex-end',
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.xl,
+    zIndex: 1,
+  },
   input: { minHeight: 88, maxHeight: 160, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createField, type ControlProps, type Field } from '@/components/form/field';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { GroupingHint } from '@/components/form/GroupingHint';
+import { PasteButton } from '@/components/form/PasteButton';
 import { SPACING } from '@/constants/theme';
 import type { Matrix, MatrixSize } from '@/lib/matrix/matrix';
 import {
@@ -15,7 +16,6 @@ import {
   type CellPosition,
   type MatrixInput,
 } from '@/lib/matrix/matrixInput';
-import { PasteButton } from '@/tools/math/paste/PasteButton';
 
 import { CellGrid } from './CellGrid';
 import { useMatrixEditor } from './useMatrixEditor';
