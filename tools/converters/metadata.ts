@@ -108,7 +108,7 @@ export const CONVERTER_TOOLS: readonly Tool[] = [
     categoryId: 'converters',
     name: 'Angle',
     description: 'Degrees, radians, minutes and seconds',
-    keywords: ['DMS', 'arcminutes arcseconds gradians turns mils'],
+    keywords: ['angles', 'DMS', 'arcminutes arcseconds gradians turns mils'],
     icon: 'compass-outline',
     accent: 'cyan',
     screenLoader: () => import('./AngleScreen'),

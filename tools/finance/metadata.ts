@@ -7,6 +7,7 @@ export const FINANCE_TOOLS: readonly Tool[] = [
     name: 'Loan',
     description: 'Payment, interest and full schedule',
     keywords: [
+      'monthly payment',
       'EMI',
       'amortization',
       'APR',
@@ -185,7 +186,15 @@ export const FINANCE_TOOLS: readonly Tool[] = [
     categoryId: 'finance',
     name: 'Tip & split',
     description: 'Add a tip and share the bill fairly',
-    keywords: ['gratuity', 'bill', 'restaurant', 'service charge', 'check', 'per person'],
+    keywords: [
+      'tipping',
+      'gratuity',
+      'bill',
+      'restaurant',
+      'service charge',
+      'check',
+      'per person',
+    ],
     icon: 'restaurant-outline',
     accent: 'orange',
     screenLoader: () => import('./TipScreen'),
@@ -196,6 +205,7 @@ export const FINANCE_TOOLS: readonly Tool[] = [
     name: 'Price comparison',
     description: 'Find the lowest price per unit',
     keywords: [
+      'cheaper',
       'unit price',
       'best buy',
       'cheapest',
