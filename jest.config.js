@@ -28,6 +28,8 @@ function createScreenProject(platform, testMatch) {
 module.exports = {
   // The first render of a test file transforms and loads the whole app.
   testTimeout: 180_000,
+  // Each screen test file leaves a copy of the app in its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
