@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -9,8 +10,9 @@ import { Icon } from './Icon';
 /** A remark that the user should not miss, such as a disclaimer. */
 export function Notice({ text }: { text: string }) {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, isShort && styles.shortNotice]}>
       <Icon name="information-circle-outline" />
       <AppText style={styles.text}>{text}</AppText>
     </View>
@@ -27,5 +29,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.primaryContainer,
   },
+  shortNotice: { paddingVertical: SPACING.xs },
   text: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { useLazyComponent } from '@/components/app/useLazyComponent';
+import { useLazyComponent } from '@/hooks/useLazyComponent';
 
 import { SearchResults } from './SearchResults';
 import type { SearchResultsWithAnswerProps } from './SearchResultsWithAnswer';

@@ -8,6 +8,9 @@ import { RADII, SPACING } from '@/constants/theme';
 
 import { SwapButton } from './SwapButton';
 
+/** The distance from the top of the card to its second amount. */
+export const TO_AMOUNT_OFFSET = 240;
+
 type ConverterCardProps = {
   fromSide: ReactNode;
   toSide: ReactNode;

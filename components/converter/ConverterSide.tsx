@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/form/FieldError';
-import { GroupingHint } from '@/components/form/GroupingHint';
+import { GroupingHints } from '@/components/form/GroupingHint';
 import { Label } from '@/components/Label';
 import type { SelectionProps } from '@/components/option';
 import { PickerButton } from '@/components/PickerButton';
@@ -85,13 +85,7 @@ export function ConverterSide({
           );
         })}
       </View>
-      {texts.map((text, index) => (
-        <GroupingHint
-          key={index}
-          text={text}
-          onChangeText={(newText) => changeText(index, newText)}
-        />
-      ))}
+      <GroupingHints texts={texts} onChangeText={changeText} />
       {children}
       <FieldError error={error} />
     </View>

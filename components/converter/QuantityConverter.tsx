@@ -21,7 +21,7 @@ import { formatFormula, formatSteps, type Notation } from '@/lib/units/describeC
 import { formatMeasurement } from '@/lib/units/formatMeasurement';
 import { getUnit, type Quantity } from '@/lib/units/unit';
 
-import { ConverterCard } from './ConverterCard';
+import { ConverterCard, TO_AMOUNT_OFFSET } from './ConverterCard';
 import { EquivalentList } from './EquivalentList';
 import { UnitConverterSide, type RenderShortcuts } from './UnitConverterSide';
 
@@ -73,6 +73,7 @@ export function QuantityConverter({
     <ToolLayout
       header={header}
       resultPanel={null}
+      primaryValueOffset={TO_AMOUNT_OFFSET}
       resultBar={<ResultBar item={{ label: quantity.name, value: summary }} />}
       inputs={
         <ConverterCard

@@ -32,6 +32,22 @@ export function GroupingHint({ text, onChangeText }: GroupingHintProps) {
   );
 }
 
+type GroupingHintsProps = {
+  texts: readonly string[];
+  onChangeText: (index: number, text: string) => void;
+};
+
+/** The hints of a value that has several boxes, such as feet and inches. */
+export function GroupingHints({ texts, onChangeText }: GroupingHintsProps) {
+  return texts.map((text, index) => (
+    <GroupingHint
+      key={index}
+      text={text}
+      onChangeText={(newText) => onChangeText(index, newText)}
+    />
+  ));
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import { getUnit, type Quantity } from '@/lib/units/unit';
 import { createUnitOption } from './createUnitOption';
 import type { ControlProps } from './field';
 import { FieldFrame } from './FieldFrame';
-import { GroupingHint } from './GroupingHint';
+import { GroupingHints } from './GroupingHint';
 import { NumberInput } from './NumberInput';
 import { UnitPicker } from './UnitPicker';
 
@@ -65,13 +65,7 @@ export function QuantityControl({
           );
         })}
       </View>
-      {texts.map((text, index) => (
-        <GroupingHint
-          key={index}
-          text={text}
-          onChangeText={(newText) => changeText(index, newText)}
-        />
-      ))}
+      <GroupingHints texts={texts} onChangeText={changeText} />
     </FieldFrame>
   );
 }

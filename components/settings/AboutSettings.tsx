@@ -2,9 +2,9 @@ import Constants from 'expo-constants';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { useLazyComponent } from '@/components/app/useLazyComponent';
 import { AppText } from '@/components/AppText';
 import { APP_ACCENT, SPACING } from '@/constants/theme';
+import { useLazyComponent } from '@/hooks/useLazyComponent';
 
 import { DATA_CREDITS } from './dataCredits';
 import { SettingsGroup } from './SettingsGroup';

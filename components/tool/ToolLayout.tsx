@@ -6,17 +6,18 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-/** The distance from the end of the header slot to the middle of the panel's primary value. */
-const PRIMARY_VALUE_OFFSET = 80;
+const PANEL_VALUE_OFFSET = 80;
 
 type ToolLayoutProps = {
   header: ReactNode;
   resultPanel: ReactNode;
-  /** Shown while the primary value of the result panel is scrolled out of view. */
+  /** Shown while the primary value is scrolled out of view. */
   resultBar: ReactNode;
+  /** The distance from the end of `header` to the primary value. The default is a ResultPanel's. */
+  primaryValueOffset?: number;
   inputs: ReactNode;
   details: ReactNode;
-  /** Fixed above the scrolling content. A short window has no room there and shows it with the result. */
+  /** Fixed above the scrolling content. */
   banner?: ReactNode;
 };
 
@@ -25,6 +26,7 @@ export function ToolLayout({
   header,
   resultPanel,
   resultBar,
+  primaryValueOffset = PANEL_VALUE_OFFSET,
   inputs,
   details,
   banner,
@@ -34,32 +36,26 @@ export function ToolLayout({
   const [isResultHidden, setIsResultHidden] = useState(false);
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    setIsResultHidden(nativeEvent.contentOffset.y > headerHeight + PRIMARY_VALUE_OFFSET);
+    setIsResultHidden(nativeEvent.contentOffset.y > headerHeight + primaryValueOffset);
   }
 
-  const result = (
-    <>
-      {isShort && banner}
-      {resultPanel}
-    </>
-  );
   // In a short window, a bar over the inputs would cover the one field above the keyboard.
   const hasRoomForBar = isWide || !isShort;
 
   return (
     <>
-      {!isShort && banner && <View style={styles.banner}>{banner}</View>}
+      {banner && <View style={[styles.banner, isShort && styles.shortBanner]}>{banner}</View>}
       <View style={styles.column}>
         <ScreenScrollView onScroll={trackScroll}>
           {header && <View onLayout={onLayout}>{header}</View>}
           {/* `inputs` has the same parent in both arrangements, so a rotation keeps the focus. */}
           <View style={[styles.stack, isWide && styles.row]}>
             <View style={[styles.stack, isWide && styles.column]}>
-              {!isWide && result}
+              {!isWide && resultPanel}
               {inputs}
             </View>
             <View style={[styles.stack, isWide && styles.column]}>
-              {isWide && result}
+              {isWide && resultPanel}
               {details}
             </View>
           </View>
@@ -74,6 +70,7 @@ export function ToolLayout({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  shortBanner: { paddingTop: SPACING.xs, paddingBottom: 0 },
   stack: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },

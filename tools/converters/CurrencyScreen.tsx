@@ -1,4 +1,4 @@
-import { ConverterCard } from '@/components/converter/ConverterCard';
+import { ConverterCard, TO_AMOUNT_OFFSET } from '@/components/converter/ConverterCard';
 import { RatesCard } from '@/components/converter/RatesCard';
 import { MethodCard } from '@/components/results/MethodCard';
 import { ResultBar } from '@/components/results/ResultBar';
@@ -60,6 +60,7 @@ export default function CurrencyScreen({ tool }: ToolScreenProps) {
     <ToolLayout
       header={null}
       resultPanel={null}
+      primaryValueOffset={TO_AMOUNT_OFFSET}
       resultBar={<ResultBar item={{ label: 'Result', value: summary }} />}
       inputs={
         <>

@@ -19,6 +19,9 @@ import { useGraph } from './graph/useGraph';
 import { ValueTable } from './graph/ValueTable';
 import { ZerosPanel } from './graph/ZerosPanel';
 
+/** The distance from the top of the graph to the zeros below it. */
+const ZEROS_OFFSET = 340;
+
 const RESULT_LABEL = 'Zeros in view';
 const NO_RESULT_MESSAGE = 'Check the marked input';
 const FORMULA = 'Curve: y = f(x)\nZero: an x where f(x) = 0';
@@ -52,6 +55,7 @@ export default function FunctionGraphScreen({ tool }: ToolScreenProps) {
   return (
     <ToolLayout
       header={null}
+      primaryValueOffset={ZEROS_OFFSET}
       resultPanel={
         <>
           <GraphCard
