@@ -11,7 +11,7 @@ const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     url: { type: 'string', default: 'http://localhost:8081' },
-    sizes: { type: 'string', default: '360x640,390x844' },
+    sizes: { type: 'string', default: '360x640,390x844,844x390,1024x768' },
     output: { type: 'string', default: 'screenshots' },
   },
 });

@@ -42,7 +42,10 @@ function buildSheetHtml(screenshots: Screenshot[]): string {
   );
   return `
     <style>
-      main { display: inline-flex; gap: 12px; padding: 12px; background: #666; }
+      main {
+        display: flex; flex-wrap: wrap; gap: 12px; width: max-content; max-width: 2100px;
+        padding: 12px; background: #666;
+      }
       figure { margin: 0; color: white; font: 14px/24px sans-serif; }
       img { display: block; }
     </style>
