@@ -1,8 +1,10 @@
+// Imported first, because expo-router's testing library mocks expo-linking when it loads.
+import 'expo-router/testing-library';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import { AppState, NativeModules } from 'react-native';
 
-// Imported first, because expo-router's testing library mocks expo-linking when it loads.
 import { addWidgets } from './homeScreen';
 import { flushPendingWork, renderApp } from './renderApp';
 
