@@ -26,19 +26,14 @@ function dropResidue(result: Decimal, left: Decimal, right: Decimal): Decimal {
   return cancelledDigitCount >= SIGNIFICANT_DIGITS && !result.isZero() ? new Decimal(0) : result;
 }
 
-function removeResidue(result: Decimal, left: Decimal, right: Decimal): Decimal {
-  const cancelledDigitCount = Math.min(left.e, right.e) - result.e;
-  return cancelledDigitCount >= SIGNIFICANT_DIGITS && !result.isZero() ? new Decimal(0) : result;
-}
-
 /** Returns `left + right`, or 0 when the operands cancel in all SIGNIFICANT_DIGITS. */
 export function addWithoutResidue(left: Decimal, right: Decimal): Decimal {
-  return removeResidue(left.plus(right), left, right);
+  return dropResidue(left.plus(right), left, right);
 }
 
 /** Returns `left − right`, or 0 when the operands agree in all SIGNIFICANT_DIGITS. */
 export function subtractWithoutResidue(left: Decimal, right: Decimal): Decimal {
-  return removeResidue(left.minus(right), left, right);
+  return dropResidue(left.minus(right), left, right);
 }
 
 /** Unlike `Decimal.sum(...values)`, accepts an empty array and one longer than the argument limit. */
