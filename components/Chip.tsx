@@ -7,7 +7,7 @@ import type { IconName } from '@/lib/catalog/tool';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { RadioTouchable } from './RadioTouchable';
 
 /** The part of the touch target above and below the visible pill. */
 export const CHIP_INSET = 6;
@@ -26,11 +26,10 @@ export function Chip({ label, icon, isSelected, isStretched, ...touchableProps }
   const { colors } = useAppTheme();
   const color = isSelected ? 'onPrimary' : 'secondaryText';
   return (
-    <Touchable
+    <RadioTouchable
       {...touchableProps}
-      role="radio"
       label={label}
-      aria-checked={isSelected}
+      isSelected={isSelected}
       style={[styles.target, isStretched && styles.stretchedTarget]}
     >
       <View
@@ -45,7 +44,7 @@ export function Chip({ label, icon, isSelected, isStretched, ...touchableProps }
           {label}
         </AppText>
       </View>
-    </Touchable>
+    </RadioTouchable>
   );
 }
 

@@ -9,8 +9,8 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Icon } from './Icon';
 import type { Option, SelectionProps } from './option';
+import { RadioTouchable } from './RadioTouchable';
 import { SearchField } from './SearchField';
-import { Touchable } from './Touchable';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
 
@@ -36,11 +36,10 @@ export function PickerSheet<Value extends string>({
   function renderOption({ item: option }: { item: Option<Value> }) {
     const isSelected = option.value === value;
     return (
-      <Touchable
-        role="radio"
+      <RadioTouchable
         label={option.label}
         accessibilityHint={option.description}
-        aria-checked={isSelected}
+        isSelected={isSelected}
         onPress={() => {
           onClose();
           onChange(option.value);
@@ -58,7 +57,7 @@ export function PickerSheet<Value extends string>({
           )}
         </View>
         {isSelected && <Icon name="checkmark-circle" />}
-      </Touchable>
+      </RadioTouchable>
     );
   }
 

@@ -6,7 +6,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import type { SelectionProps } from './option';
-import { Touchable } from './Touchable';
+import { RadioTouchable } from './RadioTouchable';
 
 /** A choice among a few short options. */
 export function SegmentedControl<Value extends string>({
@@ -26,11 +26,10 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioTouchable
             key={option.value}
-            role="radio"
             label={option.label}
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
@@ -43,7 +42,7 @@ export function SegmentedControl<Value extends string>({
                 {option.label}
               </AppText>
             </View>
-          </Touchable>
+          </RadioTouchable>
         );
       })}
     </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { SelectionProps } from '@/components/option';
-import { Touchable } from '@/components/Touchable';
+import { RadioTouchable } from '@/components/RadioTouchable';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 
 import { CalculatorText } from './CalculatorText';
@@ -26,18 +26,17 @@ export function CompactToggle<Value extends string>({
         const backgroundColor = isSelected ? colors.accent : 'transparent';
         const color = isSelected ? colors.onAccent : colors.accent;
         return (
-          <Touchable
+          <RadioTouchable
             key={option.value}
-            role="radio"
             label={option.label}
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, { backgroundColor }]}>
               <CalculatorText style={[styles.text, { color }]}>{option.label}</CalculatorText>
             </View>
-          </Touchable>
+          </RadioTouchable>
         );
       })}
     </View>
