@@ -1,4 +1,3 @@
-import { calculatePercentRatio } from '@/lib/finance/pricing/percentChange';
 import { InputError } from '@/lib/InputError';
 import { subtractWithoutResidue, type Decimal } from '@/lib/number/decimal';
 
@@ -6,6 +5,11 @@ export type ChangeDirection = 'increase' | 'decrease';
 
 export function calculatePercentOf(percent: Decimal, value: Decimal): Decimal {
   return value.times(percent).dividedBy(100);
+}
+
+/** Returns `part` as an unrounded percentage of `whole`, which must not be 0. */
+export function calculatePercentRatio(part: Decimal, whole: Decimal): Decimal {
+  return part.times(100).dividedBy(whole);
 }
 
 export function calculatePartPercent(part: Decimal, whole: Decimal): Decimal {

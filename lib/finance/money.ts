@@ -1,3 +1,4 @@
+import { calculatePercentOf } from '@/lib/arithmetic/percentage';
 import { dropGuardDigits, type Decimal } from '@/lib/number/decimal';
 
 export const MAX_MONEY_AMOUNT = 1e12;
@@ -9,5 +10,5 @@ export function roundToCents(amount: Decimal): Decimal {
 
 /** Returns `percent` percent of `amount`, rounded to cents. */
 export function calculatePercentAmount(amount: Decimal, percent: Decimal): Decimal {
-  return roundToCents(amount.times(percent).dividedBy(100));
+  return roundToCents(calculatePercentOf(percent, amount));
 }

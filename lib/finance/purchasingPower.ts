@@ -1,9 +1,8 @@
 import countryTable from '@/assets/data/purchasingPower.json';
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { convertCurrency } from '@/lib/currency/convertCurrency';
 import type { RateSet } from '@/lib/currency/rateSet';
 import { subtractWithoutResidue, type Decimal } from '@/lib/number/decimal';
-
-import { calculatePercentRatio } from './pricing/percentChange';
 
 export type Country = {
   /** The ISO 3166-1 alpha-2 code. */

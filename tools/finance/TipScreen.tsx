@@ -8,8 +8,8 @@ import {
 import { createSwitchField } from '@/components/form/fields/switchField';
 import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolResult } from '@/components/results/toolResult';
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { calculatePercentRatio } from '@/lib/finance/pricing/percentChange';
 import { getShareLabel } from '@/lib/finance/shares';
 import { calculateTip } from '@/lib/finance/tip';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';

@@ -1,7 +1,6 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { clampNumber } from '@/lib/number/clampNumber';
 import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
-
-import { calculatePercentRatio } from './percentChange';
 
 const MIN_DECIMALS = 2;
 const MAX_DECIMALS = 12;

@@ -1,8 +1,9 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import { Decimal } from '@/lib/number/decimal';
 
 import { calculatePercentAmount } from '../money';
-import { calculatePercentRatio, reversePercentChange } from './percentChange';
+import { reversePercentChange } from './percentChange';
 import { calculateTax } from './tax';
 
 export type Discount = { value: Decimal; unitId: 'percent' | 'amount' };

@@ -1,8 +1,9 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import type { Decimal } from '@/lib/number/decimal';
 
 import { calculatePercentAmount } from '../money';
-import { calculatePercentRatio, reversePercentChange } from './percentChange';
+import { reversePercentChange } from './percentChange';
 
 /** Two values are given and the others are null. A given amount is greater than 0. */
 export type MarginInput = Record<

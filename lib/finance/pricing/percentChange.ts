@@ -6,8 +6,3 @@ import { roundToCents } from '../money';
 export function reversePercentChange(amount: Decimal, changePercent: Decimal): Decimal {
   return roundToCents(amount.times(100).dividedBy(changePercent.plus(100)));
 }
-
-/** Returns `part` as an unrounded percentage of `whole`, which must not be 0. */
-export function calculatePercentRatio(part: Decimal, whole: Decimal): Decimal {
-  return part.times(100).dividedBy(whole);
-}

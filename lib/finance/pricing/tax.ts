@@ -1,8 +1,9 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import type { Decimal } from '@/lib/number/decimal';
 
 import { calculatePercentAmount } from '../money';
-import { calculatePercentRatio, reversePercentChange } from './percentChange';
+import { reversePercentChange } from './percentChange';
 
 /** `net + tax` equals `gross` exactly. */
 export type TaxBreakdown = { net: Decimal; tax: Decimal; gross: Decimal };
