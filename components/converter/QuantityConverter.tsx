@@ -72,7 +72,6 @@ export function QuantityConverter({
   return (
     <ToolLayout
       header={header}
-      resultPanel={null}
       primaryValueOffset={TO_AMOUNT_OFFSET}
       resultBar={<ResultBar item={{ label: quantity.name, value: summary }} />}
       inputs={

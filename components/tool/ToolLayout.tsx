@@ -1,16 +1,18 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { ToolColumn } from './ToolColumn';
 
 const PANEL_VALUE_OFFSET = 80;
 
 type ToolLayoutProps = {
-  header: ReactNode;
-  resultPanel: ReactNode;
+  header?: ReactNode;
+  /** Without a panel, the primary value is part of `inputs`. */
+  resultPanel?: ReactNode;
   /** Shown while the primary value is scrolled out of view. */
   resultBar: ReactNode;
   /** The distance from the end of `header` to the primary value. The default is a ResultPanel's. */
@@ -21,7 +23,7 @@ type ToolLayoutProps = {
   banner?: ReactNode;
 };
 
-/** Arranges a tool in one column, or with inputs and results side by side on a wide screen. */
+/** Arranges a tool in one column, or on a wide screen in two columns that scroll separately. */
 export function ToolLayout({
   header,
   resultPanel,
@@ -33,35 +35,31 @@ export function ToolLayout({
 }: ToolLayoutProps) {
   const { isWide, isShort } = useWindowLayout();
   const { height: headerHeight, onLayout } = useLayoutSize();
-  const [isResultHidden, setIsResultHidden] = useState(false);
-
-  function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    setIsResultHidden(nativeEvent.contentOffset.y > headerHeight + primaryValueOffset);
-  }
-
-  // In a short window, a bar over the inputs would cover the one field above the keyboard.
-  const hasRoomForBar = isWide || !isShort;
+  const isValueInSecondColumn = isWide && resultPanel !== undefined;
 
   return (
     <>
       {banner && <View style={[styles.banner, isShort && styles.shortBanner]}>{banner}</View>}
-      <View style={styles.column}>
-        <ScreenScrollView onScroll={trackScroll}>
+      <View style={styles.columns}>
+        <ToolColumn
+          // In a short window, the bar would cover the one field above the keyboard.
+          resultBar={!isValueInSecondColumn && !isShort && resultBar}
+          primaryValueOffset={headerHeight + primaryValueOffset}
+        >
           {header && <View onLayout={onLayout}>{header}</View>}
+          {!isWide && resultPanel}
           {/* `inputs` has the same parent in both arrangements, so a rotation keeps the focus. */}
-          <View style={[styles.stack, isWide && styles.row]}>
-            <View style={[styles.stack, isWide && styles.column]}>
-              {!isWide && resultPanel}
-              {inputs}
-            </View>
-            <View style={[styles.stack, isWide && styles.column]}>
-              {isWide && resultPanel}
-              {details}
-            </View>
-          </View>
-        </ScreenScrollView>
-        {isResultHidden && hasRoomForBar && (
-          <View style={[styles.bar, isWide && styles.resultColumnBar]}>{resultBar}</View>
+          {inputs}
+          {!isWide && details}
+        </ToolColumn>
+        {isWide && (
+          <ToolColumn
+            resultBar={isValueInSecondColumn && resultBar}
+            primaryValueOffset={primaryValueOffset}
+          >
+            {resultPanel}
+            {details}
+          </ToolColumn>
         )}
       </View>
     </>
@@ -71,16 +69,5 @@ export function ToolLayout({
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   shortBanner: { paddingTop: SPACING.xs, paddingBottom: 0 },
-  stack: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  column: { flex: 1 },
-  bar: { position: 'absolute', top: 0, left: 0, right: 0 },
-  resultColumnBar: {
-    left: '50%',
-    right: SPACING.lg,
-    marginLeft: SPACING.md / 2,
-    borderBottomLeftRadius: RADII.lg,
-    borderBottomRightRadius: RADII.lg,
-    overflow: 'hidden',
-  },
+  columns: { flex: 1, flexDirection: 'row' },
 });

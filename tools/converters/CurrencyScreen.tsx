@@ -58,8 +58,6 @@ export default function CurrencyScreen({ tool }: ToolScreenProps) {
   const sideProps = { conversion, outcome, onChange: saveConversion };
   return (
     <ToolLayout
-      header={null}
-      resultPanel={null}
       primaryValueOffset={TO_AMOUNT_OFFSET}
       resultBar={<ResultBar item={{ label: 'Result', value: summary }} />}
       inputs={

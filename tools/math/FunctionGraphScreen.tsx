@@ -54,7 +54,6 @@ export default function FunctionGraphScreen({ tool }: ToolScreenProps) {
 
   return (
     <ToolLayout
-      header={null}
       primaryValueOffset={ZEROS_OFFSET}
       resultPanel={
         <>

@@ -42,7 +42,6 @@ export default function PasswordGeneratorScreen({ tool }: ToolScreenProps) {
 
   return (
     <ToolLayout
-      header={null}
       resultPanel={
         <>
           <ResultPanel result={result} message={message} onCopy={copyPassword} />
