@@ -43,10 +43,10 @@ export function NumberControl({
   presets = [],
   ...inputProps
 }: NumberControlProps) {
-  const { formatExact } = useNumberFormatter();
+  const { localizeText } = useNumberFormatter();
   const presetOptions = presets.map((preset) => ({
     value: preset,
-    label: formatExact(preset) + (kind === 'percent' ? '%' : ''),
+    label: localizeText(preset) + (kind === 'percent' ? '%' : ''),
   }));
 
   return (

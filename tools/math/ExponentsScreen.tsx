@@ -1,4 +1,5 @@
 import { createFractionField } from '@/components/form/fields/fractionField';
+import { createNotationField } from '@/components/form/fields/notationField';
 import { createIntegerField, createNumberField } from '@/components/form/fields/numberFields';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
@@ -21,7 +22,6 @@ import { parseFieldNumber } from '@/lib/number/parseFieldNumber';
 import { formatFraction } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 
-import { createNotationField } from './arithmetic/notationField';
 
 const MAX_EXPONENT = 1e12;
 const EULER_NUMBER = Decimal.exp(1);

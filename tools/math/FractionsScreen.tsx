@@ -1,4 +1,5 @@
 import { createChoiceField } from '@/components/form/fields/choiceField';
+import { createNotationField } from '@/components/form/fields/notationField';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
@@ -27,7 +28,6 @@ import { formatAsDecimal, formatFraction } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import { formatCount } from '@/lib/text/formatCount';
 
-import { createNotationField } from './arithmetic/notationField';
 
 const OPERATION_FORMULAS = {
   '+': 'a/n + b/n = (a + b)/n',

@@ -1,12 +1,12 @@
 import type Fraction from 'fraction.js';
 
+import { createNotationField } from '@/components/form/fields/notationField';
 import { createMode } from '@/components/form/toolMode';
 import { InputError } from '@/lib/InputError';
 import { divideWithRemainder } from '@/lib/integers/modular';
 import { formatInFull } from '@/lib/rational/formatFraction';
 import { parseUnboundedFraction } from '@/lib/rational/fraction';
 import { formatOperand } from '@/lib/text/mathNotation';
-import { createNotationField } from '@/tools/math/arithmetic/notationField';
 
 export const remainderMode = createMode({
   id: 'remainder',

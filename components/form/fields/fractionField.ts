@@ -1,12 +1,10 @@
 import type Fraction from 'fraction.js';
-import * as v from 'valibot';
 
 import { assertInRange, type NumberRange } from '@/lib/number/numberRange';
 import { convertToDecimal, parseFieldFraction } from '@/lib/rational/fraction';
 
-import { createField, type Field, type FieldWidth } from '../field';
-import { NumberControl } from '../NumberControl';
-import { PUNCTUATION_KEYBOARD } from '../punctuationKeyboard';
+import type { Field, FieldWidth } from '../field';
+import { createNotationField } from './notationField';
 
 type FractionFieldOptions = NumberRange & {
   label: string;
@@ -14,30 +12,21 @@ type FractionFieldOptions = NumberRange & {
   width?: FieldWidth;
 };
 
-/** An exact rational number. Its keyboard has a minus key, so the box needs no ± button. */
+/** An exact rational number. */
 export function createFractionField({
   label,
-  initialValue = '',
+  initialValue,
   width,
   ...range
 }: FractionFieldOptions): Field<Fraction> {
-  return createField({
+  return createNotationField({
     label,
+    initialValue,
     width,
-    inputSchema: v.string(),
-    getInitialInput: () => initialValue,
     parseInput(text, { formatExact }) {
       const fraction = parseFieldFraction(text);
       assertInRange(convertToDecimal(fraction), range, formatExact);
       return fraction;
     },
-    renderControl: (props) => (
-      <NumberControl
-        {...props}
-        kind="decimal"
-        isSigned={false}
-        keyboardType={PUNCTUATION_KEYBOARD}
-      />
-    ),
   });
 }
