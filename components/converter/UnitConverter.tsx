@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
+import { ChipPicker } from '@/components/ChipPicker';
 import { useToolInputs } from '@/hooks/useToolInputs';
 import type { IconName, Tool } from '@/lib/catalog/tool';
 import { DECIMAL_NOTATION } from '@/lib/units/describeConversion';
 import { listUnitSpellings } from '@/lib/units/findQuantity';
 import type { Quantity } from '@/lib/units/unit';
 
-import { ChipPicker } from './ChipPicker';
 import { QuantityConverter } from './QuantityConverter';
 
 export type ConverterQuantity = Quantity & { icon?: IconName };

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { ChipPicker } from '@/components/ChipPicker';
 import { ChipRow } from '@/components/ChipRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { SavedInputs } from '@/hooks/useToolInputs';
@@ -10,6 +11,7 @@ import type { ToolMode } from './toolMode';
 /** The most options, and characters in all their labels, that fit one row at 360 dp. */
 const MAX_SEGMENT_COUNT = 3;
 const MAX_SEGMENT_CHARACTERS = 32;
+const MAX_CHIP_COUNT_WITHOUT_LIST = 5;
 
 type ModeSelectorProps = {
   modes: readonly ToolMode[];
@@ -17,7 +19,7 @@ type ModeSelectorProps = {
   onSave: (values: SavedInputs) => void;
 };
 
-/** Segments when all the modes fit one row, and scrolling chips otherwise. */
+/** Segments when all the modes fit one row. Otherwise scrolling chips, with a list when many. */
 export const ModeSelector = memo(function ModeSelector({
   modes,
   selectedModeId,
@@ -28,13 +30,14 @@ export const ModeSelector = memo(function ModeSelector({
   const fitsOneRow =
     labels.length <= MAX_SEGMENT_COUNT &&
     labels.join('').length * fontScale <= MAX_SEGMENT_CHARACTERS;
-  const Control = fitsOneRow ? SegmentedControl : ChipRow;
-  return (
-    <Control
-      label="Mode"
-      options={modes.map(({ id, label }) => ({ value: id, label }))}
-      value={selectedModeId}
-      onChange={(modeId) => onSave({ modeId })}
-    />
-  );
+  const selection = {
+    label: 'Mode',
+    options: modes.map(({ id, label }) => ({ value: id, label })),
+    value: selectedModeId,
+    onChange: (modeId: string) => onSave({ modeId }),
+  };
+
+  if (fitsOneRow) return <SegmentedControl {...selection} />;
+  if (modes.length <= MAX_CHIP_COUNT_WITHOUT_LIST) return <ChipRow {...selection} />;
+  return <ChipPicker {...selection} listLabel="All modes" />;
 });

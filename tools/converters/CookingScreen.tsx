@@ -1,4 +1,4 @@
-import { ChipPicker } from '@/components/converter/ChipPicker';
+import { ChipPicker } from '@/components/ChipPicker';
 import { QuantityConverter } from '@/components/converter/QuantityConverter';
 import { PresetChips } from '@/components/form/PresetChips';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';

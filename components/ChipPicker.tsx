@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
-import { CHIP_INSET } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
-import { Icon } from '@/components/Icon';
-import type { SelectionProps } from '@/components/option';
-import { PickerButton } from '@/components/PickerButton';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+import { CHIP_INSET } from './Chip';
+import { ChipRow } from './ChipRow';
+import { Icon } from './Icon';
+import type { SelectionProps } from './option';
+import { PickerButton } from './PickerButton';
 
 type ChipPickerProps = SelectionProps<string> & { listLabel: string };
 
