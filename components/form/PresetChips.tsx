@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, CHIP_INSET } from '@/components/Chip';
 import type { SelectionProps } from '@/components/option';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 /** Chips under a field, which wrap so that all of them are visible. */
 export function PresetChips<Value extends string>({
@@ -10,13 +11,15 @@ export function PresetChips<Value extends string>({
   value,
   onChange,
 }: SelectionProps<Value>) {
+  const { hasLargeFont } = useWindowLayout();
   if (options.length === 0) return null;
   return (
     <View role="radiogroup" aria-label={`${label} options`} style={styles.row}>
       {options.map((option) => (
         <Chip
           key={option.value}
-          isStretched
+          // Large text wraps the row, and a stretched chip would fill the last line alone.
+          isStretched={!hasLargeFont}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
