@@ -23,6 +23,9 @@ it.each([
   ['1 1/2; ¾', 'dot', ['1.5', '0.75']],
   ['($10,000)\n$3,000', 'dot', ['-10000', '3000']],
   ['[1, 2, 3]', 'dot', ['1', '2', '3']],
+  ['Report 2026\n\nSales\n1\n2', 'dot', ['1', '2']],
+  ['Growth\n12%\n-9.5%', 'dot', ['12', '-9.5']],
+  ['12,125 %\n9 %', 'comma', ['12.125', '9']],
 ])('reads %j in the %s format', (text, numberFormat, expected) => {
   expect(parseNumberList(text, numberFormat).values.map(String)).toEqual(expected);
 });
@@ -35,6 +38,9 @@ it.each([
   ['1, 2, x, 4', 'Item 3, “x”, is not a number'],
   ['12abc\n3', 'Item 1, “12abc”, is not a number'],
   ['100 200\n300', '“100 200” could be one value or several'],
+  ['Sales\nUSD 500\n600', 'Item 1, “USD”, is not a number'],
+  ['0.1\n12%', 'Item 2, “12%”, is not a number'],
+  ['1. 5\n2. 7', 'The list is numbered'],
   [' \n ', 'Enter some numbers'],
 ])('rejects %j', (text, expected) => {
   expect(() => parseNumberList(text, 'dot')).toThrow(expected);

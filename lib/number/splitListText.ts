@@ -6,11 +6,11 @@ import type { NumberFormat } from './numberFormat';
 import { parseDecimal } from './parseDecimal';
 
 const CELL_DELIMITER_PATTERN = /[\r\n\t;、；]|,(?:\s|$)/;
-const HEADER_PATTERN = /^([^\r\n]*)[\r\n]([^]*)$/;
 /** "100 200" is two values as plausibly as one, unlike "1 200", "100 000" and "100 200,50". */
 const AMBIGUOUS_GROUPING_PATTERN = /^[1-9]\d\d(?: [1-9]\d\d)+$/;
 const ZERO_PADDED_GROUP_PATTERN = /^0\d\d(?:\D|$)/;
 const BULLET_PATTERN = /^- /;
+const ITEM_NUMBER_PATTERN = /^\d+\. /;
 
 /** Removes the quotes of a CSV cell, and reads the accounting form "(500)" as negative. */
 function unwrapCell(cell: string): string {
@@ -38,10 +38,16 @@ function assertNoSplitGroups(items: string[]): void {
   );
 }
 
-function assertNoBullets(cells: string[]): void {
-  if (cells.length > 1 && cells.every((cell) => BULLET_PATTERN.test(cell))) {
+function assertNoListMarkers(cells: string[]): void {
+  if (cells.length < 2) return;
+  if (cells.every((cell) => BULLET_PATTERN.test(cell))) {
     throw new InputError(
       'The dashes could be bullets or minus signs. Remove them, or the spaces after them.',
+    );
+  }
+  if (cells.every((cell) => ITEM_NUMBER_PATTERN.test(cell))) {
+    throw new InputError(
+      'The list is numbered. Remove the numbering, which would count as values.',
     );
   }
 }
@@ -52,14 +58,24 @@ function splitAtSpaces(cell: string): string[] {
   return items;
 }
 
-/** A first line is a header when none of its cells starts like a number. */
+function startsLikeNumber(cell: string): boolean {
+  return /^\W*\d/.test(cell) || parseDecimal(cell, 'dot') !== null;
+}
+
+/** The first line of a header may contain a number, as "Sales 2026" does. */
+function isHeaderLine(line: string, lineIndex: number): boolean {
+  if (lineIndex > 0 && /\d/.test(line)) return false;
+  return !splitCells(line).some(startsLikeNumber);
+}
+
 function separateHeader(text: string): { header?: string; body: string } {
-  const [, firstLine, otherLines] = HEADER_PATTERN.exec(text) ?? [];
-  const startsLikeNumber = (cell: string) =>
-    /^\W*\d/.test(cell) || parseDecimal(cell, 'dot') !== null;
-  if (firstLine === undefined || splitCells(firstLine).some(startsLikeNumber))
-    return { body: text };
-  return { header: firstLine.trim(), body: otherLines };
+  const lines = text.split(/[\r\n]+/);
+  const bodyIndex = lines.findIndex((line, index) => !isHeaderLine(line, index));
+  if (bodyIndex <= 0) return { body: text };
+  return {
+    header: lines.slice(0, bodyIndex).join('\n').trim(),
+    body: lines.slice(bodyIndex).join('\n'),
+  };
 }
 
 function splitAtBareCommas(text: string, numberFormat: NumberFormat): string[] {
@@ -72,7 +88,8 @@ function splitAtBareCommas(text: string, numberFormat: NumberFormat): string[] {
 /** Spaces group digits when every cell that has one is a number; otherwise they separate values. */
 function splitSpacedCells(cells: string[], numberFormat: NumberFormat): string[] {
   const spacedCells = cells.filter((cell) => cell.includes(' '));
-  if (cells.length === 1 || spacedCells.some((cell) => parseDecimal(cell, numberFormat) === null)) {
+  const isNumber = (cell: string) => parseDecimal(cell.replace(/%$/, ''), numberFormat) !== null;
+  if (cells.length === 1 || !spacedCells.every(isNumber)) {
     return cells.flatMap(splitAtSpaces);
   }
   if (
@@ -97,6 +114,6 @@ export function splitListText(
   }
   const { header, body } = separateHeader(listText);
   const cells = splitCells(body);
-  assertNoBullets(cells);
+  assertNoListMarkers(cells);
   return { items: splitSpacedCells(cells, numberFormat), header };
 }

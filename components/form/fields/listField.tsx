@@ -8,11 +8,10 @@ import { useCharacterLimit } from '@/hooks/useCharacterLimit';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { catchInputError } from '@/lib/InputError';
 import type { Decimal } from '@/lib/number/decimal';
+import { describeNumberList } from '@/lib/number/describeNumberList';
 import { convertListText, listInputSchema, type ListInput } from '@/lib/number/listInput';
 import type { NumberFormat } from '@/lib/number/numberFormat';
-import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { parseNumberList } from '@/lib/number/parseNumberList';
-import { truncateText } from '@/lib/text/truncateText';
 
 import { createField, type ControlProps, type Field } from '../field';
 import { FieldFrame } from '../FieldFrame';
@@ -29,27 +28,6 @@ const convertCachedText = lruMemoize(
   { maxSize: 4 },
 );
 
-function describeList(
-  text: string,
-  { numberFormat, formatInteger }: NumberFormatter,
-): string | undefined {
-  const { value: list } = catchInputError(() => parseCachedList(text, numberFormat));
-  if (!list) return undefined;
-
-  const valueCount = list.values.length;
-  const lineCount = text.split(/[\r\n]/).filter((line) => line.trim() !== '').length;
-  const rowCount = list.header === undefined ? lineCount : lineCount - 1;
-  const countText = `${formatInteger(valueCount)} ${valueCount === 1 ? 'value' : 'values'}`;
-  // Reveals a second column, such as the years, that was pasted with the values.
-  const rowText =
-    rowCount > 1 && rowCount < valueCount
-      ? ` from ${formatInteger(rowCount)} rows, read left to right`
-      : '';
-  const headerText =
-    list.header === undefined ? '' : `. Skipped the header “${truncateText(list.header)}”.`;
-  return countText + rowText + headerText;
-}
-
 function ListControl({
   label,
   input,
@@ -60,7 +38,7 @@ function ListControl({
   const formatter = useNumberFormatter();
   const { numberFormat } = formatter;
   const displayText = convertCachedText(input.text, input.numberFormat, numberFormat);
-  const description = describeList(displayText, formatter);
+  const { value: list } = catchInputError(() => parseCachedList(displayText, numberFormat));
   const changeText = (text: string) => onChange({ text, numberFormat });
   const replaceText = useCharacterLimit(MAX_LIST_TEXT_LENGTH, changeText);
   return (
@@ -92,9 +70,9 @@ function ListControl({
             />
           )}
         </TextBox>
-        {description !== undefined && (
+        {list && (
           <AppText variant="caption" color="secondaryText">
-            {description}
+            {describeNumberList(displayText, list, formatter)}
           </AppText>
         )}
       </FieldFrame>
