@@ -116,6 +116,10 @@ describe('parsePastedText', () => {
     expect(() => getExpression(text)).toThrow(`Unknown function: ${name}`);
   });
 
+  it.each(['log(8,2)', '=LOG(1000,10)'])('does not read the base of "%s" as decimals', (text) => {
+    expect(() => getExpression(text)).toThrow('log has base 10');
+  });
+
   it.each([
     ['|-5|', '|'],
     ['2+3)×4', ')'],

@@ -14,6 +14,9 @@ import { tokenizePastedText } from './tokenizePastedText';
 /** Leaves room for the spaces and words around an expression of the maximum length. */
 const MAX_PASTED_TEXT_LENGTH = 3 * MAX_EXPRESSION_LENGTH;
 
+/** Spreadsheets write a base this way. In the comma format, "log(8,2)" is the logarithm of 8.2. */
+const LOGARITHM_BASE_PATTERN = /log ?\( ?\d+,[1-9]\d? ?\)/i;
+
 type PastedCalculation = {
   /** In the syntax of a stored expression. */
   expression: string;
@@ -24,6 +27,9 @@ type PastedCalculation = {
 /** Throws an InputError that names the cause when `text` holds no single calculation. */
 export function parsePastedText(text: string, numberFormat: NumberFormat): PastedCalculation {
   if (text.length > MAX_PASTED_TEXT_LENGTH) throw new InputError(PASTE_MESSAGES.tooLong);
+  if (numberFormat === 'dot' && LOGARITHM_BASE_PATTERN.test(text)) {
+    throw new InputError(PASTE_MESSAGES.logarithmBase);
+  }
 
   const dotText = normalizeCharacters(convertSeparators(text, numberFormat));
   const pastedTokens = tokenizePastedText(dotText);

@@ -5,6 +5,7 @@ export function createSyntaxMessages(subject: string) {
     noNumber: `The ${subject} has no number`,
     separateNumbers: `The ${subject} has two separate numbers`,
     invalidNumber: `The ${subject} has digits that do not form one number`,
+    logarithmBase: 'log has base 10. For another base, use log(number)÷log(base)',
     describeUnknownFunction: (name: string) => `Unknown function: ${name}`,
     describeUnexpectedText: (text: string) => `Cannot use the “${text}” in the ${subject}`,
     describeAmbiguousArgument: (name: string) =>
