@@ -62,15 +62,20 @@ function startsLikeNumber(cell: string): boolean {
   return /^\W*\d/.test(cell) || parseDecimal(cell, 'dot') !== null;
 }
 
-/** The first line of a header may contain a number, as "Sales 2026" does. */
-function isHeaderLine(line: string, lineIndex: number): boolean {
-  if (lineIndex > 0 && /\d/.test(line)) return false;
-  return !splitCells(line).some(startsLikeNumber);
+function isBlankLine(line: string): boolean {
+  return splitCells(line).length === 0;
+}
+
+/** A header is one line, or a title, a blank line and a column name. "n/a" below it is a value. */
+function isHeaderLine(line: string, lineIndex: number, lines: string[]): boolean {
+  if (splitCells(line).some(startsLikeNumber)) return false;
+  if (lineIndex === 0 || isBlankLine(line)) return true;
+  return isBlankLine(lines[lineIndex - 1]) && !/\d/.test(line);
 }
 
 function separateHeader(text: string): { header?: string; body: string } {
-  const lines = text.split(/[\r\n]+/);
-  const bodyIndex = lines.findIndex((line, index) => !isHeaderLine(line, index));
+  const lines = text.split(/\r\n?|\n/);
+  const bodyIndex = lines.findIndex((line, index) => !isHeaderLine(line, index, lines));
   if (bodyIndex <= 0) return { body: text };
   return {
     header: lines.slice(0, bodyIndex).join('\n').trim(),
