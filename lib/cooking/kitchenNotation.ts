@@ -10,6 +10,9 @@ import { findKitchenFraction } from './kitchenFraction';
 /** The list rounds to the digits that a kitchen can measure, but keeps every integer digit. */
 const LIST_DIGIT_COUNT = 4;
 
+/** Fewer decimals would contradict the fraction beside them: ⅛ is 0.125. */
+const MIN_FRACTION_DECIMALS = 3;
+
 function findMeasureFraction(value: Decimal, unit: Unit) {
   const isCupOrSpoon = /(cup|spoon)$/.test(unit.id);
   return isCupOrSpoon ? findKitchenFraction(value) : null;
@@ -31,9 +34,9 @@ export const KITCHEN_NOTATION: Notation = {
       ? `${sourceFraction.text} ${fromUnit.symbol}`
       : formatSource(value, fromUnit, formatter);
     const result = convertUnit(value, fromUnit, toUnit);
-    const equation = `${sourceText} = ${formatMeasurement(result, toUnit, formatter)}`;
-
     const fraction = findMeasureFraction(result, toUnit);
+    const decimals = Math.max(formatter.decimals, fraction ? MIN_FRACTION_DECIMALS : 0);
+    const equation = `${sourceText} = ${formatMeasurement(result, toUnit, formatter, decimals)}`;
     if (!fraction) return equation;
     return `${equation} ${fraction.isExact ? '=' : '≈'} ${fraction.text} ${toUnit.symbol}`;
   },

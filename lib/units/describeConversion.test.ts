@@ -71,4 +71,19 @@ describe('formatSteps', () => {
     const actual = formatSteps(new Decimal('175.26'), centimeter, footInch, formatter);
     expect(actual).toEqual(['175.26 ÷ 30.48 = 5.75 ft', '5.75 ft = 5 ft 9 in']);
   });
+
+  it.each([
+    ['5.75', ['5 ft 9 in = 5.75 ft', '5.75 × 30.48 = 175 cm'], footInch, centimeter],
+    ['175.26', ['175.26 ÷ 30.48 = 5.75 ft', '5.75 ft = 5 ft 9 in'], centimeter, footInch],
+  ])('keeps the intermediate value for %s at 0 decimals', (value, expected, fromUnit, toUnit) => {
+    const integerFormatter = createDisplayFormatter({ decimals: 0, numberFormat: 'dot' });
+    expect(formatSteps(new Decimal(value), fromUnit, toUnit, integerFormatter)).toEqual(expected);
+  });
+
+  it('marks a step with a rounded factor as approximate', () => {
+    const [radian, degree] = [getUnit(ANGLE, 'radian'), getUnit(ANGLE, 'degree')];
+    expect(formatSteps(new Decimal('1e10'), radian, degree, formatter)).toEqual([
+      '10,000,000,000 × 57.2957795131 ≈ 572,957,795,130.82°',
+    ]);
+  });
 });

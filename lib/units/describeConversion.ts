@@ -10,8 +10,8 @@ import type { Unit } from './unit';
 const MAX_EXACT_FACTOR_DIGITS = 20;
 const ROUNDED_FACTOR_DIGITS = 12;
 
-/** The user's own number is quoted at the highest decimals setting, so that 1.5 never reads as 2. */
-const SOURCE_DECIMALS = 12;
+/** An operand is shown at the highest decimals setting, so that 1.5 never reads as 2. */
+const OPERAND_DECIMALS = 12;
 
 /** The conversion `value × factor + offset`. */
 type LinearMap = { factor: Decimal; offset: Decimal };
@@ -91,7 +91,7 @@ export function formatFormula(fromUnit: Unit, toUnit: Unit, formatter: NumberFor
 }
 
 export function formatSource(value: Decimal, unit: Unit, formatter: NumberFormatter): string {
-  return formatMeasurement(value, unit, formatter, SOURCE_DECIMALS);
+  return formatMeasurement(value, unit, formatter, OPERAND_DECIMALS);
 }
 
 /** Returns text such as "1 mi = 5,280 ft". */
@@ -123,11 +123,14 @@ export function formatSteps(
   const [fromPart] = getUnitParts(fromUnit);
   const [toPart] = getUnitParts(toUnit);
   const result = convertUnit(value, fromUnit, toUnit);
-  const operand = formatter.formatNumber(value, fromUnit.parts ? undefined : SOURCE_DECIMALS);
-  const resultText = formatMeasurement(result, toPart, formatter);
+  const operand = formatter.formatNumber(value, OPERAND_DECIMALS);
+  const { text, isExact } = buildExpression(operand, fromPart, toPart, formatter);
+  const sourceText = formatSource(value, fromUnit, formatter);
+  const resultText = formatMeasurement(result, toUnit, formatter);
+  const partResultText = toUnit.parts ? formatSource(result, toPart, formatter) : resultText;
   return [
-    ...(fromUnit.parts ? [formatEquation(value, fromUnit, fromPart, formatter)] : []),
-    `${buildExpression(operand, fromPart, toPart, formatter).text} = ${resultText}`,
-    ...(toUnit.parts ? [`${resultText} = ${formatMeasurement(result, toUnit, formatter)}`] : []),
+    ...(fromUnit.parts ? [`${sourceText} = ${formatSource(value, fromPart, formatter)}`] : []),
+    `${text} ${isExact ? '=' : '≈'} ${partResultText}`,
+    ...(toUnit.parts ? [`${partResultText} = ${resultText}`] : []),
   ];
 }
