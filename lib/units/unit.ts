@@ -1,7 +1,7 @@
 import type { Decimal } from '@/lib/number/decimal';
 
 export type Unit = {
-  /** Kebab-case name, unique within its quantity. Saved inputs store it, so it never changes. */
+  /** Unique within its quantity. Saved inputs store it, so it never changes. */
   id: string;
   name: string;
   symbol: string;

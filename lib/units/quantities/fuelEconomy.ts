@@ -42,18 +42,36 @@ function defineFuelPerDistance(
   };
 }
 
+/** People name a fuel economy in the plural. The id, which is stored, stays singular. */
+function pluralizeName({ name, aliases = [], ...unit }: Unit): Unit {
+  return { ...unit, name: name.replace(' per ', 's per '), aliases: [...aliases, name] };
+}
+
 /** Base unit: kilometer per liter. */
 export const FUEL_ECONOMY: Quantity = {
   id: 'fuel-economy',
   name: 'Fuel economy',
   example: { value: '30', fromUnitId: 'mile-per-us-gallon', toUnitId: 'liter-per-100-kilometers' },
   units: [
-    defineFuelPerDistance('Liter per 100 kilometers', 'L/100 km', 100, ['L/100km']),
-    defineDistancePerFuel('Kilometer per liter', 'km/L', 1, ['kmpl', 'kpl']),
-    defineDistancePerFuel('Mile per US gallon', 'US mpg', US_MPG, ['mpg', 'miles per gallon']),
+    defineFuelPerDistance('Liter per 100 kilometers', 'L/100 km', 100, [
+      'L/100km',
+      'liters/100 km',
+      'litres/100 km',
+    ]),
+    defineDistancePerFuel('Kilometer per liter', 'km/L', 1, [
+      'kmpl',
+      'kpl',
+      'km/liter',
+      'km/litre',
+    ]),
+    defineDistancePerFuel('Mile per US gallon', 'US mpg', US_MPG, [
+      'mpg',
+      'mpg US',
+      'miles per gallon',
+    ]),
     defineDistancePerFuel('Mile per UK gallon', 'UK mpg', UK_MPG, ['imperial mpg', 'mpg UK']),
     defineDistancePerFuel('Mile per liter', 'mi/L', MILE_PER_LITER),
     defineFuelPerDistance('US gallon per 100 miles', 'US gal/100 mi', US_MPG.times(100)),
     defineFuelPerDistance('UK gallon per 100 miles', 'UK gal/100 mi', UK_MPG.times(100)),
-  ],
+  ].map(pluralizeName),
 };

@@ -12,7 +12,7 @@ export const ILLUMINANCE: Quantity = {
   units: [
     defineUnit('Lux', 'lx', 1),
     defineUnit('Kilolux', 'klx', '1e3'),
-    defineUnit('Foot-candle', 'fc', Decimal.div(1, SQUARE_FOOT), ['foot candle', 'footcandle']),
+    defineUnit('Foot-candle', 'fc', Decimal.div(1, SQUARE_FOOT), ['footcandle']),
     defineUnit('Phot', 'ph', '1e4'),
   ],
 };

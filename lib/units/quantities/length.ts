@@ -42,7 +42,7 @@ export const LENGTH: Quantity = {
     defineUnit('Chain', 'ch', CHAIN),
     defineUnit('Furlong', 'fur', CHAIN.times(10)),
     defineUnit('Astronomical unit', 'au', ASTRONOMICAL_UNIT),
-    defineUnit('Light-year', 'ly', SPEED_OF_LIGHT.times(JULIAN_YEAR), ['light year', 'lightyear']),
+    defineUnit('Light-year', 'ly', SPEED_OF_LIGHT.times(JULIAN_YEAR), ['lightyear']),
     defineUnit('Parsec', 'pc', ASTRONOMICAL_UNIT.times(648_000).div(PI)),
   ],
 };

@@ -9,17 +9,18 @@ export const TORQUE: Quantity = {
   example: { value: '100', fromUnitId: 'pound-force-foot', toUnitId: 'newton-meter' },
   isSigned: true,
   units: [
-    defineUnit('Newton-meter', 'N·m', 1, ['Nm', 'newton meter', 'newton metre']),
+    defineUnit('Newton-meter', 'N·m', 1, ['Nm']),
     defineUnit('Pound-force foot', 'lbf·ft', FOOT_POUND, [
       'lb ft',
-      'lb-ft',
       'ft lb',
-      'ft-lb',
+      'ft lbf',
+      'ftlb',
       'foot pound',
     ]),
     defineUnit('Pound-force inch', 'lbf·in', POUND_FORCE.times(INCH), [
       'lb-in',
       'in-lb',
+      'in lbf',
       'inch pound',
     ]),
     defineUnit('Kilogram-force meter', 'kgf·m', KILOGRAM_FORCE, ['kgm', 'kg m']),

@@ -8,8 +8,8 @@ export const VISCOSITY: Quantity = {
   name: 'Viscosity',
   example: { value: '1', fromUnitId: 'centipoise', toUnitId: 'pascal-second' },
   units: [
-    defineUnit('Pascal-second', 'Pa·s', 1, ['pascal second']),
-    defineUnit('Millipascal-second', 'mPa·s', '1e-3', ['millipascal second']),
+    defineUnit('Pascal-second', 'Pa·s', 1),
+    defineUnit('Millipascal-second', 'mPa·s', '1e-3'),
     defineUnit('Poise', 'P', '1e-1'),
     defineUnit('Centipoise', 'cP', '1e-3'),
     defineUnit('Pound-force second per square foot', 'lbf·s/ft²', POUND_FORCE.div(SQUARE_FOOT)),

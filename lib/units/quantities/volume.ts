@@ -62,6 +62,6 @@ export const VOLUME: Quantity = {
     defineUnit('US bushel', 'bu', CUBIC_INCH.times('2150.42'), ['bushel']),
     defineUnit('Board foot', 'bd ft', CUBIC_FOOT.div(12), ['fbm']),
     defineUnit('Cord', 'cord', CUBIC_FOOT.times(128)),
-    defineUnit('Acre-foot', 'ac·ft', ACRE.times(FOOT), ['acre foot', 'acre feet']),
+    defineUnit('Acre-foot', 'ac·ft', ACRE.times(FOOT)),
   ],
 };

@@ -54,7 +54,7 @@ describe('fuel-cost', () => {
 describe('mileage', () => {
   it('shows 30 mpg and 7.84 L/100 km for the example', async () => {
     await renderTool('mileage');
-    expect(['Fuel economy', 'Liter per 100 kilometers'].map(getResultText)).toEqual([
+    expect(['Fuel economy', 'Liters per 100 kilometers'].map(getResultText)).toEqual([
       '30 US mpg',
       '7.84',
     ]);
