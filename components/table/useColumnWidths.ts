@@ -1,16 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-/** The widths of a tabular digit and of a separator or space, at the font size of a cell. */
-const DIGIT_WIDTH = 7.6;
-const NARROW_CHARACTER_WIDTH = 4;
+import { getEmWidth } from '@/lib/text/getEmWidth';
 
-function estimateTextWidth(text: string): number {
-  const narrowCount = text.match(/[.,:\sil]/g)?.length ?? 0;
-  const wideCount = text.match(/[mwMW%]/g)?.length ?? 0;
-  return (
-    (text.length - narrowCount + wideCount / 2) * DIGIT_WIDTH + narrowCount * NARROW_CHARACTER_WIDTH
-  );
-}
+const CELL_FONT_SIZE = 12;
+/** Covers the error of the estimated width, so that no cell wraps. */
+const WIDTH_MARGIN = 2;
 
 /** Returns the width that each column needs for `sampleRows`. A header may wrap between words. */
 export function useColumnWidths(
@@ -20,6 +14,8 @@ export function useColumnWidths(
   const { fontScale } = useWindowDimensions();
   return columns.map((header, columnIndex) => {
     const texts = [...header.split(' '), ...sampleRows.map((cells) => cells[columnIndex])];
-    return Math.ceil(fontScale * Math.max(...texts.map(estimateTextWidth))) + 1;
+    return (
+      Math.ceil(CELL_FONT_SIZE * fontScale * Math.max(...texts.map(getEmWidth))) + WIDTH_MARGIN
+    );
   });
 }
