@@ -10,6 +10,7 @@ import { saveDownloadedRateSet } from '@/store/ratesSlice';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+import { getDeviceDateOrder } from './date/deviceDateFormat';
 
 /** Makes the app's only network request. `capturedAt` is the date of the rates in use. */
 export function RefreshRatesButton({ capturedAt }: { capturedAt: string }) {
@@ -17,7 +18,7 @@ export function RefreshRatesButton({ capturedAt }: { capturedAt: string }) {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
   const isPending = status === 'pending';
-  const failureMessage = `Couldn't update rates; using rates from ${formatCaptureDate(capturedAt)}`;
+  const failureMessage = `Couldn't update rates; using rates from ${formatCaptureDate(capturedAt, getDeviceDateOrder())}`;
 
   async function refreshRates() {
     setStatus('pending');

@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 
+import { getDeviceDateOrder } from '@/components/date/deviceDateFormat';
 import { Notice } from '@/components/Notice';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
@@ -30,7 +31,7 @@ export default function SearchResultsWithAnswer({
 }: SearchResultsWithAnswerProps) {
   const formatter = useNumberFormatter();
   const rateSet = useRateSet();
-  const answer = answerQuery(query, { formatter, rateSet });
+  const answer = answerQuery(query, { formatter, rateSet, dateOrder: getDeviceDateOrder() });
   // Only a change is announced, so the text starts empty for an answer that is there on mount.
   useAnnouncement(useDeferredValue(answer ? describeAnswer(answer) : '', ''));
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { getDeviceDateOrder } from '@/components/date/deviceDateFormat';
 import { RefreshRatesButton } from '@/components/RefreshRatesButton';
 import { StaleRatesNotice } from '@/components/StaleRatesNotice';
 import { SPACING } from '@/constants/theme';
@@ -21,7 +22,9 @@ export function RatesCard({ fromCode, toCode, rateSet }: RatesCardProps) {
   return (
     <Card>
       <View style={styles.summary}>
-        <AppText color="secondaryText">Rates from {formatCaptureDate(capturedAt)}</AppText>
+        <AppText color="secondaryText">
+          Rates from {formatCaptureDate(capturedAt, getDeviceDateOrder())}
+        </AppText>
         {hasUnitRates && (
           <>
             <AppText variant="value">

@@ -1,3 +1,4 @@
+import { getDeviceDateOrder } from '@/components/date/deviceDateFormat';
 import { RefreshRatesButton } from '@/components/RefreshRatesButton';
 import { StaleRatesNotice } from '@/components/StaleRatesNotice';
 import { useRateSet } from '@/hooks/useRateSet';
@@ -12,7 +13,7 @@ export default function RatesRow() {
       icon="cash-outline"
       accent="teal"
       title="Exchange rates"
-      description={`Rates from ${formatCaptureDate(capturedAt)}`}
+      description={`Rates from ${formatCaptureDate(capturedAt, getDeviceDateOrder())}`}
     >
       <StaleRatesNotice capturedAt={capturedAt} />
       <RefreshRatesButton capturedAt={capturedAt} />

@@ -12,7 +12,7 @@ it.each([
 
 // A Jest test cannot change the time zone of its own process.
 it.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('keeps the day in the zone %s', (timeZone) => {
-  const script = "require('./captureDate').formatCaptureDate('2026-09-29')";
+  const script = "require('./captureDate').formatCaptureDate('2026-09-29', 'dmy')";
 
   const actual = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], {
     cwd: __dirname,
@@ -20,5 +20,5 @@ it.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('keeps the day in the zone 
     encoding: 'utf8',
   });
 
-  expect(actual.trim()).toBe('September 29, 2026');
+  expect(actual.trim()).toBe('29 Sep 2026');
 });

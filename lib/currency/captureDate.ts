@@ -1,15 +1,25 @@
-// parseISO reads a date without a time as local midnight, so no time zone shifts the day.
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+
+import {
+  createCalendarDate,
+  formatCalendarDate,
+  getLocalCalendarDate,
+  type CalendarDate,
+  type DateOrder,
+} from '@/lib/datetime/calendarDate';
 
 export const MAX_FRESH_AGE_DAYS = 30;
 
-/** Formats "2026-09-29" as "September 29, 2026". */
-export function formatCaptureDate(capturedAt: string): string {
-  return format(parseISO(capturedAt), 'MMMM d, yyyy');
+function parseCaptureDate(capturedAt: string): CalendarDate {
+  const [year, month, day] = capturedAt.split('-').map(Number);
+  return createCalendarDate(year, month, day);
 }
 
-export function isCaptureDateStale(capturedAt: string, today: Date): boolean {
-  return differenceInCalendarDays(today, parseISO(capturedAt)) > MAX_FRESH_AGE_DAYS;
+export function formatCaptureDate(capturedAt: string, dateOrder: DateOrder): string {
+  return formatCalendarDate(parseCaptureDate(capturedAt), dateOrder);
+}
+
+export function isCaptureDateStale(capturedAt: string, now: Date): boolean {
+  const ageDays = differenceInCalendarDays(getLocalCalendarDate(now), parseCaptureDate(capturedAt));
+  return ageDays > MAX_FRESH_AGE_DAYS;
 }

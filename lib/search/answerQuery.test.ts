@@ -12,6 +12,7 @@ import type { AnswerOptions } from './searchAnswer';
 
 const OPTIONS: AnswerOptions = {
   formatter: createDisplayFormatter({ decimals: 4, numberFormat: 'dot' }),
+  dateOrder: 'dmy',
   rateSet: {
     base: 'USD',
     capturedAt: '2026-09-29',
@@ -184,7 +185,7 @@ describe('currencies', () => {
 
   it('states the date of the rates', () => {
     expect(answerQuery('usd to eur', OPTIONS)).toMatchObject({
-      note: 'Rates from September 29, 2026',
+      note: 'Rates from 29 Sep 2026',
     });
   });
 

@@ -17,7 +17,7 @@ function requireSingleCurrency({ currencies }: Operand): Currency {
 export function buildCurrencyAnswer(
   source: SourceOperand,
   target: Operand,
-  { formatter, rateSet }: AnswerOptions,
+  { formatter, rateSet, dateOrder }: AnswerOptions,
 ): ConversionAnswer {
   const from = requireSingleCurrency(source);
   const to = requireSingleCurrency(target);
@@ -29,7 +29,7 @@ export function buildCurrencyAnswer(
     title: `${from.name} to ${to.name}`,
     sourceText: `${formatter.formatExact(amount)} ${from.code}`,
     resultText: formatAmountWithCode(result, to.code, formatter),
-    note: `Rates from ${formatCaptureDate(rateSet.capturedAt)}`,
+    note: `Rates from ${formatCaptureDate(rateSet.capturedAt, dateOrder)}`,
     toolId: 'currency',
     toolInputs: createCurrencyInputs({ amountText, fromCode: from.code, toCode: to.code }),
   };

@@ -1,7 +1,8 @@
 import type { RateSet } from '@/lib/currency/rateSet';
+import type { DateOrder } from '@/lib/datetime/calendarDate';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
-export type AnswerOptions = { formatter: NumberFormatter; rateSet: RateSet };
+export type AnswerOptions = { formatter: NumberFormatter; rateSet: RateSet; dateOrder: DateOrder };
 
 /** A card in the search results. Its numbers are already formatted. */
 export type ConversionAnswer = {

@@ -20,7 +20,7 @@ jest.mock('@/assets/data/bundledRates.json', () => {
   return { ...parseProviderResponse(JSON.stringify(response)), origin: 'bundled' };
 });
 
-const FAILURE_MESSAGE = "Couldn't update rates; using rates from September 29, 2026";
+const FAILURE_MESSAGE = "Couldn't update rates; using rates from 29 Sep 2026";
 const STALE_NOTICE = /more than 30 days old/;
 
 function createRatesStorage(capturedAt: string, rates: Record<string, number>) {
@@ -44,7 +44,7 @@ describe('acceptance check 6: offline currency', () => {
     fillFields({ From: '100' });
 
     expect(getResultText('Result')).toBe('100 USD = 88.02 EUR');
-    expect(screen.getByText('Rates from September 29, 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Rates from 29 Sep 2026')).toBeOnTheScreen();
   });
 
   it('makes no request before Refresh rates is pressed', async () => {
@@ -97,7 +97,7 @@ describe('successful refresh', () => {
     await flushPendingWork();
 
     expect(getResultText('Result')).toBe('100 USD = 96.82 EUR');
-    expect(screen.getByText('Rates from December 1, 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Rates from 1 Dec 2026')).toBeOnTheScreen();
   });
 
   it.each(['/tools/currency', '/settings'])('removes the 30-day notice from %s', async (route) => {
@@ -130,7 +130,7 @@ describe('stored rates', () => {
   it('shows their date in Settings', async () => {
     await renderApp({ route: '/settings', storage: createRatesStorage('2026-10-01', { USD: 1 }) });
 
-    expect(await screen.findByText('Rates from October 1, 2026')).toBeOnTheScreen();
+    expect(await screen.findByText('Rates from 1 Oct 2026')).toBeOnTheScreen();
   });
 });
 

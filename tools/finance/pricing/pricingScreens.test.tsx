@@ -126,7 +126,7 @@ describe('purchasing-power', () => {
   });
 
   it('shows the date of the market rate', () => {
-    expect(screen.getByText('Rates from September 29, 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Rates from 29 Sep 2026')).toBeOnTheScreen();
   });
 
   it('shows the year and source of a figure', () => {
