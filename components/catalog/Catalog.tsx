@@ -9,6 +9,7 @@ import { openTool } from '@/components/tool/openTool';
 import { CATEGORIES } from '@/constants/categories';
 import { SPACING } from '@/constants/theme';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { CatalogSection } from '@/lib/catalog/catalogRows';
 import { createToolSearch } from '@/lib/catalog/createToolSearch';
 import type { CategoryId, Tool } from '@/lib/catalog/tool';
@@ -34,6 +35,7 @@ function groupByCategory(tools: readonly Tool[], filter: CategoryFilter): Catalo
 
 /** A search always covers every category, so typing and choosing a category undo each other. */
 export function Catalog({ tools }: { tools: readonly Tool[] }) {
+  const { hasLargeFont } = useWindowLayout();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CategoryFilter>('all');
   const searchTools = useMemo(() => createToolSearch(tools), [tools]);
@@ -56,7 +58,7 @@ export function Catalog({ tools }: { tools: readonly Tool[] }) {
       <View style={styles.controls}>
         <SearchField
           label="Search tools"
-          placeholder="Search tools, or “12 ft to m”"
+          placeholder={hasLargeFont ? undefined : 'Search tools, or “12 ft to m”'}
           query={query}
           onChange={changeQuery}
         />

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SectionHeading } from '@/components/SectionHeading';
 import { BREAKPOINTS, SPACING } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { buildCatalogRows, type CatalogRow, type CatalogSection } from '@/lib/catalog/catalogRows';
 import { formatCount } from '@/lib/text/formatCount';
 
@@ -20,7 +21,9 @@ type ToolGridProps = {
 };
 
 export function ToolGrid({ header, sections, onOpenTool }: ToolGridProps) {
-  const columnCount = getColumnCount(useWindowDimensions().width);
+  const { width } = useWindowDimensions();
+  const { hasLargeFont } = useWindowLayout();
+  const columnCount = getColumnCount(width) - (hasLargeFont ? 1 : 0);
 
   function renderRow({ item: row }: { item: CatalogRow }) {
     if (row.kind === 'heading') {

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { AppText } from '@/components/AppText';
 import { APP_ACCENT, SPACING } from '@/constants/theme';
 import { useLazyComponent } from '@/hooks/useLazyComponent';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { DATA_CREDITS } from './dataCredits';
 import { SettingsGroup } from './SettingsGroup';
@@ -15,6 +16,7 @@ const loadRatesRow = () => import('./RatesRow');
 
 export function AboutSettings() {
   const { Component: RatesRow } = useLazyComponent(loadRatesRow);
+  const { hasLargeFont } = useWindowLayout();
 
   return (
     <SettingsGroup title="About">
@@ -32,11 +34,15 @@ export function AboutSettings() {
         description="Built in, so they work offline"
       >
         {DATA_CREDITS.map(({ subject, source }) => (
-          <View key={subject} accessible style={styles.credit}>
-            <AppText variant="caption" color="secondaryText" style={styles.subject}>
+          <View key={subject} accessible style={!hasLargeFont && styles.creditRow}>
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              style={!hasLargeFont && styles.subject}
+            >
               {subject}
             </AppText>
-            <AppText variant="caption" style={styles.source}>
+            <AppText variant="caption" style={!hasLargeFont && styles.source}>
               {source}
             </AppText>
           </View>
@@ -53,7 +59,7 @@ export function AboutSettings() {
 }
 
 const styles = StyleSheet.create({
-  credit: { flexDirection: 'row', gap: SPACING.md },
+  creditRow: { flexDirection: 'row', gap: SPACING.md },
   subject: { flex: 1 },
   source: { flex: 2 },
 });
