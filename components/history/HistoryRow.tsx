@@ -12,6 +12,7 @@ import type { HistoryEntry } from '@/lib/history/historyEntry';
 import { usesAngleUnit } from '@/lib/history/usesAngleUnit';
 import { Decimal } from '@/lib/number/decimal';
 import { formatDecimal } from '@/lib/number/formatDecimal';
+import { allowBreaksInExpression, allowBreaksInNumbers } from '@/lib/text/breakOpportunities';
 import { loadHistoryEntry } from '@/store/calculatorSlice';
 import { deleteHistoryEntry, restoreHistoryEntry } from '@/store/historySlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -21,6 +22,8 @@ import { selectDisplayOptions } from '@/store/settingsSlice';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+/** A shorter expression fits one line at 360 dp. */
+const MAX_UNBROKEN_LENGTH = 18;
 
 type HistoryRowProps = { entry: HistoryEntry; uses24HourClock: boolean };
 
@@ -57,7 +60,9 @@ export const HistoryRow = memo(function HistoryRow({ entry, uses24HourClock }: H
           <Card style={styles.card}>
             <View style={styles.row}>
               <AppText color="secondaryText" numberOfLines={3} style={styles.expression}>
-                {expression}
+                {expression.length > MAX_UNBROKEN_LENGTH
+                  ? allowBreaksInExpression(expression)
+                  : expression}
               </AppText>
               <AppText variant="caption" color="secondaryText">
                 {detail}
@@ -67,7 +72,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, uses24HourClock }: H
               <AppText variant="title" color="primary" style={styles.result}>
                 {'=\u00A0'}
               </AppText>
-              {result}
+              {allowBreaksInNumbers(result)}
             </AppText>
           </Card>
         </Touchable>

@@ -2,19 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useFittingFontSize } from '@/hooks/useFittingFontSize';
+import { allowBreaksInNumbers } from '@/lib/text/breakOpportunities';
 
 import { getItemDescription, getItemText, type ResultItem } from './toolResult';
 
 const FIT_OPTIONS = { minSize: 20, maxSize: 36, horizontalPadding: 0 };
-const LONG_GROUPED_NUMBER = /(?:[.,]\d{3}){5,}/g;
-const ZERO_WIDTH_SPACE = '\u200B';
-
-/** Without a break opportunity after each separator, a long number wraps inside a digit group. */
-function addBreakOpportunities(text: string): string {
-  return text.replace(LONG_GROUPED_NUMBER, (groups) =>
-    groups.replace(/[.,]/g, (separator) => separator + ZERO_WIDTH_SPACE),
-  );
-}
 
 /** The main value of a result. It shrinks to fit one line and then wraps; it is never cut. */
 export function PrimaryValue({ item }: { item: ResultItem }) {
@@ -31,7 +23,7 @@ export function PrimaryValue({ item }: { item: ResultItem }) {
         color="onGradient"
         style={{ fontSize }}
       >
-        {fontSize === FIT_OPTIONS.minSize ? addBreakOpportunities(text) : text}
+        {fontSize === FIT_OPTIONS.minSize ? allowBreaksInNumbers(text) : text}
       </AppText>
     </View>
   );
