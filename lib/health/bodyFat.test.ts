@@ -1,6 +1,12 @@
 import { Decimal } from '@/lib/number/decimal';
+import { createDisplayFormatter } from '@/lib/number/numberFormatter';
+import { formatMeasurement } from '@/lib/units/formatMeasurement';
+import { MASS } from '@/lib/units/quantities/mass';
+import { getUnit } from '@/lib/units/unit';
 
-import { calculateBodyFat } from './bodyFat';
+import { calculateBodyFat, splitBodyMass } from './bodyFat';
+
+const formatter = createDisplayFormatter({ decimals: 1, numberFormat: 'dot' });
 
 function createMeasurements(height: number, waist: number, neck: number, hip?: number) {
   return {
@@ -33,4 +39,17 @@ it.each([
   ['high', createMeasurements(150, 300, 30)],
 ])('rejects an impossibly %s percentage', (direction, measurements) => {
   expect(() => calculateBodyFat('male', measurements)).toThrow(`impossibly ${direction}`);
+});
+
+it.each([
+  ['50', 'kilogram', '20.1', ['10.1 kg', '39.9 kg']],
+  ['150', 'pound', '20.1', ['30.2 lb', '119.8 lb']],
+  ['12.5', 'stone-pound', '20.2', ['2 st 7.4 lb', '9 st 13.6 lb']],
+])('splits %s %s at %s percent into masses that sum to it', (text, unitId, percent, expected) => {
+  const unit = getUnit(MASS, unitId);
+  const value = new Decimal(text);
+  const weight = { value, unit, baseValue: unit.convertToBase(value) };
+  const { fatMass, leanMass } = splitBodyMass(weight, new Decimal(percent));
+  const actual = [fatMass, leanMass].map((mass) => formatMeasurement(mass, unit, formatter));
+  expect(actual).toEqual(expected);
 });

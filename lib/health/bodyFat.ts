@@ -2,6 +2,9 @@ import { calculatePercentOf } from '@/lib/arithmetic/percentage';
 import { calculateCommonLogarithm } from '@/lib/expression/operations/logarithms';
 import { InputError } from '@/lib/InputError';
 import { Decimal, dropGuardDigits, subtractWithoutResidue } from '@/lib/number/decimal';
+import { getUnitParts } from '@/lib/units/compoundUnit';
+import { convertUnit } from '@/lib/units/convertUnit';
+import type { Measurement } from '@/lib/units/measurement';
 
 import type { Sex } from './sex';
 
@@ -44,8 +47,14 @@ function assertPossibleFatPercent(fatPercent: Decimal): void {
   }
 }
 
-/** Both masses are in the unit of `totalMass`. */
-export function splitBodyMass(totalMass: Decimal, fatPercent: Decimal) {
-  const fatMass = calculatePercentOf(fatPercent, totalMass);
-  return { fatMass, leanMass: totalMass.minus(fatMass) };
+/**
+ * Both masses are in the unit of `weight`. `fatMass` is rounded as it is shown, to one decimal of
+ * the unit's smallest part, so that the two shown masses sum to `weight`.
+ */
+export function splitBodyMass(weight: Measurement, fatPercent: Decimal) {
+  const [smallestPart] = getUnitParts(weight.unit).slice(-1);
+  const exactMass = smallestPart.convertFromBase(calculatePercentOf(fatPercent, weight.baseValue));
+  const roundedMass = dropGuardDigits(exactMass).toDecimalPlaces(1);
+  const fatMass = convertUnit(roundedMass, smallestPart, weight.unit);
+  return { fatMass, leanMass: weight.value.minus(fatMass) };
 }

@@ -38,7 +38,7 @@ function buildMassItems(
   fatPercent: Decimal,
   formatter: NumberFormatter,
 ): ResultItem[] {
-  const { fatMass, leanMass } = splitBodyMass(weight.value, fatPercent);
+  const { fatMass, leanMass } = splitBodyMass(weight, fatPercent);
   return [
     { label: 'Fat mass', value: formatMeasurement(fatMass, weight.unit, formatter, 1) },
     { label: 'Lean mass', value: formatMeasurement(leanMass, weight.unit, formatter, 1) },

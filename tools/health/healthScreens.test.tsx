@@ -40,6 +40,18 @@ describe('bmi', () => {
     pickOption('Height unit', 'Feet and inches');
     expect(screen.getByLabelText('Height (in)')).toHaveDisplayValue('8.8976');
   });
+
+  it('rejects 5.11 ft, which may mean 5 ft 11 in', async () => {
+    await renderTool('bmi', US_DEVICE);
+    fillFields({ 'Height (ft)': '5.11', 'Height (in)': '' });
+    expect(getFieldError('height')).toBe('Enter whole feet, then the inches in the second box');
+  });
+
+  it('accepts decimals in the inches and the pounds', async () => {
+    await renderTool('bmi', US_DEVICE);
+    fillFields({ 'Height (in)': '10.5', Weight: '160.5' });
+    expect(getResultText('BMI')).toBe('22.7');
+  });
 });
 
 describe('body-fat', () => {
