@@ -1,3 +1,4 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { sumDecimals, type Decimal } from '@/lib/number/decimal';
 
 import type { AtomCount } from './parseAtoms';
@@ -28,7 +29,7 @@ export function calculateMolarMass(atoms: readonly AtomCount[]): MolarMass {
     shares: atoms.map((atom, index) => ({
       ...atom,
       gramsPerMole: masses[index],
-      massPercent: masses[index].dividedBy(gramsPerMole).times(100),
+      massPercent: calculatePercentRatio(masses[index], gramsPerMole),
     })),
   };
 }

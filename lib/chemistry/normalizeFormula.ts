@@ -13,6 +13,8 @@ const AMBIGUOUS_CHARGE_PATTERN = /(?:\d+\s*[+-]+\d*|[+-]\d+)$/;
 
 /** Without this check, Fe(III) would contain three iodine atoms. */
 const OXIDATION_STATE_PATTERN = /\((?:I{1,3}|IV|VI{0,3})\)/i;
+/** Without this check, the polymer (c2h4)n would contain nitrogen. */
+const REPEAT_COUNT_PATTERN = /[)\]]n$/;
 /** A number after a space that may be a count or a coefficient: "CuSO4 5H2O", "NaCl 2H2O". */
 const AMBIGUOUS_SPACE_PATTERN = /[a-z)\]}]\s*\d+\s+\d|[a-z)\]}]\s+\d+(?:[a-z]|\s+H2O)/i;
 
@@ -28,6 +30,9 @@ function assertUnambiguous(text: string): void {
     throw new InputError(
       `“${oxidationState}” looks like an oxidation state. Leave it out, or remove the brackets if you mean atoms.`,
     );
+  }
+  if (REPEAT_COUNT_PATTERN.test(text)) {
+    throw new InputError('Replace n with the number of units, or type N for nitrogen.');
   }
   if (AMBIGUOUS_SPACE_PATTERN.test(text)) {
     throw new InputError(

@@ -92,6 +92,8 @@ describe('parseFormula', () => {
     ['Na+Cl', '“+” does not belong here'],
     ['H2O💧', '“💧” does not belong here'],
     ['Fe(III)Cl3', '“(III)” looks like an oxidation state'],
+    ['(C2H4)n', 'Replace n with the number of units'],
+    ['(c2h4)n', 'Replace n with the number of units'],
     ['CuSO4 5H2O', 'put a dot there for a hydrate'],
     ['NaCl 2H2O', 'put a dot there for a hydrate'],
     ['CuSO4·', 'Put a formula on both sides of the dot'],

@@ -1,7 +1,7 @@
 import type { ToolResult } from '@/components/results/toolResult';
 import { TableCard } from '@/components/table/TableCard';
-import { describeCapitalPairs } from '@/lib/chemistry/describeCapitalPairs';
 import { describeIsotopeMass } from '@/lib/chemistry/describeElement';
+import { describeLikelyTypos } from '@/lib/chemistry/describeLikelyTypos';
 import { formatAtomCount, formatFormula } from '@/lib/chemistry/formatFormula';
 import type { ElementShare, MolarMass } from '@/lib/chemistry/molarMass';
 import type { Formula } from '@/lib/chemistry/parseFormula';
@@ -18,7 +18,7 @@ function listNotes(formula: Formula): string[] {
     .filter(({ element }) => !element.hasStandardAtomicWeight)
     .map(({ element }) => describeIsotopeMass(element));
   const chargeNotes = hasCharge ? ['The charge is left out: electrons weigh almost nothing.'] : [];
-  return [...describeCapitalPairs(formula), ...chargeNotes, ...isotopeNotes];
+  return [...describeLikelyTypos(formula), ...chargeNotes, ...isotopeNotes];
 }
 
 function formatShareRow(share: ElementShare, formatter: NumberFormatter): string[] {
