@@ -20,6 +20,10 @@ describe('decodeCapacitor', () => {
     ['104M100', '100000'],
     ['100n63', '100000'],
     ['4n75', '4750'],
+    ['1µ63', '1000000'],
+    ['4n7 63', '4700'],
+    ['2A 104 J', '100000'],
+    ['1 0 4', '100000'],
     ['107', '100000000'],
     ['478', '0.47'],
     ['479', '4.7'],
@@ -67,6 +71,11 @@ describe('decodeCapacitor', () => {
     ['47n63', 63],
     ['22u25V', 25],
     ['1uF 50V', 50],
+    ['1u 50V', 50],
+    ['4u7 50V', 50],
+    ['1µ63', 63],
+    ['1n100', 100],
+    ['4n75', null],
     ['104K', null],
   ])('reads the rated voltage of %s as %s', (code, expected) => {
     expect(decodeCapacitor(code, 'dot').ratedVoltage).toBe(expected);

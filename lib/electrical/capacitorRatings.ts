@@ -1,5 +1,6 @@
+import { calculatePercentOf } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
-import type { Decimal } from '@/lib/number/decimal';
+import { Decimal } from '@/lib/number/decimal';
 
 export type CapacitorTolerance = { plus: number; minus: number; unit: '%' | 'pF' };
 
@@ -79,7 +80,7 @@ export function calculateCapacitanceRange(
   { plus, minus, unit }: CapacitorTolerance,
 ): Decimal[] {
   const convertDeviation = (deviation: number) =>
-    unit === 'pF' ? deviation : picofarads.times(deviation).dividedBy(100);
+    unit === 'pF' ? deviation : calculatePercentOf(new Decimal(deviation), picofarads);
   return [
     picofarads.minus(convertDeviation(minus)).clampedTo(0, picofarads),
     picofarads.plus(convertDeviation(plus)),

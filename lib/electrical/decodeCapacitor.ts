@@ -31,6 +31,18 @@ export const MULTIPLIER_EXPONENTS = [0, 1, 2, 3, 4, 5, 6, 7, -2, -1];
 
 const LETTER_EXPONENTS: Record<string, number> = { R: 0, P: 0, N: 3, U: 6, M: 9 };
 
+/** Each captures a code and the volts that follow it. */
+const PRINTED_VOLTAGE_PATTERNS = [
+  // 104M100, 47N63 and 1UF50V, but not 2A104 or 4N75, whose letter is at index 1.
+  /^(.{2,}[A-Z])([1-9]\d{1,3})V?$/,
+  // 4N7 63 and 4U7 50V.
+  /^(\d*[RPNU]\d+) ([1-9]\d{1,3})V?$/,
+  // 1U50V.
+  /^([1-9][NU])([1-9]\d{1,3})V$/,
+  // 1U63 and 1N100: these digits are common voltages, and the decimals of no standard value.
+  /^([1-9][NU])(63|100|250|400|630)$/,
+];
+
 /** Matches 104, 104K and 2A104J. */
 function matchThreeDigitCode(code: string): CodeParts | null {
   // A leading 0 is used only as in 050, so 047 is more likely 0.047 µF without its point.
@@ -79,20 +91,23 @@ function matchValueWithUnit(code: string, numberFormat: NumberFormat): CodeParts
   return significand && { significand, exponent: LETTER_EXPONENTS[unit[0]], toleranceLetter };
 }
 
+/** Keeps a space only between two digits, where it may separate the code from a voltage. */
 function normalizeMarking(text: string): string {
   // Both the micro sign and the Greek mu become U+039C in upper case.
   return normalizeCharacters(text)
     .toUpperCase()
     .replace(/\u039c/g, 'U')
-    .replace(/\s/g, '');
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([^\d ]) ?/g, '$1')
+    .trim();
 }
 
-/** Separates the volts of 104M100, 47N63 and 1UF50V. A letter at index 1, as in 2A104, has none. */
 function splitPrintedVoltage(marking: string): { code: string; printedVoltage: number | null } {
-  const match = /^(.{2,}[A-Z])([1-9]\d{1,3})V?$/.exec(marking);
-  return match
-    ? { code: match[1], printedVoltage: Number(match[2]) }
-    : { code: marking, printedVoltage: null };
+  const match = PRINTED_VOLTAGE_PATTERNS.map((pattern) => pattern.exec(marking)).find(Boolean);
+  return {
+    code: (match ? match[1] : marking).replace(/ /g, ''),
+    printedVoltage: match ? Number(match[2]) : null,
+  };
 }
 
 /** Reads a marking in any letter case, or throws an InputError. */

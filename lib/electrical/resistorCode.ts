@@ -1,3 +1,4 @@
+import { calculatePercentOf } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
@@ -25,7 +26,7 @@ export function decodeResistance({ digits, multiplier }: ValueBands): Decimal {
 
 /** Returns the least and the greatest resistance within `tolerancePercent`. */
 export function calculateResistanceRange(ohms: Decimal, tolerancePercent: number): Decimal[] {
-  const deviation = ohms.times(tolerancePercent).dividedBy(100);
+  const deviation = calculatePercentOf(new Decimal(tolerancePercent), ohms);
   return [ohms.minus(deviation), ohms.plus(deviation)];
 }
 

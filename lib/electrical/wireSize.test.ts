@@ -26,6 +26,8 @@ describe('selectWire', () => {
     [{ feet: 100 }, '8 AWG', 'voltage-drop'],
     [{ feet: 10 }, '12 AWG', 'ampacity'],
     [{ feet: 40 }, '12 AWG', 'both'],
+    [{ amperes: 1 }, '14 AWG', 'none'],
+    [{ amperes: 1, material: 'aluminum' }, '12 AWG', 'none'],
     [{ amperes: 20.001 }, '10 AWG', 'ampacity'],
     [{ amperes: 16, isContinuous: true }, '12 AWG', 'ampacity'],
     [{ amperes: 16.1, isContinuous: true }, '10 AWG', 'ampacity'],

@@ -1,3 +1,4 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import { Decimal, dropGuardDigits, PI } from '@/lib/number/decimal';
 import { FOOT, INCH } from '@/lib/units/factors';
@@ -20,7 +21,8 @@ export type WireRun = {
   isContinuous: boolean;
 };
 
-export type DecidingLimit = 'ampacity' | 'small-conductor' | 'voltage-drop' | 'both';
+/** 'none' means that the smallest listed wire meets both limits. */
+export type DecidingLimit = 'none' | 'ampacity' | 'small-conductor' | 'voltage-drop' | 'both';
 
 type WireSelection = {
   wire: Wire;
@@ -60,7 +62,7 @@ export function calculateLengthFeet({ lengthMeters }: WireRun): Decimal {
 export function calculateVoltageDrop(wire: Wire, run: WireRun) {
   const oneWayResistance = calculateLengthFeet(run).times(wire.ohmsPerKilofoot).dividedBy(1000);
   const volts = DROP_FACTORS[run.supply].times(run.current).times(oneWayResistance);
-  return { volts, percent: volts.times(100).dividedBy(run.voltage) };
+  return { volts, percent: calculatePercentRatio(volts, run.voltage) };
 }
 
 /** In mm². */
@@ -79,9 +81,10 @@ function isCurrentAllowed(allowedCurrent: number, run: WireRun): boolean {
 }
 
 function findDecidingLimit(ampacityWire: Wire, voltageDropWire: Wire, run: WireRun): DecidingLimit {
-  if (voltageDropWire === ampacityWire) return 'both';
+  const wires = WIRES[run.material];
+  if (voltageDropWire === ampacityWire) return ampacityWire === wires[0] ? 'none' : 'both';
   if (voltageDropWire.circularMils > ampacityWire.circularMils) return 'voltage-drop';
-  const tableWire = WIRES[run.material].find(({ ampacities }) =>
+  const tableWire = wires.find(({ ampacities }) =>
     isCurrentAllowed(ampacities[run.temperatureRating], run),
   );
   return tableWire === ampacityWire ? 'ampacity' : 'small-conductor';

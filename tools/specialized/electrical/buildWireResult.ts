@@ -16,6 +16,7 @@ import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatWithSiPrefix } from '@/lib/units/formatWithSiPrefix';
 
 const CAPTIONS: Record<DecidingLimit, string> = {
+  none: 'The smallest listed size meets both limits',
   ampacity: 'Ampacity decided the size',
   'small-conductor': 'Ampacity decided the size, by the small-conductor limit',
   'voltage-drop': 'Voltage drop decided the size',
@@ -61,8 +62,8 @@ function buildSteps(wire: Wire, run: EnteredRun, formatter: NumberFormatter): st
   return [
     `Required ampacity = ${loadText}`,
     `${wire.name} ${run.material} is rated ${wire.ampacities[temperatureRating]} A at ${temperatureRating} °C${limitText}`,
-    ...(run.isMetric ? [`Length = ${formatExact(run.lengthMeters)} m = ${feetText}`] : []),
-    `Drop = ${formatDropFactor(run)} × ${currentText} × ${feetText} × ${resistanceText} = ${dropText}`,
+    ...(run.isMetric ? [`Length = ${formatExact(run.lengthMeters)} m ≈ ${feetText}`] : []),
+    `Drop = ${formatDropFactor(run)} × ${currentText} × ${feetText} × ${resistanceText} ≈ ${dropText}`,
   ];
 }
 
