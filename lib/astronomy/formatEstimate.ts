@@ -19,7 +19,7 @@ export function formatEstimate(value: DecimalValue, formatter: NumberFormatter):
   return formatter.formatSignificant(value, ESTIMATE_DIGIT_COUNT);
 }
 
-/** Converts `baseValue` to `unit`. A compound unit is rounded to its last part: "4 st 2 lb". */
+/** Converts `baseValue` to `unit`. A compound unit ignores `digitCount`: "4 st 2 lb", "0 st 0.4 lb". */
 export function formatEstimateInUnit(
   baseValue: Decimal,
   unit: Unit,
@@ -27,9 +27,8 @@ export function formatEstimateInUnit(
   digitCount = ESTIMATE_DIGIT_COUNT,
 ): string {
   const value = unit.convertFromBase(baseValue);
-  return unit.parts
-    ? formatMeasurement(value, unit, formatter, 0)
-    : `${formatter.formatSignificant(value, digitCount)} ${unit.symbol}`;
+  if (unit.parts) return formatMeasurement(value, unit, formatter, value.lessThan(1) ? 1 : 0);
+  return `${formatter.formatSignificant(value, digitCount)} ${unit.symbol}`;
 }
 
 /** Uses the largest unit of which `seconds` holds at least two: "92.6 min", "365 days". */

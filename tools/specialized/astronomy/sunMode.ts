@@ -94,7 +94,7 @@ export const sunMode = createMode({
       ].filter((note) => note !== undefined),
       details: buildEventItems(sunDay, zoneName),
       formula:
-        'Sunrise and sunset: 50′ below the horizon\nCivil twilight: down to 6°\nNautical twilight: down to 12°\nAstronomical twilight: down to 18°',
+        'Sunrise and sunset: 50 arcminutes below the horizon\nCivil twilight: down to 6°\nNautical twilight: down to 12°\nAstronomical twilight: down to 18°',
       explanation:
         'The angles are those of the Sun’s center, from Astronomy Engine, at sea level with a flat horizon. Hills and weather can move the times by a few minutes, and by more near the poles. North and east are positive.',
     };
