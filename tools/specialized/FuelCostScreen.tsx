@@ -74,7 +74,7 @@ function buildFuelCostResult(
     formula: 'Liters = kilometers × L/100 km ÷ 100\nGallons = miles ÷ mpg\nCost = fuel × price',
     steps: [
       `${formatInput(distance)} at ${formatInput(economy)} uses ${formatFuel(4)}`,
-      `${formatFuel(4)} at ${formatInput(price)} costs ${formatMoney(cost)}`,
+      `At ${formatInput(price)}, that costs ${formatMoney(cost)}`,
     ],
     explanation:
       'The cost is rounded to the nearest cent. When it does not divide evenly, some people pay one cent more, so the shares add up exactly.',

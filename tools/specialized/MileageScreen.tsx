@@ -16,6 +16,8 @@ import { createDistanceField, createFuelPriceField } from './fuel/fuelFields';
 const MAX_FUEL_CUBIC_METERS = 1000;
 const MAX_ODOMETER_READING = 1e7;
 
+// Only edited inputs are saved, so other initial units would change what a saved input means:
+// odometer readings that were entered in miles would be read as kilometers.
 const fuelFields = {
   fuel: createQuantityField({
     label: 'Fuel used',
