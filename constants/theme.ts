@@ -67,6 +67,9 @@ export const FONTS = {
   bold: 'SpaceGrotesk_700Bold',
 };
 
+/** The system's monospace family, as an argument for `Platform.select`. */
+export const MONOSPACE_FONTS = { ios: 'Menlo', default: 'monospace' };
+
 export const TOUCH_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 860;
 export const BREAKPOINTS = { medium: 768, large: 1024 };

@@ -1,7 +1,7 @@
 import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { ACCENTS, RADII, SPACING } from '@/constants/theme';
+import { ACCENTS, MONOSPACE_FONTS, RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { CHARACTER_SETS } from '@/lib/password/characterSets';
 
@@ -38,7 +38,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     backgroundColor: colors.inputBackground,
   },
   character: {
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontFamily: Platform.select(MONOSPACE_FONTS),
     fontSize: 22,
     lineHeight: 30,
   },
