@@ -1,7 +1,10 @@
 import Fraction from 'fraction.js';
 
+import { formatPowerBase, formatRadical } from '@/lib/arithmetic/exponentNotation';
+import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatDecimalOrFraction, formatFractionOperand } from '@/lib/rational/formatFraction';
+import { convertToDecimal } from '@/lib/rational/fraction';
 import { formatOperand } from '@/lib/text/mathNotation';
 
 import { formatPolynomial } from './formatPolynomial';
@@ -14,9 +17,13 @@ import { calculateCubicDiscriminant } from './solveCubic';
 import { solvePolynomial, type PolynomialSolution } from './solvePolynomial';
 import { calculateQuadraticDiscriminant } from './solveQuadratic';
 
-function describeDiscriminant(discriminant: Fraction, solution: PolynomialSolution): string {
+function describeDiscriminant(
+  symbol: string,
+  discriminant: Fraction,
+  solution: PolynomialSolution,
+): string {
   const signName = ['negative', 'zero', 'positive'][discriminant.compare(0) + 1];
-  return `D is ${signName}, so the equation has ${describeRoots(solution)}`;
+  return `${symbol} is ${signName}, so the equation has ${describeRoots(solution)}`;
 }
 
 function formatRootsStep(solution: PolynomialSolution, formatter: NumberFormatter): string {
@@ -37,13 +44,16 @@ function buildLinearSteps(solution: PolynomialSolution, formatter: NumberFormatt
   const [divisor, rightSide] = [a, b.neg()].map((value) =>
     formatDecimalOrFraction(value, formatter),
   );
-  return [
-    `Move the constant to the right:\n${formatPolynomial([a, new Fraction(0)], formatter)} = ${rightSide}`,
-    `Divide both sides by ${divisor}:\nx = ${rightSide} ÷ ${formatOperand(divisor)} = ${formatRoots(solution, formatter)}`,
-  ];
+  const moveStep = `Move the constant to the right:\n${formatPolynomial([a, new Fraction(0)], formatter)} = ${rightSide}`;
+  const divideStep = `Divide both sides by ${divisor}:\nx = ${rightSide} ÷ ${formatOperand(divisor)} = ${formatRoots(solution, formatter, 'fraction')}`;
+  return [...(b.equals(0) ? [] : [moveStep]), ...(a.equals(1) ? [] : [divideStep])];
 }
 
-function buildQuadraticSteps(solution: PolynomialSolution, formatter: NumberFormatter): string[] {
+function buildQuadraticSteps(
+  solution: PolynomialSolution,
+  formatter: NumberFormatter,
+  discriminantSymbol = 'D',
+): string[] {
   const formatValue = (value: Fraction) => formatDecimalOrFraction(value, formatter);
   const formatFactor = (value: Fraction) => formatFractionOperand(value, formatter);
   const [a, b, c] = solution.polynomial;
@@ -55,12 +65,15 @@ function buildQuadraticSteps(solution: PolynomialSolution, formatter: NumberForm
   const simplifiedText = isRational(squareRoot)
     ? formatQuotient(formatTerm(formatValue(squareRoot), solution.complexPair ? 'i' : ''))
     : formatRadicalRoots(solution.polynomial, formatter);
+  const substitutedText = formatQuotient(formatRadical(formatValue(discriminant)));
+  const isSimplified =
+    simplifiedText !== null && simplifiedText !== substitutedText.replace(' ÷ ', '/');
 
   return [
-    `D = ${formatFactor(b)}² − 4 × ${formatFactor(a)} × ${formatFactor(c)} = ${formatValue(discriminant)}`,
-    describeDiscriminant(discriminant, solution),
-    `x = ${formatQuotient(`√${formatFactor(discriminant)}`)}`,
-    ...(simplifiedText ? [`x = ${simplifiedText}`] : []),
+    `${discriminantSymbol} = ${formatPowerBase(formatValue(b))}² − 4 × ${formatFactor(a)} × ${formatFactor(c)} = ${formatValue(discriminant)}`,
+    describeDiscriminant(discriminantSymbol, discriminant, solution),
+    `x = ${substitutedText}`,
+    ...(isSimplified ? [`x = ${simplifiedText}`] : []),
     formatRootsStep(solution, formatter),
   ];
 }
@@ -68,8 +81,8 @@ function buildQuadraticSteps(solution: PolynomialSolution, formatter: NumberForm
 function buildCubicSteps(solution: PolynomialSolution, formatter: NumberFormatter): string[] {
   const discriminant = calculateCubicDiscriminant(solution.polynomial);
   const discriminantSteps = [
-    `D = ${formatReal(discriminant, formatter)}`,
-    describeDiscriminant(discriminant, solution),
+    `D ${formatEquality(convertToDecimal(discriminant), formatter)}`,
+    describeDiscriminant('D', discriminant, solution),
   ];
 
   const rationalRoot = solution.realRoots.find(isRational);
@@ -88,8 +101,8 @@ function buildCubicSteps(solution: PolynomialSolution, formatter: NumberFormatte
   const quadratic = deflatePolynomial(solution.polynomial, rationalRoot);
   return [
     ...discriminantSteps,
-    `x = ${formatReal(rationalRoot, formatter)} is a root. Divide by ${divisor} and solve what is left:\n${formatPolynomial(quadratic, formatter)} = 0`,
-    ...buildQuadraticSteps(solvePolynomial(quadratic), formatter),
+    `x = ${formatReal(rationalRoot, formatter, 'fraction')} is a root. Divide by ${divisor} and solve what is left:\n${formatPolynomial(quadratic, formatter)} = 0`,
+    ...buildQuadraticSteps(solvePolynomial(quadratic), formatter, 'D₂'),
     `All roots: ${formatRoots(solution, formatter)}`,
   ];
 }

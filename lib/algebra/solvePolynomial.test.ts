@@ -118,9 +118,26 @@ describe('buildPolynomialSteps', () => {
     ['1 0 -2', 'x ≈ −1.4142135624, 1.4142135624'],
     ['1 2 5', 'x = (−2 ± 4i) ÷ 2'],
     ['1 0 0 -8', 'x = 2 is a root. Divide by x − 2 and solve what is left:\nx² + 2x + 4 = 0'],
+    ['1 0 0 -8', 'D₂ = 2² − 4 × 1 × 4 = −12'],
+    ['1 1e-7 0', 'D = (1E−7)² − 4 × 1 × 0 = 1E−14'],
+    ['3 -1e10', 'Divide both sides by 3:\nx = 10,000,000,000 ÷ 3 = 10,000,000,000/3'],
+    ['1 0 1e7 1', 'D ≈ −4E21'],
     ['0 5', '5 = 0 is false for every x'],
   ])('substitutes the coefficients %s', (coefficients, expected) => {
     expect(buildPolynomialSteps(solveText(coefficients), formatter)).toContain(expected);
+  });
+
+  it('omits a division by 1', () => {
+    expect(buildPolynomialSteps(solveText('1 -3'), formatter)).toEqual([
+      'Move the constant to the right:\nx = 3',
+    ]);
+  });
+
+  it('omits a radical form that repeats the previous step', () => {
+    expect(buildPolynomialSteps(solveText('1 -1 -1'), formatter).slice(2)).toEqual([
+      'x = (1 ± √5) ÷ 2',
+      'x ≈ −0.6180339887, 1.6180339887',
+    ]);
   });
 });
 

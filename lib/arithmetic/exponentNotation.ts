@@ -8,22 +8,27 @@ import { formatOperand, formatSuperscript } from '@/lib/text/mathNotation';
 
 const MAX_SIMPLIFIED_RADICAND = 1e9;
 
+/** Also parenthesizes E notation, because "1E30²" could be read as 1E900. */
+export function formatPowerBase(numberText: string): string {
+  return numberText.includes('E') ? `(${numberText})` : formatOperand(numberText);
+}
+
 /** Returns text such as "2¹⁰" or "(−8)^(1/3)". */
 export function formatPower(
-  base: Fraction,
+  baseText: string,
   exponent: Fraction,
   formatter: NumberFormatter,
 ): string {
-  const [baseText, exponentText] = [base, exponent].map((operand) =>
-    formatFractionOperand(operand, formatter),
-  );
   const hasSuperscript = exponent.d === 1n && exponent.gte(0);
-  return hasSuperscript ? baseText + formatSuperscript(exponent.n) : `${baseText}^${exponentText}`;
+  const exponentText = hasSuperscript
+    ? formatSuperscript(exponent.n)
+    : `^${formatFractionOperand(exponent, formatter)}`;
+  return formatPowerBase(baseText) + exponentText;
 }
 
 /** Returns text such as "√2" or "³√(−8)". */
-export function formatRadical(radicandText: string, degree: number): string {
-  return `${degree === 2 ? '' : formatSuperscript(degree)}√${formatOperand(radicandText)}`;
+export function formatRadical(radicandText: string, degree = 2): string {
+  return `${degree === 2 ? '' : formatSuperscript(degree)}√${formatPowerBase(radicandText)}`;
 }
 
 /** Returns text such as "6√2", or null when the root is an integer or has no simpler form. */

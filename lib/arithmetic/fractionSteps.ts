@@ -111,6 +111,7 @@ export function describeSimplificationSteps(
   fraction: UnreducedFraction,
   formatter: NumberFormatter,
 ): string[] {
+  if (fraction.denominator === 1n) return [];
   const { commonDivisor, lowestTerms } = simplifyFraction(fraction);
   const reducedText = formatFraction(reduceFraction(fraction), formatter);
   const reductionStep =

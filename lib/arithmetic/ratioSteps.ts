@@ -44,7 +44,8 @@ export function describeFactorStep(
 
 export function describeSimplifySteps(ratio: Ratio, formatter: NumberFormatter): string[] {
   const { multiplier, integerRatio, divisor } = simplifyRatio(ratio);
-  const termList = integerRatio.map((term) => formatInFull(term, formatter)).join(' and ');
+  const termTexts = integerRatio.map((term) => formatInFull(term, formatter));
+  const termList = `${formatter.formatList(termTexts.slice(0, -1))} and ${termTexts[termTexts.length - 1]}`;
   const divisorText = formatInFull(divisor, formatter);
   return [
     ...(multiplier.equals(1) ? [] : [describeScaleStep(ratio, multiplier, formatter)]),

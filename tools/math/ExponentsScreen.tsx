@@ -1,9 +1,10 @@
+import type Fraction from 'fraction.js';
+
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createNotationField } from '@/components/form/fields/notationField';
-import { createIntegerField, createNumberField } from '@/components/form/fields/numberFields';
+import { createIntegerField } from '@/components/form/fields/numberFields';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
-import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import {
   formatPower,
   formatRadical,
@@ -16,18 +17,17 @@ import {
   calculateRoot,
 } from '@/lib/arithmetic/exponents';
 import { formatEquality } from '@/lib/arithmetic/formatEquality';
+import { describePowerSteps } from '@/lib/arithmetic/powerSteps';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { Decimal } from '@/lib/number/decimal';
-import { parseFieldNumber } from '@/lib/number/parseFieldNumber';
-import { formatFraction } from '@/lib/rational/formatFraction';
-import { convertToDecimal } from '@/lib/rational/fraction';
-
+import { formatDecimalOrFraction, formatFraction } from '@/lib/rational/formatFraction';
+import { convertToDecimal, parseUnboundedFraction } from '@/lib/rational/fraction';
 
 const MAX_EXPONENT = 1e12;
 const EULER_NUMBER = Decimal.exp(1);
 
-function parseLogarithmBase(text: string): Decimal {
-  return text.trim().toLowerCase() === 'e' ? EULER_NUMBER : parseFieldNumber(text);
+function parseLogarithmBase(text: string): Fraction | 'e' {
+  return text.trim().toLowerCase() === 'e' ? 'e' : parseUnboundedFraction(text);
 }
 
 const powerMode = createMode({
@@ -44,15 +44,17 @@ const powerMode = createMode({
     }),
   },
   buildResult({ base, exponent }, formatter) {
-    const powerText = formatter.formatNumber(calculateRealPower(convertToDecimal(base), exponent));
+    const power = calculateRealPower(convertToDecimal(base), exponent);
+    const powerText = formatter.formatNumber(power);
     const exactPower = calculateExactPower(base, exponent);
     const exactText = exactPower && formatFraction(exactPower, formatter);
     return {
       primary: { label: 'Result', value: powerText },
-      caption: formatPower(base, exponent, formatter),
+      caption: formatPower(formatDecimalOrFraction(base, formatter), exponent, formatter),
       details:
         exactText && exactText !== powerText ? [{ label: 'Exact value', value: exactText }] : [],
-      formula: 'b^n = b × b × … × b (n factors)\nb^(−n) = 1 ÷ b^n\nb^(m/n) = n-th root of b^m',
+      formula: 'bⁿ = b × b × … × b (n factors)\nb^(−n) = 1 ÷ bⁿ\nb^(m/n) = n-th root of b^m',
+      steps: describePowerSteps({ base, exponent, power }, formatter),
       explanation: 'The base and the exponent can be fractions, such as 1/3.',
     };
   },
@@ -62,7 +64,11 @@ const rootMode = createMode({
   id: 'root',
   label: 'Root',
   fields: {
-    radicand: createNumberField({ label: 'Number', initialValue: '27' }),
+    radicand: createNotationField({
+      label: 'Number',
+      initialValue: '27',
+      parseInput: parseUnboundedFraction,
+    }),
     degree: createIntegerField({
       label: 'Degree',
       initialValue: '3',
@@ -72,13 +78,11 @@ const rootMode = createMode({
     }),
   },
   buildResult({ radicand, degree }, formatter) {
-    const radicalText = formatRadical(
-      createStepFormatter(formatter).formatNumber(radicand),
-      degree,
-    );
-    const simplestText = formatSimplestRadical(radicand, degree, formatter);
+    const value = convertToDecimal(radicand);
+    const radicalText = formatRadical(formatDecimalOrFraction(radicand, formatter), degree);
+    const simplestText = formatSimplestRadical(value, degree, formatter);
     return {
-      primary: { label: 'Result', value: formatter.formatNumber(calculateRoot(radicand, degree)) },
+      primary: { label: 'Result', value: formatter.formatNumber(calculateRoot(value, degree)) },
       caption: simplestText === null ? radicalText : `${radicalText} = ${simplestText}`,
       formula: 'n-th root of x = x^(1/n)',
       explanation:
@@ -91,7 +95,11 @@ const logarithmMode = createMode({
   id: 'logarithm',
   label: 'Logarithm',
   fields: {
-    argument: createNumberField({ label: 'Number', initialValue: '8' }),
+    argument: createNotationField({
+      label: 'Number',
+      initialValue: '8',
+      parseInput: parseUnboundedFraction,
+    }),
     logarithmBase: createNotationField({
       label: 'Base',
       initialValue: '2',
@@ -101,12 +109,16 @@ const logarithmMode = createMode({
   },
   buildResult({ argument, logarithmBase }, formatter) {
     const { formatNumber } = formatter;
-    const formatStepValue = createStepFormatter(formatter).formatNumber;
-    const { logarithm, natural, common, binary } = calculateLogarithms(argument, logarithmBase);
-    const baseText = logarithmBase.equals(EULER_NUMBER) ? 'e' : formatStepValue(logarithmBase);
+    const { logarithm, natural, common, binary } = calculateLogarithms(
+      convertToDecimal(argument),
+      logarithmBase === 'e' ? EULER_NUMBER : convertToDecimal(logarithmBase),
+    );
+    const argumentText = formatDecimalOrFraction(argument, formatter);
+    const baseText =
+      logarithmBase === 'e' ? 'e' : formatDecimalOrFraction(logarithmBase, formatter);
     return {
       primary: { label: 'Result', value: formatNumber(logarithm) },
-      caption: `Logarithm of ${formatStepValue(argument)} in base ${baseText}`,
+      caption: `Logarithm of ${argumentText} in base ${baseText}`,
       details: [
         { label: 'Natural (ln)', value: formatNumber(natural) },
         { label: 'Base 10 (log)', value: formatNumber(common) },
@@ -114,7 +126,7 @@ const logarithmMode = createMode({
       ],
       formula: 'Logarithm = ln(number) ÷ ln(base)',
       steps: [
-        `Change the base:\nln(${formatStepValue(argument)}) ÷ ln(${baseText}) ${formatEquality(logarithm, formatter)}`,
+        `Change the base:\nln(${argumentText}) ÷ ln(${baseText}) ${formatEquality(logarithm, formatter)}`,
       ],
       explanation: 'The logarithm is the exponent that turns the base into the number.',
     };

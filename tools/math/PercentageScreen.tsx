@@ -25,9 +25,10 @@ const percentOfMode = createMode({
   },
   buildResult({ percent, value }, formatter) {
     const { formatNumber } = formatter;
-    const formatStepValue = createStepFormatter(formatter).formatNumber;
+    const stepFormatter = createStepFormatter(formatter);
+    const formatStepValue = stepFormatter.formatNumber;
     const amount = calculatePercentOf(percent, value);
-    const rateText = formatStepValue(percent.dividedBy(100));
+    const rate = percent.dividedBy(100);
     return {
       primary: { label: 'Result', value: formatNumber(amount) },
       caption: `${formatStepValue(percent)}% of ${formatStepValue(value)}`,
@@ -37,8 +38,8 @@ const percentOfMode = createMode({
         { label: 'Value minus result', value: formatNumber(subtractWithoutResidue(value, amount)) },
       ],
       steps: [
-        `Write the percent as a decimal:\n${formatStepValue(percent)} ÷ 100 = ${rateText}`,
-        `Multiply by the value:\n${rateText} × ${formatOperand(formatStepValue(value))} ${formatEquality(amount, formatter)}`,
+        `Write the percent as a decimal:\n${formatStepValue(percent)} ÷ 100 ${formatEquality(rate, stepFormatter)}`,
+        `Multiply by the value:\n${formatStepValue(rate)} × ${formatOperand(formatStepValue(value))} ${formatEquality(amount, formatter, [rate, value])}`,
       ],
     };
   },

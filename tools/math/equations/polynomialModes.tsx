@@ -25,11 +25,11 @@ const FORMULAS_BY_DEGREE = [
   'ax³ + bx² + cx + d = 0\nD = 18abcd − 4b³d + b²c² − 4ac³ − 27a²d²',
 ];
 
-const LOWER_DEGREE_NOTES = [
-  'Every coefficient of x is 0, so the equation does not depend on x.',
-  'Because a is 0, this is solved as a linear equation.',
-  'Because a is 0, this is solved as a quadratic equation.',
-];
+function describeLowerDegree(degree: number, modeDegree: number): string {
+  if (degree === 0) return 'Every coefficient of x is 0, so the equation does not depend on x.';
+  const cause = modeDegree - degree === 1 ? 'a is 0' : 'a and b are 0';
+  return `Because ${cause}, this is solved as a ${degree === 1 ? 'linear' : 'quadratic'} equation.`;
+}
 
 function buildTiles(solution: PolynomialSolution, formatter: NumberFormatter): ResultItem[] {
   const quadratic = findQuadraticFactor(solution);
@@ -50,9 +50,10 @@ function buildPolynomialResult(
   const coefficients = Object.values(values);
   const solution = solvePolynomial(coefficients);
   const { polynomial, degree } = solution;
+  const modeDegree = coefficients.length - 1;
   const equationText = `${formatPolynomial(polynomial, formatter)} = 0`;
   const method = {
-    notes: coefficients[0].equals(0) ? [LOWER_DEGREE_NOTES[degree]] : [],
+    notes: degree < modeDegree ? [describeLowerDegree(degree, modeDegree)] : [],
     formula: FORMULAS_BY_DEGREE[degree],
     steps: buildPolynomialSteps(solution, formatter),
   };

@@ -47,7 +47,7 @@ function buildResult(
     formula: 'Term n = a + (n − 1) × d\nSum = n × (a + term n) ÷ 2',
     steps: [
       `Term ${countText} = ${firstText} + (${countText} − 1) × ${differenceText} ${formatEquality(lastTerm, formatter)}`,
-      `Sum = ${countText} × (${firstText} + ${lastTermText}) ÷ 2 ${formatEquality(sum, formatter)}`,
+      `Sum = ${countText} × (${firstText} + ${lastTermText}) ÷ 2 ${formatEquality(sum, formatter, [lastTerm])}`,
     ],
     explanation: 'a is the first term, d the difference and n the number of terms.',
   };

@@ -2,9 +2,10 @@ import type { FieldValues } from '@/components/form/field';
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { formatPowerBase } from '@/lib/arithmetic/exponentNotation';
 import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatFractionOperand } from '@/lib/rational/formatFraction';
+import { formatDecimalOrFraction, formatFractionOperand } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import {
   calculateGeometricSum,
@@ -31,6 +32,7 @@ function buildResult(
   const [firstText, ratioText] = [firstTerm, ratio].map((value) =>
     formatFractionOperand(value, formatter),
   );
+  const baseText = formatPowerBase(formatDecimalOrFraction(ratio, formatter));
   const countText = formatter.formatInteger(termCount);
   const lastTerm = calculateGeometricTerm(sequence, termCount);
   const sum = calculateGeometricSum(sequence, termCount);
@@ -40,10 +42,10 @@ function buildResult(
   const steps = [
     termCount === 1
       ? `Term 1 ${formatEquality(lastTerm, formatter)}`
-      : `Term ${countText} = ${firstText} × ${ratioText}${formatSuperscript(termCount - 1)} ${formatEquality(lastTerm, formatter)}`,
+      : `Term ${countText} = ${firstText} × ${baseText}${formatSuperscript(termCount - 1)} ${formatEquality(lastTerm, formatter)}`,
     hasUnitRatio(sequence)
       ? `Sum = ${countText} × ${firstText} ${formatEquality(sum, formatter)}`
-      : `Sum = ${firstText} × (1 − ${ratioText}${formatSuperscript(termCount)}) ÷ (1 − ${ratioText}) ${formatEquality(sum, formatter)}`,
+      : `Sum = ${firstText} × (1 − ${baseText}${formatSuperscript(termCount)}) ÷ (1 − ${ratioText}) ${formatEquality(sum, formatter)}`,
   ];
   if (infiniteSum && !infiniteSum.isZero()) {
     steps.push(
@@ -66,7 +68,7 @@ function buildResult(
       />
     ),
     formula:
-      'Term n = a × r^(n − 1)\nSum = a × (1 − r^n) ÷ (1 − r)\nInfinite sum = a ÷ (1 − r), if |r| < 1',
+      'Term n = a × r^(n − 1)\nSum = a × (1 − rⁿ) ÷ (1 − r)\nInfinite sum = a ÷ (1 − r), if |r| < 1',
     steps,
     explanation:
       'a is the first term, r the ratio and n the number of terms. If r is 1, the sum is n × a.',
