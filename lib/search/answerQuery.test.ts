@@ -17,7 +17,7 @@ const OPTIONS: AnswerOptions = {
     base: 'USD',
     capturedAt: '2026-09-29',
     origin: 'downloaded',
-    rates: { USD: 1, EUR: 0.8, GBP: 0.5, CAD: 1.25, JPY: 150, INR: 80 },
+    rates: { USD: 1, EUR: 0.8, GBP: 0.5, CAD: 1.25, JPY: 150, INR: 80, XAU: 0.00025, ZAR: 20 },
   },
 };
 
@@ -47,6 +47,7 @@ describe('phrasing', () => {
     'how many m is 12 ft',
     '12 feet is how many meters',
     'meters in 12 feet',
+    '12 ft to m converter',
   ])('reads "%s" as 12 ft to m', (query) => {
     expect(getAnswerText(query)).toBe('12 ft = 3.6576 m');
   });
@@ -76,6 +77,19 @@ describe('phrasing', () => {
     'days to christmas',
     '12abc to m',
     'constructor to length',
+    '2-3 cups to ml',
+    '1/2-3/4 cup to ml',
+    'half a 750 ml to oz',
+    '1 h 30 s',
+    '5 ft - 3 in to cm',
+    '5 lb * 2 to kg',
+    '100k miles',
+    '5K usd',
+    '$5m to eur',
+    '1 unit to usd',
+    '5000 mWh to Wh',
+    '5 meV to eV',
+    '5 Mg to kg',
   ])('has no answer for "%s"', (query) => {
     expect(answerQuery(query, OPTIONS)).toBeUndefined();
   });
@@ -92,8 +106,14 @@ describe('numbers', () => {
     ['３ km to m', '3 km = 3,000 m'],
     ['3/4 in to mm', '0.75 in = 19.05 mm'],
     ['1 1/2 cups to ml', '1.5 US cup = 354.8824 mL'],
+    ['1-1/2 cups to ml', '1.5 US cup = 354.8824 mL'],
+    ['5k miles to km', '5,000 mi = 8,046.72 km'],
+    ['5k to miles', '5 km = 3.1069 mi'],
     ['½ cup ml', '0.5 US cup = 118.2941 mL'],
     ['half a cup to ml', '0.5 US cup = 118.2941 mL'],
+    ['how many tbsp in a 1/4 cup', '0.25 US cup = 4 US tbsp'],
+    ['how many liters in a 750 ml', '750 mL = 0.75 L'],
+    ['how many miles is a 5k', '5 km = 3.1069 mi'],
     ['-40 c f', '−40 °C = −40 °F'],
   ])('answers "%s" with %s', (query, expected) => {
     expect(getAnswerText(query)).toBe(expected);
@@ -121,9 +141,13 @@ describe('units', () => {
     ['5 ft 9 in to cm', '5 ft 9 in = 175.26 cm'],
     ['5\'9" in cm', '5 ft 9 in = 175.26 cm'],
     ['5’9” cm', '5 ft 9 in = 175.26 cm'],
+    ['5\'-9" to cm', '5 ft 9 in = 175.26 cm'],
     ['5 foot 9 in cm', '5 ft 9 in = 175.26 cm'],
     ['11 st 4 lbs to lbs', '11 st 4 lb = 158 lb'],
     ["30°15' to degrees", '30° 15′ 0″ = 30.25°'],
+    ['12.5 deg to dms', '12.5° = 12° 30′ 0″'],
+    ['1 h 30 min to s', '1 h 30 min 0 s = 5,400 s'],
+    ['100 min to hours and minutes', '100 min = 1 h 40 min 0 s'],
     ['180 cm to ft in', '180 cm = 5 ft 10.8661 in'],
     ['180 cm in feet and inches', '180 cm = 5 ft 10.8661 in'],
     ['20 oz to lbs and oz', '20 oz = 1 lb 4 oz'],
@@ -143,11 +167,22 @@ describe('units', () => {
     ['1 MB to Mb', '1 MB = 8 Mbit'],
     ['8 Mb to MB', '8 Mbit = 1 MB'],
     ['1 MW to mW', '1 MW = 1,000,000,000 mW'],
+    ['5000 kw to mw', '5,000 kW = 5 MW'],
+    ['500 mw to w', '500 mW = 0.5 W'],
+    ['5 Mw to w', '5 MW = 5,000,000 W'],
     ['gb to mb', '1 GB = 1,000 MB'],
     ['mb to kb', '1 MB = 1,000 kB'],
     ['100 mbps to mb/s', '100 Mbit/s = 12.5 MB/s'],
   ])('answers "%s" with %s', (query, expected) => {
     expect(getAnswerText(query)).toBe(expected);
+  });
+
+  it.each([
+    ['2000 kj to calories', 'For food calories, type kcal.'],
+    ['100 gr to oz', 'For grams, type g.'],
+    ['100 nm to km', 'For nautical miles, type nmi.'],
+  ])('names the other reading of "%s"', (query, expected) => {
+    expect(answerQuery(query, OPTIONS)).toMatchObject({ note: expected });
   });
 
   describe.each(ALL_QUANTITIES)('$id', (quantity) => {
@@ -177,6 +212,10 @@ describe('currencies', () => {
     ['$100 cad to usd', '100 CAD = 80.00 USD'],
     ['Rs.400 to usd', '400 INR = 5.00 USD'],
     ['$.50 to eur', '0.5 USD = 0.40 EUR'],
+    ['5k usd to eur', '5,000 USD = 4,000.00 EUR'],
+    ['$1.5K to eur', '1,500 USD = 1,200.00 EUR'],
+    ['R100 to usd', '100 ZAR = 5.00 USD'],
+    ['gold to usd', '1 XAU = 4,000.00 USD'],
     ['10 pounds to usd', '10 GBP = 20.00 USD'],
     ['₹1,60,000 to yen', '160,000 INR = 300,000 JPY'],
   ])('answers "%s" with %s', (query, expected) => {
@@ -207,6 +246,7 @@ describe('ingredients', () => {
     ['1 T sugar to g', '1 US tbsp = 12.5 g'],
     ['3t sugar to g', '3 US tsp = 12.5 g'],
     ['2 cups to g', '2 US cup = ? g'],
+    ['1 gal to g', '1 US gal = ? g'],
   ])('answers "%s" with %s', (query, expected) => {
     expect(getAnswerText(query)).toBe(expected);
   });
@@ -223,6 +263,8 @@ describe('impossible conversions', () => {
     ['0 mpg to l/100km', 'Fuel economy must be more than 0'],
     ['5 kg to m', "Can't convert weight (kg) to length (m)"],
     ['5 usd to km', "Can't convert money (USD) to length (km)"],
+    ['5L to usd', "Can't convert volume (L) to money (USD)"],
+    ['1 pound of rice to usd', "Can't convert weight (lb) to money (USD)"],
     ['-$5 to eur', 'Enter an amount of 0 or more'],
     ['5 usd to chf', 'No rate for CHF. Refresh rates or choose another currency.'],
     ['5 krone to usd', 'Several currencies have that name. Use a code: DKK, NOK'],

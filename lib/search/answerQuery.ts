@@ -19,12 +19,23 @@ import { buildCookingAnswer, buildUnitAnswer } from './unitAnswer';
 
 type ParsedSplit = { source: SourceOperand; target: Operand; hasConnector: boolean };
 
+/** True when `target` is the last word of one amount, as in "100k miles" and "1 h 30 s". */
+function isSingleAmount(sourceText: string, source: SourceOperand, target: Operand): boolean {
+  const laterParts = source.units.flatMap(
+    ({ unit }) => unit.parts?.slice(source.numberTexts.length) ?? [],
+  );
+  return (
+    /^[\d.,]+k$/i.test(sourceText) || target.units.some(({ unit }) => laterParts.includes(unit))
+  );
+}
+
 /** Requires a number or a connector, because two bare words such as "week day" are a tool search. */
 function parseSplit({ sourceText, targetText, hasConnector }: QuerySplit): ParsedSplit | undefined {
   const source = parseSource(sourceText);
   if (!isKnownOperand(source)) return undefined;
   const target = parseTarget(targetText);
   if (!isKnownOperand(target)) return undefined;
+  if (!hasConnector && isSingleAmount(sourceText, source, target)) return undefined;
 
   if (source.numberTexts.length > 0) return { source, target, hasConnector };
   if (!hasConnector) return undefined;
@@ -53,7 +64,7 @@ function buildAnswer(
         ? buildUnitAnswer(source.numberTexts, pair, options.formatter)
         : buildCookingAnswer(source.numberTexts, pair, ingredient, options.formatter);
     }
-    if (source.currencies.length > 0 && target.currencies.length > 0) {
+    if (!ingredient && source.currencies.length > 0 && target.currencies.length > 0) {
       return buildCurrencyAnswer(source, target, options);
     }
   }

@@ -21,6 +21,8 @@ const ALIASES: Partial<Record<string, string[]>> = {
   SGD: ['S$'],
   TWD: ['NT$'],
   USD: ['$', 'US$', 'dollar', 'buck'],
+  XAG: ['silver'],
+  XAU: ['gold'],
 };
 
 const CURRENCY_ENTRIES = CURRENCIES.map((currency) => ({ currency }));
@@ -31,9 +33,13 @@ const findByName = createSpellingIndex(CURRENCY_ENTRIES, ({ currency: { code, na
   ...(ALIASES[code] ?? []),
 ]);
 
-const findByNoun = createSpellingIndex(CURRENCY_ENTRIES, ({ currency }) =>
-  currency.name.split(' ').slice(-1),
-);
+/** The last words of "Mexican Investment Unit" and "Special Drawing Rights". */
+const GENERIC_NOUNS = ['Unit', 'Rights'];
+
+const findByNoun = createSpellingIndex(CURRENCY_ENTRIES, ({ currency }) => {
+  const [noun] = currency.name.split(' ').slice(-1);
+  return GENERIC_NOUNS.includes(noun) ? [] : [noun];
+});
 
 /** Returns the currencies that `text` can name: one for "yen", several for "dinar". */
 export function findCurrencies(text: string): Currency[] {

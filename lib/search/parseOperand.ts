@@ -1,6 +1,7 @@
 import type { Currency } from '@/lib/currency/currencies';
 import { removeCurrencySign } from '@/lib/number/currencySign';
 import { VULGAR_FRACTION_CHARACTERS } from '@/lib/number/mixedNumber';
+import { parseDecimal } from '@/lib/number/parseDecimal';
 
 import { findCurrencies } from './findCurrencies';
 import { findCompoundUnits, findUnits, type UnitMatch } from './findUnits';
@@ -20,12 +21,25 @@ const NUMBER_PATTERN = new RegExp(
   'i',
 );
 
+const SINGLE_LETTER_PATTERN = /^ ?[a-z]$/i;
+
 export function isKnownOperand({ units, currencies }: Operand): boolean {
   return units.length > 0 || currencies.length > 0;
 }
 
 function findOperand(text: string): Operand {
-  return { units: findUnits(text), currencies: findCurrencies(text) };
+  // A letter is a currency only before the number: "R5" is 5 rand, but "5K" is not 5 kyat.
+  const currencies = SINGLE_LETTER_PATTERN.test(text) ? [] : findCurrencies(text);
+  return { units: findUnits(text), currencies };
+}
+
+/** Reads the k of "5k usd" and "$5k" as 1,000. In "5k" alone it is the unit. */
+function expandThousands(text: string): string {
+  const [prefix, numberText = '', ...suffixSegments] = text.split(NUMBER_PATTERN);
+  const suffix = suffixSegments.join('');
+  const isMultiplier = /^k /i.test(suffix) || (prefix !== '' && /^k$/i.test(suffix));
+  const value = isMultiplier ? parseDecimal(numberText, 'dot') : null;
+  return value ? `${prefix}${value.times(1000).toString()}${suffix.slice(1)}` : text;
 }
 
 export function parseTarget(text: string): Operand {
@@ -36,7 +50,7 @@ export function parseTarget(text: string): Operand {
 
 /** Parses "km", "12 ft", "5 ft 9 in", "$100" or "$100 CAD". */
 export function parseSource(text: string): SourceOperand {
-  const [prefix, ...segments] = text.split(NUMBER_PATTERN);
+  const [prefix, ...segments] = expandThousands(text).split(NUMBER_PATTERN);
   const bareOperand = findOperand(text);
   if (segments.length === 0 || isKnownOperand(bareOperand)) {
     return { ...bareOperand, numberTexts: [] };

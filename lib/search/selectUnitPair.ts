@@ -1,3 +1,4 @@
+import { Decimal } from '@/lib/number/decimal';
 import { MASS } from '@/lib/units/quantities/mass';
 import { VOLUME } from '@/lib/units/quantities/volume';
 
@@ -18,9 +19,19 @@ function isPlainConversion({ from, to }: UnitPair): boolean {
   return from.quantity === to.quantity && from.unit !== to.unit;
 }
 
+/** True for milliwatt with kilowatt, where "mw" is more likely a megawatt. */
+function isMilliBesideLargeUnit({ from, to }: UnitPair): boolean {
+  const units = [from.unit, to.unit];
+  return (
+    units.some(({ id }) => id.startsWith('milli')) &&
+    units.some((unit) => unit.convertToBase(new Decimal(1)).greaterThan(1))
+  );
+}
+
 /**
- * Returns the most likely convertible pair: exact case first, then a plain conversion, then table
- * order. An ingredient makes weight to volume as likely as any, so its "oz" is a weight.
+ * Returns the most likely convertible pair: exact case first, then units of
+ * similar size, then table order. An ingredient makes weight to volume as likely as any, so its
+ * "oz" is a weight.
  */
 export function selectUnitPair(
   fromUnits: readonly UnitMatch[],
@@ -28,7 +39,9 @@ export function selectUnitPair(
   hasIngredient: boolean,
 ): UnitPair | undefined {
   const getScore = (pair: UnitPair) =>
-    2 * countExactCases(pair) + Number(!hasIngredient && isPlainConversion(pair));
+    4 * countExactCases(pair) +
+    2 * Number(!hasIngredient && isPlainConversion(pair)) +
+    Number(!isMilliBesideLargeUnit(pair));
 
   return fromUnits
     .flatMap((from) => toUnits.map((to) => ({ from, to })))

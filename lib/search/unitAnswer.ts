@@ -15,6 +15,13 @@ import type { UnitPair } from './selectUnitPair';
 /** The quantities that have a tool with their own id. The unit converter has all others. */
 const QUANTITY_TOOL_IDS = ['data-storage', 'time', 'force', 'torque', 'angle', 'acceleration'];
 
+/** Notes by unit id, for the units whose name or symbol people also use for another unit. */
+const AMBIGUITY_NOTES: Partial<Record<string, string>> = {
+  calorie: 'For food calories, type kcal.',
+  grain: 'For grams, type g.',
+  nanometer: 'For nautical miles, type nmi.',
+};
+
 function formatConversion(texts: string[], from: Unit, to: Unit, formatter: NumberFormatter) {
   const value = parsePartTexts(texts, from);
   return {
@@ -38,6 +45,7 @@ export function buildUnitAnswer(
   return {
     kind: 'conversion',
     ...formatConversion(numberTexts, from.unit, to.unit, formatter),
+    note: AMBIGUITY_NOTES[from.unit.id] ?? AMBIGUITY_NOTES[to.unit.id],
     toolId: QUANTITY_TOOL_IDS.includes(quantityId) ? quantityId : 'unit-conversion',
     toolInputs: {
       quantityId,

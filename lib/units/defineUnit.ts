@@ -37,12 +37,14 @@ export function defineCompoundUnit(
   id: string,
   name: string,
   parts: readonly [Unit, ...Unit[]],
+  aliases?: readonly string[],
 ): Unit {
   const [{ convertToBase, convertFromBase }] = parts;
   return {
     id,
     name,
     symbol: parts.map(({ symbol }) => symbol).join(' '),
+    aliases,
     parts,
     convertToBase,
     convertFromBase,

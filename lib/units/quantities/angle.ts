@@ -31,11 +31,12 @@ export const ANGLE: Quantity = {
   units: [
     degree,
     defineUnit('Radian', 'rad', RADIAN),
-    defineCompoundUnit('degree-minute-second', 'Degrees, minutes, seconds', [
-      degree,
-      arcminute,
-      arcsecond,
-    ]),
+    defineCompoundUnit(
+      'degree-minute-second',
+      'Degrees, minutes, seconds',
+      [degree, arcminute, arcsecond],
+      ['dms'],
+    ),
     arcminute,
     arcsecond,
     defineUnit('Gradian', 'gon', TURN.div(400), ['grad']),
