@@ -1,11 +1,8 @@
-import {
-  calculateArctangent,
-  calculateCosine,
-  calculateSine,
-} from '@/lib/expression/operations/trigonometry';
+import { reduceAngle } from '@/lib/expression/operations/reduceAngle';
+import { calculateArctangent, calculateSine } from '@/lib/expression/operations/trigonometry';
 import { Decimal, PI } from '@/lib/number/decimal';
 
-import { calculateSquaredModulus, type Complex } from './complex';
+import { calculateSquaredModulus, createComplex, multiplyComplex, type Complex } from './complex';
 
 export type Polar = { modulus: Decimal; angleDegrees: Decimal };
 
@@ -17,6 +14,13 @@ const HALF_TURNS: Record<PolarAngleUnit, Decimal> = {
   rad: PI,
   pi: new Decimal(1),
 };
+
+const POWERS_OF_I = [
+  createComplex(1, 0),
+  createComplex(0, 1),
+  createComplex(-1, 0),
+  createComplex(0, -1),
+];
 
 export function convertAngle(
   angle: Decimal,
@@ -41,9 +45,13 @@ export function convertToPolar(value: Complex): Polar {
   };
 }
 
+/** Evaluates one series instead of two: within ±45°, the cosine follows from the sine without cancellation. */
 export function convertFromPolar({ modulus, angleDegrees }: Polar): Complex {
-  return {
-    real: modulus.times(calculateCosine(angleDegrees, 'deg')),
-    imaginary: modulus.times(calculateSine(angleDegrees, 'deg')),
-  };
+  const { rightAngleCount, offset } = reduceAngle(angleDegrees, 'deg');
+  const sine = calculateSine(offset, 'deg');
+  const cosine = Decimal.sub(1, sine.times(sine)).squareRoot();
+  return multiplyComplex(
+    { real: modulus.times(cosine), imaginary: modulus.times(sine) },
+    POWERS_OF_I[rightAngleCount],
+  );
 }
