@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { SwapButton } from './SwapButton';
 
@@ -34,11 +35,13 @@ export function ConverterCard({
   onCopy,
   onReset,
 }: ConverterCardProps) {
+  // A short window has room for both amounts only without a row for Swap between them.
+  const { isShort } = useWindowLayout();
   return (
     <Card style={styles.card}>
-      <View>
+      <View style={isShort && styles.shortSides}>
         {fromSide}
-        <SwapButton onPress={onSwap} />
+        <SwapButton isAtEdge={isShort} onPress={onSwap} />
         {toSide}
       </View>
       {equation !== undefined && (
@@ -68,6 +71,7 @@ export function ConverterCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, borderRadius: RADII.xl },
+  shortSides: { paddingRight: TOUCH_TARGET_SIZE + SPACING.md },
   equation: { textAlign: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
   copyButton: { flexGrow: 1 },

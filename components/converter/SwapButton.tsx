@@ -6,17 +6,19 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-/** A round button on the line that divides the two sides of a converter. */
-export function SwapButton({ onPress }: { onPress: () => void }) {
+type SwapButtonProps = { isAtEdge: boolean; onPress: () => void };
+
+/** A round button on the line that divides the two sides of a converter, or at their right edge. */
+export function SwapButton({ isAtEdge, onPress }: SwapButtonProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   return (
-    <View style={styles.row}>
-      <View style={styles.line} />
+    <View style={isAtEdge ? styles.edge : styles.row}>
+      {!isAtEdge && <View style={styles.line} />}
       <Touchable label="Swap" onPress={onPress} style={styles.button}>
         <Icon name="swap-vertical" size={22} color={colors.onPrimary} />
       </Touchable>
-      <View style={styles.line} />
+      {!isAtEdge && <View style={styles.line} />}
     </View>
   );
 }
@@ -28,6 +30,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.md,
     marginTop: SPACING.md,
     marginBottom: SPACING.xs,
+  },
+  edge: {
+    position: 'absolute',
+    top: TOUCH_TARGET_SIZE,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
   },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   button: {
