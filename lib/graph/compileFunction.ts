@@ -1,16 +1,22 @@
 import type { AngleUnit } from '@/lib/expression/angleUnit';
 import { evaluateTree, isPercentOfLeft } from '@/lib/expression/evaluateTree';
-import type { BinaryNode, ExpressionNode } from '@/lib/expression/parseExpression';
+import type { BinaryNode, BinaryOperator, ExpressionNode } from '@/lib/expression/parseExpression';
 import { catchInputError } from '@/lib/InputError';
 import { Decimal } from '@/lib/number/decimal';
 
 import { hasVariable } from './expressionTree';
 import {
   calculateFloatFactorial,
+  dropResidue,
   FLOAT_FUNCTIONS,
   FLOAT_OPERATORS,
   type FloatFunction,
 } from './floatOperations';
+
+/** The rounding error of `value` is relative to `magnitude`, which exceeds it after a cancellation. */
+type Estimate = { value: number; magnitude: number };
+
+type EstimateFunction = (x: number) => Estimate;
 
 const RADIANS_PER_UNIT: Record<AngleUnit, number> = { rad: 1, deg: Math.PI / 180 };
 const MINUS_ONE: ExpressionNode = { kind: 'number', value: new Decimal(-1) };
@@ -22,19 +28,42 @@ const UNARY_OPERATIONS = {
   factorial: calculateFloatFactorial,
 };
 
-function rejectInfinity(value: number): number {
-  return Number.isFinite(value) ? value : NaN;
+function createEstimate(value: number, minMagnitude = 0): Estimate {
+  return {
+    value: Number.isFinite(value) ? value : NaN,
+    magnitude: Math.max(Math.abs(value), minMagnitude),
+  };
+}
+
+function estimateResult(
+  operator: BinaryOperator,
+  left: Estimate,
+  right: Estimate,
+  value: number,
+): Estimate {
+  switch (operator) {
+    case '+':
+    case '-': {
+      const magnitude = Math.max(left.magnitude, right.magnitude);
+      return createEstimate(dropResidue(value, magnitude), magnitude);
+    }
+    case '×':
+      return createEstimate(
+        value,
+        Math.max(Math.abs(left.magnitude * right.value), Math.abs(right.magnitude * left.value)),
+      );
+    case '÷':
+      return createEstimate(value, Math.abs(left.magnitude / right.value));
+    case '^':
+      return createEstimate(
+        value,
+        value === 0 ? 0 : Math.abs(value * (left.magnitude / left.value)),
+      );
+  }
 }
 
 function evaluateConstant(node: ExpressionNode, angleUnit: AngleUnit): number {
   return catchInputError(() => evaluateTree(node, angleUnit)).value?.toNumber() ?? NaN;
-}
-
-function compileBinaryNode(node: BinaryNode, angleUnit: AngleUnit): FloatFunction {
-  const evaluateLeft = compileFunction(node.left, angleUnit);
-  const evaluateRight = compileFunction(node.right, angleUnit);
-  const applyOperator = selectOperation(node, angleUnit);
-  return (x) => rejectInfinity(applyOperator(evaluateLeft(x), evaluateRight(x)));
 }
 
 function selectOperation(
@@ -42,7 +71,6 @@ function selectOperation(
   angleUnit: AngleUnit,
 ): (left: number, right: number) => number {
   const applyOperator = FLOAT_OPERATORS[node.operator];
-  if (isPercentOfLeft(node)) return (left, right) => applyOperator(left, left * right);
   if (node.operator !== '^' || hasVariable(node.right)) return applyOperator;
 
   // (−1)^exponent is ±1 or has no value. Only the decimal exponent can tell an odd root.
@@ -50,26 +78,54 @@ function selectOperation(
   return (base, exponent) => (base < 0 ? sign : 1) * applyOperator(Math.abs(base), exponent);
 }
 
-/** Returns `node` as a floating-point function, whose result is either finite or NaN. */
-export function compileFunction(node: ExpressionNode, angleUnit: AngleUnit): FloatFunction {
+function compileBinaryNode(node: BinaryNode, angleUnit: AngleUnit): EstimateFunction {
+  const evaluateLeft = compileNode(node.left, angleUnit);
+  const evaluateRight = compileNode(node.right, angleUnit);
+  const applyOperator = selectOperation(node, angleUnit);
+  const isPercent = isPercentOfLeft(node);
+  return (x) => {
+    const left = evaluateLeft(x);
+    const right = evaluateRight(x);
+    const operand = isPercent ? createEstimate(left.value * right.value) : right;
+    return estimateResult(node.operator, left, operand, applyOperator(left.value, operand.value));
+  };
+}
+
+function compileNode(node: ExpressionNode, angleUnit: AngleUnit): EstimateFunction {
   if (node.kind === 'number' || !hasVariable(node)) {
-    const value = evaluateConstant(node, angleUnit);
-    return () => value;
+    const constant = createEstimate(evaluateConstant(node, angleUnit));
+    return () => constant;
   }
   switch (node.kind) {
     case 'variable':
-      return (x) => x;
+      return createEstimate;
     case 'binary':
       return compileBinaryNode(node, angleUnit);
     case 'function': {
-      const evaluateArgument = compileFunction(node.argument, angleUnit);
+      const evaluateArgument = compileNode(node.argument, angleUnit);
       const applyFunction = FLOAT_FUNCTIONS[node.name];
-      return (x) => rejectInfinity(applyFunction(evaluateArgument(x), RADIANS_PER_UNIT[angleUnit]));
+      return (x) => {
+        const { value, magnitude } = evaluateArgument(x);
+        // A small result, as of sin next to π or ln next to 1, keeps the error of its argument.
+        return createEstimate(
+          applyFunction(value, RADIANS_PER_UNIT[angleUnit]),
+          Math.min(magnitude, 1),
+        );
+      };
     }
     default: {
-      const evaluateOperand = compileFunction(node.operand, angleUnit);
+      const evaluateOperand = compileNode(node.operand, angleUnit);
       const applyOperation = UNARY_OPERATIONS[node.kind];
-      return (x) => applyOperation(evaluateOperand(x));
+      return (x) => {
+        const { value, magnitude } = evaluateOperand(x);
+        return createEstimate(applyOperation(value), magnitude);
+      };
     }
   }
+}
+
+/** Returns `tree` as a floating-point function, whose result is either finite or NaN. */
+export function compileFunction(tree: ExpressionNode, angleUnit: AngleUnit): FloatFunction {
+  const evaluate = compileNode(tree, angleUnit);
+  return (x) => evaluate(x).value;
 }

@@ -17,6 +17,13 @@ export function hasVariableAngle(node: ExpressionNode): boolean {
   return takesAngle ? hasVariable(node) : getChildNodes(node).some(hasVariableAngle);
 }
 
+/** Returns the divisors in which the variable occurs. */
+export function listVariableDivisors(node: ExpressionNode): ExpressionNode[] {
+  const nestedDivisors = getChildNodes(node).flatMap(listVariableDivisors);
+  const isQuotient = node.kind === 'binary' && node.operator === '÷';
+  return isQuotient && hasVariable(node.right) ? [node.right, ...nestedDivisors] : nestedDivisors;
+}
+
 export function substituteVariable(node: ExpressionNode, value: Decimal): ExpressionNode {
   switch (node.kind) {
     case 'number':

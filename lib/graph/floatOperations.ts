@@ -13,8 +13,8 @@ const RESIDUE_RATIO = 1e-12;
 /** Bounds the residue of a sine, which would otherwise exceed 1 for a huge angle. */
 const MAX_RESIDUE_ANGLE = 1e4;
 
-function dropResidue(value: number, operand: number): number {
-  return Math.abs(value) < RESIDUE_RATIO * Math.abs(operand) ? 0 : value;
+export function dropResidue(value: number, magnitude: number): number {
+  return Math.abs(value) < RESIDUE_RATIO * Math.abs(magnitude) ? 0 : value;
 }
 
 function roundNearOne(value: number): number {
@@ -50,8 +50,8 @@ export function calculateFloatFactorial(value: number): number {
 }
 
 export const FLOAT_OPERATORS: Record<BinaryOperator, (left: number, right: number) => number> = {
-  '+': (left, right) => dropResidue(left + right, left),
-  '-': (left, right) => dropResidue(left - right, left),
+  '+': (left, right) => left + right,
+  '-': (left, right) => left - right,
   '×': (left, right) => preventUnderflow(left * right, Math.sign(left) * Math.sign(right)),
   '÷': (left, right) =>
     preventUnderflow(left / rejectUnderflow(right), Math.sign(left) * Math.sign(right)),

@@ -2,15 +2,12 @@ import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { MAX_ZERO_COUNT, type Zero } from './findZeros';
+import { getDigitCount } from './roundPosition';
 import { getBounds, type Viewport } from './viewport';
 
-const MIN_DIGIT_COUNT = 6;
-
-/** A narrow view far from the origin gets more digits, so that its positions still differ. */
 function formatRange(start: number, end: number, span: number, formatter: NumberFormatter): string {
-  const extraDigitCount = Math.max(0, Math.floor(Math.log10(Math.abs(start) / span)) - 1);
   return (start === end ? [start] : [start, end])
-    .map((value) => formatter.formatSignificant(value, MIN_DIGIT_COUNT + extraDigitCount))
+    .map((value) => formatter.formatSignificant(value, getDigitCount(value, span)))
     .join(' to ');
 }
 

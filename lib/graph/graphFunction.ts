@@ -5,7 +5,7 @@ import { catchInputError } from '@/lib/InputError';
 import { Decimal, type DecimalValue, dropGuardDigits } from '@/lib/number/decimal';
 
 import { compileFunction } from './compileFunction';
-import { substituteVariable } from './expressionTree';
+import { listVariableDivisors, substituteVariable } from './expressionTree';
 import type { FloatFunction } from './floatOperations';
 
 export type GraphFunction = {
@@ -13,6 +13,8 @@ export type GraphFunction = {
   evaluateFloat: FloatFunction;
   /** Returns the calculator's result, or null where the function has no value. */
   evaluateDecimal: (x: DecimalValue) => Decimal | null;
+  /** The function has no value where one of these is 0. */
+  divisors: FloatFunction[];
 };
 
 export function createGraphFunction(tree: ExpressionNode, angleUnit: AngleUnit): GraphFunction {
@@ -23,5 +25,6 @@ export function createGraphFunction(tree: ExpressionNode, angleUnit: AngleUnit):
       const { value } = catchInputError(() => evaluateTree(constantTree, angleUnit));
       return value ? dropGuardDigits(value) : null;
     },
+    divisors: listVariableDivisors(tree).map((divisor) => compileFunction(divisor, angleUnit)),
   };
 }

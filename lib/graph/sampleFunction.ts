@@ -20,7 +20,7 @@ function sampleGrid(evaluate: FloatFunction, minX: number, maxX: number): Point[
 }
 
 /** Finds a maximum if `direction` is 1 and a minimum if it is −1. Stops at a zero or a pole. */
-function findExtremum(
+export function findExtremum(
   evaluate: FloatFunction,
   minX: number,
   maxX: number,
@@ -29,6 +29,7 @@ function findExtremum(
   let [startX, endX] = [minX, maxX];
   for (let iteration = 0; iteration < TERNARY_SEARCH_ITERATIONS; iteration += 1) {
     const third = (endX - startX) / 3;
+    if (startX + third === startX) break;
     const leftY = evaluate(startX + third);
     if (leftY === 0 || Number.isNaN(leftY)) return { x: startX + third, y: leftY };
     if (direction * leftY > direction * evaluate(endX - third)) endX -= third;
