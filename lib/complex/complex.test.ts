@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { Decimal } from '@/lib/number/decimal';
-import { createDisplayFormatter } from '@/lib/number/numberFormatter';
+import { createClipboardFormatter, createDisplayFormatter } from '@/lib/number/numberFormatter';
 
 import { createComplex, divideComplex } from './complex';
 import { findAxisLimit } from './findAxisLimit';
-import { formatComplex, formatPolar } from './formatComplex';
+import { formatAngle, formatComplex, formatPolar } from './formatComplex';
 import { convertAngle, convertFromPolar, convertToPolar } from './polar';
 import { findComplexRoots, raiseComplex } from './powers';
 
@@ -36,10 +36,19 @@ describe('convertToPolar', () => {
   });
 });
 
+describe('formatAngle', () => {
+  it('copies a fraction of π with an ASCII minus', () => {
+    const clipboardFormatter = createClipboardFormatter({ decimals: 10, numberFormat: 'dot' });
+    expect(formatAngle(new Decimal(-135), 'pi', clipboardFormatter)).toBe('-(3/4)π');
+  });
+});
+
 describe('convertFromPolar', () => {
   it.each([
     [90, 'deg', '2i'],
     [-540, 'deg', '−2'],
+    [150, 'deg', '−1.7320508076 + i'],
+    [240, 'deg', '−1 − 1.7320508076i'],
     [1.5, 'pi', '−2i'],
     [1, 'rad', '1.0806046117 + 1.6829419696i'],
   ] as const)('converts modulus 2 at %d %s to %s', (angle, unit, expected) => {

@@ -1,7 +1,7 @@
 import type { ToolResult } from '@/components/results/toolResult';
 import type { Complex } from '@/lib/complex/complex';
 import { formatAngle, formatComplex, formatPolar } from '@/lib/complex/formatComplex';
-import { convertToPolar, type PolarAngleUnit } from '@/lib/complex/polar';
+import { convertToPolar, type Polar, type PolarAngleUnit } from '@/lib/complex/polar';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { ArgandDiagram } from './ArgandDiagram';
@@ -9,16 +9,17 @@ import { ArgandDiagram } from './ArgandDiagram';
 type Calculation = Pick<ToolResult, 'formula' | 'steps' | 'explanation'> & {
   label: string;
   value: Complex;
+  /** The polar form of `value`, when the caller has calculated it. */
+  polar?: Polar;
   operands: readonly Complex[];
   angleUnit: PolarAngleUnit;
 };
 
 /** Shows one complex number in both forms, and draws it with its operands. */
 export function buildComplexResult(
-  { label, value, operands, angleUnit, ...method }: Calculation,
+  { label, value, polar = convertToPolar(value), operands, angleUnit, ...method }: Calculation,
   formatter: NumberFormatter,
 ): ToolResult {
-  const polar = convertToPolar(value);
   return {
     ...method,
     primary: { label, value: formatComplex(value, formatter) },

@@ -3,7 +3,12 @@ import { createChoiceField } from '@/components/form/fields/choiceField';
 import { createFractionField } from '@/components/form/fields/fractionField';
 import { createNumberField } from '@/components/form/fields/numberFields';
 import type { Complex } from '@/lib/complex/complex';
-import { convertAngle, convertFromPolar, type PolarAngleUnit } from '@/lib/complex/polar';
+import {
+  convertAngle,
+  convertFromPolar,
+  type Polar,
+  type PolarAngleUnit,
+} from '@/lib/complex/polar';
 import type { Decimal } from '@/lib/number/decimal';
 import { convertToDecimal } from '@/lib/rational/fraction';
 
@@ -72,30 +77,34 @@ export const angleUnitField = createChoiceField<PolarAngleUnit>({
   ],
 });
 
+/** `polar` is the entered polar form, or null for a number entered in rectangular form. */
+export type Operand = { value: Complex; polar: Polar | null };
+
 type AngleUnitValue = { angleUnit: PolarAngleUnit };
 
 /** The two values of the hidden form are null. */
 function readOperand(
   [real, imaginary, modulus, angle]: readonly (Decimal | null)[],
   angleUnit: PolarAngleUnit,
-): Complex {
-  if (real && imaginary) return { real, imaginary };
+): Operand {
+  if (real && imaginary) return { value: { real, imaginary }, polar: null };
   if (modulus && angle) {
-    return convertFromPolar({ modulus, angleDegrees: convertAngle(angle, angleUnit, 'deg') });
+    const polar = { modulus, angleDegrees: convertAngle(angle, angleUnit, 'deg') };
+    return { value: convertFromPolar(polar), polar };
   }
   throw new Error('An operand needs either real and imaginary, or modulus and angle');
 }
 
 export function readFirstOperand(
   values: FieldValues<typeof firstOperandFields> & AngleUnitValue,
-): Complex {
+): Operand {
   const { firstReal, firstImaginary, firstModulus, firstAngle, angleUnit } = values;
   return readOperand([firstReal, firstImaginary, firstModulus, firstAngle], angleUnit);
 }
 
 export function readSecondOperand(
   values: FieldValues<typeof secondOperandFields> & AngleUnitValue,
-): Complex {
+): Operand {
   const { secondReal, secondImaginary, secondModulus, secondAngle, angleUnit } = values;
   return readOperand([secondReal, secondImaginary, secondModulus, secondAngle], angleUnit);
 }

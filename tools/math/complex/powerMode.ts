@@ -3,11 +3,9 @@ import { createFractionField } from '@/components/form/fields/fractionField';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
 import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
-import { formatEquality } from '@/lib/arithmetic/formatEquality';
-import { formatAngle, formatPolar } from '@/lib/complex/formatComplex';
-import { raiseComplex, type ComplexPower } from '@/lib/complex/powers';
+import { buildPowerSteps } from '@/lib/complex/polarSteps';
+import { raiseComplex } from '@/lib/complex/powers';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatFractionOperand } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 
 import { buildComplexResult } from './buildComplexResult';
@@ -19,27 +17,11 @@ const fields = {
   angleUnit: angleUnitField,
 };
 
-function buildPowerSteps(
-  { polarBase, polarPower }: ComplexPower,
-  { exponent, angleUnit }: FieldValues<typeof fields>,
-  formatter: NumberFormatter,
-): string[] {
-  const exponentText = formatFractionOperand(exponent, formatter);
-  const [baseAngle, powerAngle] = [polarBase, polarPower].map(({ angleDegrees }) =>
-    formatAngle(angleDegrees, angleUnit, formatter),
-  );
-  return [
-    `z = ${formatPolar(polarBase, angleUnit, formatter)}`,
-    `Modulus:\n${formatter.formatNumber(polarBase.modulus)}^${exponentText} ${formatEquality(polarPower.modulus, formatter)}`,
-    `Angle:\n${baseAngle} × ${exponentText} = ${powerAngle}`,
-  ];
-}
-
 function buildPowerResult(
   values: FieldValues<typeof fields>,
   formatter: NumberFormatter,
 ): ToolResult {
-  const base = readFirstOperand(values);
+  const base = readFirstOperand(values).value;
   const power = raiseComplex(base, convertToDecimal(values.exponent));
   return buildComplexResult(
     {
@@ -47,8 +29,13 @@ function buildPowerResult(
       value: power.value,
       operands: [base],
       angleUnit: values.angleUnit,
-      formula: 'Modulus = |z|^n\nAngle = n × arg z',
-      steps: buildPowerSteps(power, values, createStepFormatter(formatter)),
+      formula: 'Modulus = |z|ⁿ\nAngle = n × arg z',
+      steps: buildPowerSteps(
+        power,
+        values.exponent,
+        values.angleUnit,
+        createStepFormatter(formatter),
+      ),
       explanation:
         'An exponent that is not a whole number gives the principal value, for which arg z is above −180° and at most 180°.',
     },

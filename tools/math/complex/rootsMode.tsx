@@ -3,11 +3,10 @@ import { createIntegerField } from '@/components/form/fields/numberFields';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
 import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
-import { formatEquality } from '@/lib/arithmetic/formatEquality';
-import { formatAngle, formatComplex, formatPolar } from '@/lib/complex/formatComplex';
-import { convertToPolar, type Polar } from '@/lib/complex/polar';
+import { formatComplex, formatPolar } from '@/lib/complex/formatComplex';
+import { convertToPolar } from '@/lib/complex/polar';
+import { buildRootSteps } from '@/lib/complex/polarSteps';
 import { findComplexRoots } from '@/lib/complex/powers';
-import { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { ArgandDiagram } from './ArgandDiagram';
@@ -25,27 +24,12 @@ const fields = {
   angleUnit: angleUnitField,
 };
 
-function buildRootSteps(
-  radicand: Polar,
-  principalRoot: Polar,
-  { degree, angleUnit }: FieldValues<typeof fields>,
-  formatter: NumberFormatter,
-): string[] {
-  const formatDegrees = (angleDegrees: Decimal) => formatAngle(angleDegrees, angleUnit, formatter);
-  return [
-    `z = ${formatPolar(radicand, angleUnit, formatter)}`,
-    `Modulus of each root:\n${formatter.formatNumber(radicand.modulus)}^(1/${degree}) ${formatEquality(principalRoot.modulus, formatter)}`,
-    `Angle of the principal root:\n${formatDegrees(radicand.angleDegrees)} ÷ ${degree} = ${formatDegrees(principalRoot.angleDegrees)}`,
-    `Add ${formatDegrees(Decimal.div(360, degree))} for each further root`,
-  ];
-}
-
 function buildRootsResult(
   values: FieldValues<typeof fields>,
   formatter: NumberFormatter,
 ): ToolResult {
   const { degree, angleUnit } = values;
-  const radicand = convertToPolar(readFirstOperand(values));
+  const radicand = convertToPolar(readFirstOperand(values).value);
   const roots = findComplexRoots(radicand, degree);
   const [principalRoot] = roots;
 
@@ -69,7 +53,11 @@ function buildRootsResult(
       />
     ),
     formula: `Modulus = |z|^(1/n)\nAngle = (arg z + k × ${angleUnit === 'deg' ? '360°' : '2π'}) ÷ n\nfor k from 0 to n − 1`,
-    steps: buildRootSteps(radicand, principalRoot.polar, values, createStepFormatter(formatter)),
+    steps: buildRootSteps(
+      { radicand, degree, principalRoot: principalRoot.polar },
+      angleUnit,
+      createStepFormatter(formatter),
+    ),
   };
 }
 

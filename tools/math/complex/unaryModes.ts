@@ -1,5 +1,8 @@
 import { createMode } from '@/components/form/toolMode';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import { conjugateComplex } from '@/lib/complex/complex';
+import { convertToPolar } from '@/lib/complex/polar';
+import { buildPolarFormSteps, describeRectangularForm } from '@/lib/complex/polarSteps';
 
 import { buildComplexResult } from './buildComplexResult';
 import { angleUnitField, firstOperandFields, readFirstOperand } from './complexFields';
@@ -11,7 +14,7 @@ export const conjugateMode = createMode({
   label: 'Conjugate',
   fields,
   buildResult(values, formatter) {
-    const operand = readFirstOperand(values);
+    const operand = readFirstOperand(values).value;
     return buildComplexResult(
       {
         label: 'Conjugate of z',
@@ -30,17 +33,26 @@ export const convertMode = createMode({
   id: 'convert',
   label: 'Convert',
   fields,
-  buildResult: (values, formatter) =>
-    buildComplexResult(
+  buildResult(values, formatter) {
+    const { angleUnit } = values;
+    const { value, polar: enteredPolar } = readFirstOperand(values);
+    const polar = convertToPolar(value);
+    const stepFormatter = createStepFormatter(formatter);
+    return buildComplexResult(
       {
         label: 'z',
-        value: readFirstOperand(values),
+        value,
+        polar,
         operands: [],
-        angleUnit: values.angleUnit,
+        angleUnit,
         formula: '|z| = √(a² + b²)\na = |z| × cos(arg z)\nb = |z| × sin(arg z)',
+        steps: enteredPolar
+          ? [describeRectangularForm('z', { value, polar: enteredPolar }, angleUnit, stepFormatter)]
+          : buildPolarFormSteps({ value, polar }, angleUnit, stepFormatter),
         explanation:
           'For z = a + bi, the argument arg z is the angle from the positive real axis, above −180° and at most 180°.',
       },
       formatter,
-    ),
+    );
+  },
 });
