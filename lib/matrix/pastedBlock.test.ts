@@ -17,6 +17,16 @@ describe('parsePastedBlock', () => {
     ]);
   });
 
+  it.each(['dot', 'comma'] as const)(
+    'splits a nested list at every comma in the %s format',
+    (numberFormat) => {
+      expect(parsePastedBlock('[[1,200],[3,400]]', numberFormat)).toEqual([
+        ['1', '200'],
+        ['3', '400'],
+      ]);
+    },
+  );
+
   it('keeps the position of empty cells', () => {
     expect(parsePastedBlock('\t2\n3\t\n', 'dot')).toEqual([
       ['', '2'],

@@ -22,6 +22,11 @@ function splitWrittenRows(text: string): string[] {
     .map((row) => row.trim().replace(/;$/, ''));
 }
 
+/** The comma between the rows of "[[1,2],[3,4]]" shows that commas are delimiters, in either format. */
+function isCompactNestedList(text: string): boolean {
+  return text.includes('],[') && !/[ ;]/.test(text.trim());
+}
+
 function selectCellDelimiter(rows: string[], numberFormat: NumberFormat): RegExp {
   if (rows.some((row) => row.includes(';'))) return /;/;
   const isCommaSeparated =
@@ -41,7 +46,7 @@ function splitBlock(text: string, numberFormat: NumberFormat): string[][] {
       .map((line) => line.split('\t'));
   }
   const rows = splitWrittenRows(text);
-  const delimiter = selectCellDelimiter(rows, numberFormat);
+  const delimiter = isCompactNestedList(text) ? /,/ : selectCellDelimiter(rows, numberFormat);
   return rows.map((row) => row.split(delimiter));
 }
 
