@@ -50,6 +50,13 @@ describe('solveSystem', () => {
 });
 
 describe('buildSystemSteps', () => {
+  it('writes a divisor as the equation does', () => {
+    const equations = parseEquations('0.4 0 2; 0 1 1');
+    expect(buildSystemSteps(equations, solveSystem(equations).operations, formatter)).toEqual([
+      'Divide row 1 by 0.4:\nx = 5',
+    ]);
+  });
+
   it('stops at the first contradiction', () => {
     const equations = parseEquations('2 4 6; 3 6 1');
     expect(buildSystemSteps(equations, solveSystem(equations).operations, formatter)).toEqual([

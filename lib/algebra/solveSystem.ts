@@ -2,14 +2,14 @@ import Fraction from 'fraction.js';
 
 import { createRange } from '@/lib/createRange';
 import type { Matrix } from '@/lib/matrix/matrix';
-import { reduceRows, type RowOperation } from '@/lib/matrix/reduceRows';
+import { reduceRows, type AppliedOperation } from '@/lib/matrix/reduceRows';
 
 export type SystemSolution = {
   kind: 'unique' | 'infinite' | 'none';
   /** For each unknown, a constant and then its coefficient of each free unknown. Empty for 'none'. */
   expressions: Fraction[][];
   freeIndices: number[];
-  operations: RowOperation[];
+  operations: AppliedOperation[];
 };
 
 /** Each row of `equations` holds the coefficients of the unknowns and then the right side. */

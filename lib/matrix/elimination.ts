@@ -5,7 +5,7 @@ import { getAbsoluteValue } from '@/lib/integers/gcd';
 import { clearDenominators } from '@/lib/rational/clearDenominators';
 
 import { createMatrix, formatMatrixSize, getMatrixSize, type Matrix } from './matrix';
-import { reduceRows, type RowOperation, type RowReduction } from './reduceRows';
+import { reduceRows, type AppliedOperation, type RowReduction } from './reduceRows';
 
 /** Bounds the length of the intermediate fractions, which Hermes is slow to reduce. */
 const MAX_RESULT_DIGITS = 120;
@@ -36,7 +36,7 @@ export function reduceRowsWithinLimit(matrix: Matrix): RowReduction {
 }
 
 /** Their product is the determinant of a matrix that `operations` reduce to the identity. */
-export function listDeterminantFactors(operations: readonly RowOperation[]): Fraction[] {
+export function listDeterminantFactors(operations: readonly AppliedOperation[]): Fraction[] {
   return operations.flatMap((operation) => {
     if (operation.kind === 'add') return [];
     return operation.kind === 'swap' ? new Fraction(-1) : operation.factor.inverse();
@@ -45,7 +45,7 @@ export function listDeterminantFactors(operations: readonly RowOperation[]): Fra
 
 export function calculateDeterminant(matrix: Matrix): {
   determinant: Fraction;
-  operations: RowOperation[];
+  operations: AppliedOperation[];
 } {
   assertSquare(matrix, 'a determinant');
   const { pivotColumnIndices, operations } = reduceRowsWithinLimit(matrix);
@@ -58,7 +58,7 @@ export function calculateDeterminant(matrix: Matrix): {
 }
 
 /** Reduces [A | I] to [I | inverse]. */
-export function invertMatrix(matrix: Matrix): { inverse: Matrix; operations: RowOperation[] } {
+export function invertMatrix(matrix: Matrix): { inverse: Matrix; operations: AppliedOperation[] } {
   assertSquare(matrix, 'an inverse');
   const identity = createMatrix(
     getMatrixSize(matrix),

@@ -1,5 +1,3 @@
-import { createDisplayFormatter } from '@/lib/number/numberFormatter';
-
 import { describeRowOperation } from './describeRowOperation';
 import { formatMatrix, parseMatrix } from './fixtures';
 import { reduceRows } from './reduceRows';
@@ -23,9 +21,6 @@ it.each([
   ['0 1; 2 -2', ['Swap row 1 and row 2', 'Divide row 1 by 2', 'Add row 2 to row 1']],
   ['1 2; 3 6', ['Subtract 3 × row 1 from row 2']],
 ])('records the row operations of [%s]', (text, expected) => {
-  const formatter = createDisplayFormatter({ decimals: 10, numberFormat: 'dot' });
   const { operations } = reduceRows(parseMatrix(text));
-  expect(operations.map((operation) => describeRowOperation(operation, formatter))).toEqual(
-    expected,
-  );
+  expect(operations.map((operation) => describeRowOperation(operation, String))).toEqual(expected);
 });

@@ -11,14 +11,17 @@ export type RowOperation =
   | { kind: 'scale'; rowIndex: number; factor: Fraction }
   | { kind: 'add'; rowIndex: number; otherRowIndex: number; factor: Fraction };
 
+/** An operation with the matrix that it produced. */
+export type AppliedOperation = RowOperation & { result: Matrix };
+
 export type RowReduction = {
   reducedMatrix: Matrix;
   /** The column of each nonzero row's leading 1. Its length is the rank. */
   pivotColumnIndices: number[];
-  operations: RowOperation[];
+  operations: AppliedOperation[];
 };
 
-export function applyRowOperation(matrix: Matrix, operation: RowOperation): Matrix {
+function applyRowOperation(matrix: Matrix, operation: RowOperation): Matrix {
   const { rowIndex } = operation;
   const row = matrix[rowIndex];
   if (operation.kind === 'swap') {
@@ -38,11 +41,11 @@ export function applyRowOperation(matrix: Matrix, operation: RowOperation): Matr
 export function reduceRows(matrix: Matrix): RowReduction {
   let reducedMatrix = matrix;
   const pivotColumnIndices: number[] = [];
-  const operations: RowOperation[] = [];
+  const operations: AppliedOperation[] = [];
 
   function performOperation(operation: RowOperation) {
     reducedMatrix = applyRowOperation(reducedMatrix, operation);
-    operations.push(operation);
+    operations.push({ ...operation, result: reducedMatrix });
   }
 
   for (let columnIndex = 0; columnIndex < matrix[0].length; columnIndex++) {

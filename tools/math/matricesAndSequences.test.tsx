@@ -51,7 +51,7 @@ describe('matrix', () => {
 
   it('multiplies the divisors in the last step of a determinant', async () => {
     await renderTool('matrix');
-    await pasteMatrix('[0 2 0; 3 0 0; 0 0 5]');
+    await pasteMatrix('[0 2 0 0; 3 0 0 0; 0 0 5 0; 0 0 0 1]');
     expect(screen.getByText(/det A = \(−1\) × 3 × 2 × 5 = −30$/)).toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ import {
   transposeMatrix,
 } from '@/lib/matrix/matrixArithmetic';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { describeDotProduct } from '@/lib/vector/describeDotProduct';
+import { describeDotProduct } from '@/lib/vector/vectorSteps';
 
 import { buildPrimaryMatrix, type BinaryValues, type UnaryValues } from './primaryMatrix';
 

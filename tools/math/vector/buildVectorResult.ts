@@ -1,7 +1,6 @@
 import type { ToolResult } from '@/components/results/toolResult';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
-import { describeDotProduct } from '@/lib/vector/describeDotProduct';
 import {
   addVectors,
   calculateCrossProduct,
@@ -16,6 +15,7 @@ import {
   isZeroVector,
   projectVector,
 } from '@/lib/vector/vectorGeometry';
+import { buildVectorSteps } from '@/lib/vector/vectorSteps';
 
 const NO_VALUE_TEXT = 'Not defined';
 
@@ -68,10 +68,6 @@ export function buildVectorResult(
       'cos(angle) = A · B ÷ (|A| |B|)',
       'Projection onto B = (A · B ÷ |B|²) B',
     ].join('\n'),
-    steps: [
-      `A · B = ${describeDotProduct(vectorA, vectorB, formatter)}`,
-      `|A|² = ${describeDotProduct(vectorA, vectorA, formatter)}`,
-      `|B|² = ${describeDotProduct(vectorB, vectorB, formatter)}`,
-    ],
+    steps: buildVectorSteps(vectorA, vectorB, formatter),
   };
 }
