@@ -1,14 +1,15 @@
 import { Decimal, type DecimalValue } from '@/lib/number/decimal';
 
-/** The final bracket width: relative for a root above 1 in magnitude, absolute otherwise. */
+/** The final bracket width, relative to the root. */
 const TOLERANCE = new Decimal('1e-40');
 
 /** After this many steps that did not halve the bracket, the next one bisects it. */
 const MAX_STALLED_STEPS = 3;
 
 /**
- * Returns a root of the continuous function `evaluate` between `lowerBound` and `upperBound`, by the
- * Illinois variant of false position. Throws a RangeError when both bounds give the same sign.
+ * Returns a positive root of the continuous function `evaluate` between `lowerBound` and
+ * `upperBound`, by the Illinois variant of false position. Throws a RangeError when both bounds give
+ * the same sign.
  */
 export function findRoot(
   evaluate: (x: Decimal) => Decimal,
@@ -25,7 +26,7 @@ export function findRoot(
 
   let width = latest.x.minus(opposite.x);
   let stalledStepCount = 0;
-  while (!latest.y.isZero() && !isWithinTolerance(width, latest.x)) {
+  while (!latest.y.isZero() && width.abs().greaterThan(TOLERANCE.times(latest.x))) {
     const stepRatio =
       stalledStepCount < MAX_STALLED_STEPS ? latest.y.dividedBy(latest.y.minus(opposite.y)) : 0.5;
     const next = createPoint(latest.x.minus(width.times(stepRatio)));
@@ -39,8 +40,4 @@ export function findRoot(
     width = nextWidth;
   }
   return latest.x;
-}
-
-function isWithinTolerance(width: Decimal, x: Decimal): boolean {
-  return width.abs().lessThanOrEqualTo(TOLERANCE.times(Decimal.max(1, x.abs())));
 }

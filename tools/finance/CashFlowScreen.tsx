@@ -8,6 +8,7 @@ import type { ResultItem, ToolResult } from '@/components/results/toolResult';
 import { TableCard } from '@/components/table/TableCard';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { discountCashFlows } from '@/lib/finance/cashFlow/discountCashFlows';
+import { MAX_RATE_DECIMALS } from '@/lib/finance/cashFlow/findInternalRates';
 import {
   summarizeCashFlows,
   type CashFlowSummary,
@@ -31,22 +32,28 @@ const fields = {
 // Typing a discount rate does not repeat the search for the IRR.
 const summarizeCachedFlows = lruMemoize(summarizeCashFlows);
 
+function formatRates(
+  { internalRates: { ratePercents, isComplete } }: CashFlowSummary,
+  { formatList, formatPercent }: NumberFormatter,
+): string {
+  if (ratePercents.length === 0) return isComplete ? 'None' : 'Not found';
+  return formatList(ratePercents.map((percent) => formatPercent(percent, MAX_RATE_DECIMALS)));
+}
+
 function getRateNotes(
-  { ratePercents, signChangeCount }: CashFlowSummary,
+  { internalRates: { ratePercents, isComplete }, signChangeCount }: CashFlowSummary,
   { formatInteger }: NumberFormatter,
 ): string[] {
   if (signChangeCount === 0) {
     return ['No IRR exists: it needs both money out (a negative amount) and money in.'];
   }
   if (signChangeCount === 1) return [];
-  if (ratePercents.length === 0)
-    return ['No IRR was found: the NPV does not reach 0 at any rate tried.'];
 
-  const finding =
-    ratePercents.length === 1 ? 'there may be more than one IRR' : 'there are several IRRs';
-  return [
-    `The cash flows change sign ${formatInteger(signChangeCount)} times, and ${finding}. Go by the NPV instead.`,
-  ];
+  const signText = `The cash flows change sign ${formatInteger(signChangeCount)} times`;
+  if (!isComplete) return [`${signText}, and may have IRRs that were not found. Go by the NPV.`];
+  if (ratePercents.length === 0) return ['No IRR exists: the NPV does not reach 0 at any rate.'];
+  if (ratePercents.length === 1) return [`${signText}, but have only this IRR.`];
+  return [`${signText}, and there are several IRRs. Go by the NPV instead.`];
 }
 
 function describePayback(
@@ -63,10 +70,9 @@ function buildCashFlowResult(
   { flows, discountRatePercent }: FieldValues<typeof fields>,
   formatter: NumberFormatter,
 ): ToolResult {
-  const { formatList, formatMoney, formatPercent } = formatter;
+  const { formatMoney } = formatter;
   const summary = summarizeCachedFlows(flows);
-  const discounted = discountCashFlows(flows, discountRatePercent);
-  const rateTexts = summary.ratePercents.map((percent) => formatPercent(percent, 6));
+  const discounted = discountCashFlows(summary.fixedPointFlows, discountRatePercent);
 
   function formatRow(period: number, rowFormatter: NumberFormatter): string[] {
     const { presentValue, runningTotal } = discounted.getRow(period);
@@ -81,7 +87,7 @@ function buildCashFlowResult(
     primary: { label: 'Net present value', value: formatMoney(discounted.netPresentValue) },
     caption: 'The first cash flow happens today',
     tiles: [
-      { label: 'IRR', value: rateTexts.length > 0 ? formatList(rateTexts) : 'None' },
+      { label: 'IRR', value: formatRates(summary, formatter) },
       { label: 'Payback', ...describePayback(summary.paybackPeriods, formatter) },
     ],
     notes: getRateNotes(summary, formatter),
@@ -91,7 +97,7 @@ function buildCashFlowResult(
     ],
     content: (
       <>
-        <CashFlowChart flows={flows} />
+        <CashFlowChart flows={summary.fixedPointFlows} />
         <TableCard
           title="Period by period"
           columns={['Period', 'Cash flow', 'Present value', 'Running NPV']}

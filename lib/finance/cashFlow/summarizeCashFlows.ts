@@ -4,6 +4,8 @@ import { Decimal } from '@/lib/number/decimal';
 
 import { discountCashFlows } from './discountCashFlows';
 import { findInternalRates } from './findInternalRates';
+import { convertToFixedPoint } from './fixedPoint';
+import { createPolynomial } from './polynomial';
 
 const MAX_FLOW = new Decimal(MAX_MONEY_AMOUNT);
 
@@ -21,6 +23,17 @@ function assertCashFlows(flows: readonly Decimal[]): void {
 /** Returns the figures that do not depend on a discount rate. */
 export function summarizeCashFlows(flows: readonly Decimal[]) {
   assertCashFlows(flows);
-  const { netPresentValue: netTotal, paybackPeriods } = discountCashFlows(flows, new Decimal(0));
-  return { netTotal, paybackPeriods, ...findInternalRates(flows) };
+  const fixedPointFlows = convertToFixedPoint(flows);
+  const undiscounted = discountCashFlows(fixedPointFlows, new Decimal(0));
+  const npvPolynomial = createPolynomial(
+    fixedPointFlows,
+    flows.map((flow) => flow.toNumber()),
+  );
+  return {
+    fixedPointFlows,
+    netTotal: undiscounted.netPresentValue,
+    paybackPeriods: undiscounted.paybackPeriods,
+    signChangeCount: npvPolynomial.signChangeCount,
+    internalRates: findInternalRates(npvPolynomial),
+  };
 }

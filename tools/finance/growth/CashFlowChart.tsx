@@ -3,21 +3,24 @@ import { memo } from 'react';
 import { BarChart } from '@/components/charts/BarChart';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { createRange } from '@/lib/createRange';
-import { sumDecimals, type Decimal } from '@/lib/number/decimal';
+import type { FixedPointList } from '@/lib/finance/cashFlow/fixedPoint';
+import { unscaleInteger } from '@/lib/integers/decimalScale';
 
 /** Narrower bars could not be seen or touched, so longer series sum several periods per bar. */
 const MAX_BAR_COUNT = 100;
 
-export const CashFlowChart = memo(function CashFlowChart({ flows }: { flows: readonly Decimal[] }) {
+export const CashFlowChart = memo(function CashFlowChart({ flows }: { flows: FixedPointList }) {
+  const { integers, scale } = flows;
   const { formatInteger, formatMoney } = useNumberFormatter();
-  const periodsPerBar = Math.ceil(flows.length / MAX_BAR_COUNT);
-  const bars = createRange(Math.ceil(flows.length / periodsPerBar)).map((barIndex) => {
+  const periodsPerBar = Math.ceil(integers.length / MAX_BAR_COUNT);
+  const bars = createRange(Math.ceil(integers.length / periodsPerBar)).map((barIndex) => {
     const firstPeriod = barIndex * periodsPerBar;
-    const barFlows = flows.slice(firstPeriod, firstPeriod + periodsPerBar);
+    const barFlows = integers.slice(firstPeriod, firstPeriod + periodsPerBar);
+    const sum = barFlows.reduce((total, flow) => total + flow);
     return {
       firstPeriod,
       lastPeriod: firstPeriod + barFlows.length - 1,
-      total: sumDecimals(barFlows),
+      total: unscaleInteger(sum, scale),
     };
   });
   const totals = bars.map(({ total }) => total.toNumber());
@@ -36,7 +39,7 @@ export const CashFlowChart = memo(function CashFlowChart({ flows }: { flows: rea
       title={
         periodsPerBar === 1 ? 'Cash flow per period' : `Net cash flow per ${periodsPerBar} periods`
       }
-      summary={`${formatInteger(flows.length)} cash flows. ${describeBar(0)}. ${describeBar(bars.length - 1)}.`}
+      summary={`${formatInteger(integers.length)} cash flows. ${describeBar(0)}. ${describeBar(bars.length - 1)}.`}
       barLabels={bars.map(({ firstPeriod }) => formatInteger(firstPeriod))}
       series={[
         { label: 'Money in', accent: 'green', values: totals.map((total) => Math.max(total, 0)) },

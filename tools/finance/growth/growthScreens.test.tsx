@@ -92,10 +92,11 @@ it('shows every IRR that it finds', async () => {
 });
 
 it.each([
-  ['100, 200', /^No IRR exists/],
-  ['-100, 100, -100', /^No IRR was found/],
+  ['100, 200', /^No IRR exists: it needs both/],
+  ['-100, 100, -100', /^No IRR exists: the NPV does not reach 0/],
   ['-100, 230, -132', /there are several IRRs/],
-  ['-100, 200, -150, 100', /there may be more than one IRR/],
+  ['-100, 200, -150, 100', /have only this IRR/],
+  ['1 -12 66 -220 495 -792 924 -792 495 -220 66 -12 1', /IRRs that were not found/],
 ])('explains the IRR of %s', async (text, expected) => {
   await renderTool('cash-flow');
   fillFields({ 'Cash flows': text });
