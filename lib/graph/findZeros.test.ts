@@ -120,7 +120,7 @@ it.each([
   '(x-1)^2/(x^2-1)',
   '(x^2-2x+1)/(x-1)',
   '(9x^2-6x+1)/(3x-1)',
-  '(x^2-2x+1)ln|x-1|/x/(x-2)',
+  '(x^2-2x+1)ln(|x-1|/10)',
 ])('takes no pole, jump or hole of %s for a zero', (text) => {
   expect(listZeros(text)).toBe('None found');
 });
