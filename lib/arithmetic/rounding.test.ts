@@ -1,4 +1,5 @@
 import { Decimal } from '@/lib/number/decimal';
+import { createDisplayFormatter } from '@/lib/number/numberFormatter';
 
 import {
   convertToEngineering,
@@ -6,7 +7,10 @@ import {
   roundToMultiple,
   roundToSignificantFigures,
   type RoundedNumber,
+  type RoundingRule,
 } from './rounding';
+import { parseNotationInput, parseRoundingInput } from './roundingInput';
+import { describeRoundingSteps } from './roundingSteps';
 
 function formatRounded({ value, decimalCount }: RoundedNumber): string {
   return value.toFixed(decimalCount);
@@ -55,3 +59,38 @@ it.each([
     expect(convertToEngineering(new Decimal(text), digitCount)).toEqual({ mantissa, exponent });
   },
 );
+
+it('rounds a fraction to more digits than the working precision', () => {
+  const rounded = roundToDecimalPlaces(parseRoundingInput('2e40/3'), 20, 'half-up');
+  expect(formatRounded(rounded)).toBe(`${'6'.repeat(40)}.${'6'.repeat(19)}7`);
+});
+
+it.each([
+  ['0.004500', 4],
+  ['−6.020e23', 4],
+  ['1,200', 2],
+  ['1/8', 3],
+  ['0.00', 1],
+])('counts the significant digits of %s as %d', (text, expected) => {
+  expect(parseNotationInput(text).digitCount).toBe(expected);
+});
+
+it('rejects the notation of a repeating fraction', () => {
+  expect(() => parseNotationInput('1/3')).toThrow('This fraction has too many digits');
+});
+
+it.each([
+  ['2.674', 'half-up', ['The number lies between 2.67 and 2.68', 'Take the nearer one:\n2.67']],
+  [
+    '-2.675',
+    'half-up',
+    ['The number lies between −2.68 and −2.67', 'It is exactly halfway, so go away from 0:\n−2.68'],
+  ],
+  ['2.691', 'ceiling', ['The number lies between 2.69 and 2.70', 'Take the greater one:\n2.70']],
+  ['2.5', 'floor', ['The number needs no rounding']],
+] as const)('describes rounding %s to 2 places by %s', (text, rule, expected) => {
+  const formatter = createDisplayFormatter({ decimals: 0, numberFormat: 'dot' });
+  const number = new Decimal(text);
+  const roundNumber = (stepRule: RoundingRule) => roundToDecimalPlaces(number, 2, stepRule);
+  expect(describeRoundingSteps({ number, rule }, roundNumber, formatter)).toEqual(expected);
+});

@@ -1,5 +1,10 @@
+import * as v from 'valibot';
+
+import { createField } from '@/components/form/field';
 import { createChoiceField } from '@/components/form/fields/choiceField';
+import { createNotationField } from '@/components/form/fields/notationField';
 import { createIntegerField, createNumberField } from '@/components/form/fields/numberFields';
+import { NumberControl } from '@/components/form/NumberControl';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import {
@@ -7,12 +12,23 @@ import {
   roundToDecimalPlaces,
   roundToMultiple,
   roundToSignificantFigures,
+  type RoundingRule,
 } from '@/lib/arithmetic/rounding';
+import { parseNotationInput, parseRoundingInput } from '@/lib/arithmetic/roundingInput';
+import { formatRoundedNumber } from '@/lib/arithmetic/roundingSteps';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 
-import { buildNotationItems, buildRoundedItem } from './arithmetic/roundingItems';
+import { buildNotationItems, buildRoundedResult } from './arithmetic/roundingItems';
 
-const numberField = createNumberField({ label: 'Number', initialValue: '1234.5678' });
+const INITIAL_NUMBER = '1234.5678';
+
+const numberField = createField({
+  label: 'Number',
+  inputSchema: v.string(),
+  getInitialInput: () => INITIAL_NUMBER,
+  parseInput: parseRoundingInput,
+  renderControl: (props) => <NumberControl {...props} kind="decimal" isSigned />,
+});
 
 const ruleField = createChoiceField({
   label: 'Rule',
@@ -49,11 +65,16 @@ const significantFiguresMode = createMode({
     }),
     rule: ruleField,
   },
-  buildResult({ number, digitCount, rule }, formatter) {
-    const rounded = roundToSignificantFigures(number, digitCount, rule);
-    const { scientific, engineering } = buildNotationItems(rounded.value, digitCount, formatter);
+  buildResult(values, formatter) {
+    const { number, digitCount } = values;
+    const roundNumber = (rule: RoundingRule) => roundToSignificantFigures(number, digitCount, rule);
+    const { scientific, engineering } = buildNotationItems(
+      roundNumber(values.rule).value,
+      digitCount,
+      formatter,
+    );
     return {
-      primary: buildRoundedItem(rounded, formatter),
+      ...buildRoundedResult(values, roundNumber, formatter),
       tiles: [scientific, engineering],
       formula: 'Count the digits from the first one that is not 0, and round there',
       explanation:
@@ -76,8 +97,12 @@ const decimalPlacesMode = createMode({
     }),
     rule: ruleField,
   },
-  buildResult: ({ number, decimalCount, rule }, formatter) => ({
-    primary: buildRoundedItem(roundToDecimalPlaces(number, decimalCount, rule), formatter),
+  buildResult: (values, formatter) => ({
+    ...buildRoundedResult(
+      values,
+      (rule) => roundToDecimalPlaces(values.number, values.decimalCount, rule),
+      formatter,
+    ),
     formula: 'Count the digits after the decimal point, and round there',
     explanation:
       'The number is rounded once, from all the digits that you typed. For tens or hundreds, choose Nearest multiple.',
@@ -97,8 +122,12 @@ const multipleMode = createMode({
     }),
     rule: ruleField,
   },
-  buildResult: ({ number, multiple, rule }, formatter) => ({
-    primary: buildRoundedItem(roundToMultiple(number, multiple, rule), formatter),
+  buildResult: (values, formatter) => ({
+    ...buildRoundedResult(
+      values,
+      (rule) => roundToMultiple(values.number, values.multiple, rule),
+      formatter,
+    ),
     formula: 'Rounded = round(number ÷ multiple) × multiple',
   }),
 });
@@ -106,19 +135,26 @@ const multipleMode = createMode({
 const notationMode = createMode({
   id: 'notation',
   label: 'Notation',
-  fields: { number: numberField },
-  buildResult({ number }, formatter) {
-    const { scientific, engineering } = buildNotationItems(number, number.precision(), formatter);
+  fields: {
+    number: createNotationField({
+      label: 'Number',
+      initialValue: INITIAL_NUMBER,
+      parseInput: parseNotationInput,
+    }),
+  },
+  buildResult({ number: { value, digitCount } }, formatter) {
+    const { scientific, engineering } = buildNotationItems(value, digitCount, formatter);
+    const paddedNumber = roundToSignificantFigures(value, digitCount, 'half-up');
     return {
       primary: scientific,
       details: [
         engineering,
         { label: 'E notation', value: scientific.copyText },
-        { label: 'Written out', value: formatter.localizeText(number.toFixed()) },
+        { label: 'Written out', value: formatRoundedNumber(paddedNumber, formatter) },
       ],
-      formula: 'Number = m × 10^n',
+      formula: 'Number = m × 10ⁿ',
       explanation:
-        'In scientific notation, m has one digit before the decimal point. In engineering notation, n is a multiple of 3.',
+        'In scientific notation, m has one digit before the decimal point. In engineering notation, n is a multiple of 3. To enter a power of ten, type 3E8 for 3 × 10⁸.',
     };
   },
 });

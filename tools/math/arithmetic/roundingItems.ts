@@ -1,19 +1,26 @@
-import type { ResultItem } from '@/components/results/toolResult';
+import type { ToolResult } from '@/components/results/toolResult';
 import {
   convertToEngineering,
   convertToScientific,
   type ExponentNotation,
   type RoundedNumber,
+  type RoundingRule,
 } from '@/lib/arithmetic/rounding';
+import { describeRoundingSteps, formatRoundedNumber } from '@/lib/arithmetic/roundingSteps';
 import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatSuperscript } from '@/lib/text/mathNotation';
 
-export function buildRoundedItem(
-  { value, decimalCount }: RoundedNumber,
+/** `roundNumber` rounds `input.number` by the rule that it receives. */
+export function buildRoundedResult(
+  input: { number: Decimal; rule: RoundingRule },
+  roundNumber: (rule: RoundingRule) => RoundedNumber,
   formatter: NumberFormatter,
-): ResultItem {
-  return { label: 'Rounded', value: formatter.localizeText(value.toFixed(decimalCount)) };
+): Pick<ToolResult, 'primary' | 'steps'> {
+  return {
+    primary: { label: 'Rounded', value: formatRoundedNumber(roundNumber(input.rule), formatter) },
+    steps: describeRoundingSteps(input, roundNumber, formatter),
+  };
 }
 
 /** Shows "1.23 × 10³" and copies "1.23E3", which calculators and spreadsheets read. */
