@@ -5,12 +5,12 @@ import { SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { ELEMENT_CATEGORIES } from '@/lib/chemistry/elements';
 
-import { getCategoryColors } from './categoryAccents';
+import { CATEGORY_COLORS } from './categoryColors';
 import { useTableLayout } from './useTableLayout';
 
-/** The part of the gap above the transition metals that a phone shows without scrolling. */
+/** The start of the gap above the transition metals, which a phone shows without scrolling. */
 const POSITION = { rowIndex: 0, columnIndex: 2 };
-const COLUMN_SPAN = 3.4;
+const COLUMN_SPAN = 4;
 
 /** Each swatch is a small cell of its category. */
 export function CategoryLegend() {
@@ -20,7 +20,9 @@ export function CategoryLegend() {
     <View style={[getCellFrame(POSITION, COLUMN_SPAN), styles.legend]}>
       {ELEMENT_CATEGORIES.map((category) => (
         <View key={category} style={styles.item}>
-          <View style={[styles.swatch, getCategoryColors(category, colorScheme)]} />
+          <View
+            style={[styles.swatch, { backgroundColor: CATEGORY_COLORS[category][colorScheme] }]}
+          />
           <AppText variant="caption" color="secondaryText">
             {category}
           </AppText>
@@ -33,5 +35,5 @@ export function CategoryLegend() {
 const styles = StyleSheet.create({
   legend: { height: 'auto', gap: 3, paddingTop: SPACING.xs, paddingLeft: SPACING.lg },
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  swatch: { width: 22, height: 14, borderRadius: 4, borderWidth: 1 },
+  swatch: { width: 22, height: 14, borderRadius: 4 },
 });

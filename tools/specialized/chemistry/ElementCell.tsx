@@ -6,7 +6,7 @@ import { RADII } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { ChemicalElement } from '@/lib/chemistry/elements';
 
-import { getCategoryColors } from './categoryAccents';
+import { CATEGORY_COLORS } from './categoryColors';
 
 type ElementCellProps = {
   element: ChemicalElement;
@@ -22,23 +22,22 @@ export function ElementCell({ element, massText, frame, onPress }: ElementCellPr
     <Touchable
       label={`${name}, ${symbol}, ${number}, ${category}`}
       onPress={onPress}
-      style={[styles.cell, getCategoryColors(category, colorScheme), frame]}
+      style={[styles.cell, { backgroundColor: CATEGORY_COLORS[category][colorScheme] }, frame]}
     >
       <AppText variant="caption">{number}</AppText>
       <AppText variant="title" style={styles.symbol}>
         {symbol}
       </AppText>
-      <AppText variant="caption">{massText}</AppText>
+      <AppText variant="caption" style={styles.mass}>
+        {massText}
+      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.sm,
-    borderWidth: 1,
-  },
+  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.sm },
   symbol: { lineHeight: 22 },
+  // Five digits and a separator must fit a compact cell.
+  mass: { letterSpacing: -0.4 },
 });

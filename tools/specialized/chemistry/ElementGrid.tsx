@@ -6,7 +6,7 @@ import { formatAbridgedMass } from '@/lib/chemistry/describeElement';
 import { ELEMENTS, type ChemicalElement } from '@/lib/chemistry/elements';
 import { DETACHED_SERIES, getTablePosition } from '@/lib/chemistry/tablePosition';
 
-import { CATEGORY_ACCENTS } from './categoryAccents';
+import { CATEGORY_COLORS } from './categoryColors';
 import { CategoryLegend } from './CategoryLegend';
 import { ElementCell } from './ElementCell';
 import { SeriesLabels } from './SeriesLabels';
@@ -31,7 +31,7 @@ export const ElementGrid = memo(function ElementGrid({ onSelect }: ElementGridPr
         />
       ))}
       {DETACHED_SERIES.map((series) => (
-        <AccentProvider key={series.category} accent={CATEGORY_ACCENTS[series.category]}>
+        <AccentProvider key={series.category} accent={CATEGORY_COLORS[series.category].accent}>
           <SeriesLabels series={series} />
         </AccentProvider>
       ))}

@@ -7,7 +7,7 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { ChemicalElement } from '@/lib/chemistry/elements';
 
-import { CATEGORY_ACCENTS } from './categoryAccents';
+import { CATEGORY_COLORS } from './categoryColors';
 
 function MatchButton({ element, onPress }: { element: ChemicalElement; onPress: () => void }) {
   const styles = useStyles();
@@ -40,7 +40,7 @@ export function ElementMatches({ elements, onSelect }: ElementMatchesProps) {
       data={elements}
       keyExtractor={({ symbol }) => symbol}
       renderItem={({ item }) => (
-        <AccentProvider accent={CATEGORY_ACCENTS[item.category]}>
+        <AccentProvider accent={CATEGORY_COLORS[item.category].accent}>
           <MatchButton element={item} onPress={() => onSelect(item)} />
         </AccentProvider>
       )}

@@ -14,7 +14,7 @@ import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { describeElement, describeIsotopeMass } from '@/lib/chemistry/describeElement';
 import type { ChemicalElement } from '@/lib/chemistry/elements';
 
-import { CATEGORY_ACCENTS } from './categoryAccents';
+import { CATEGORY_COLORS } from './categoryColors';
 
 type ElementSheetProps = { element: ChemicalElement; onClose: () => void };
 
@@ -32,7 +32,7 @@ export function ElementSheet({ element, onClose }: ElementSheetProps) {
     });
 
   return (
-    <AccentProvider accent={CATEGORY_ACCENTS[category]}>
+    <AccentProvider accent={CATEGORY_COLORS[category].accent}>
       <BottomSheet title={name} onClose={onClose}>
         <ScrollView contentContainerStyle={styles.content}>
           <GradientCard style={styles.summary}>

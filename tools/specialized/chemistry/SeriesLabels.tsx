@@ -17,10 +17,14 @@ export function SeriesLabels({ series }: { series: (typeof DETACHED_SERIES)[numb
   return (
     <>
       <View style={[styles.gap, gapFrame]}>
-        <AppText variant="caption" color="primary">{`${firstNumber}–${lastNumber}`}</AppText>
+        <AppText
+          variant="caption"
+          color="primary"
+          style={styles.range}
+        >{`${firstNumber}–${lastNumber}`}</AppText>
       </View>
       <View style={[styles.heading, headingFrame]}>
-        <AppText variant="strong" color="primary">{`${category}s`}</AppText>
+        <AppText variant="strong" color="primary" style={styles.name}>{`${category}s`}</AppText>
       </View>
     </>
   );
@@ -35,5 +39,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.primary,
   },
+  range: { letterSpacing: -0.8, textAlign: 'center' },
   heading: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: SPACING.sm },
+  name: { fontSize: 12 },
 }));

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import {
   DETACHED_SERIES,
   GROUP_COUNT,
@@ -8,24 +9,29 @@ import {
   type TablePosition,
 } from '@/lib/chemistry/tablePosition';
 
-const CELL_WIDTH = 56;
+const REGULAR_SIZES = { cellWidth: 56, gap: 4, axisSize: 28, endPadding: 12 };
+/** With these, the period axis and all groups fit in MAX_CONTENT_WIDTH. */
+const COMPACT_SIZES = { cellWidth: 44, gap: 2, axisSize: 24, endPadding: 6 };
 const CELL_HEIGHT = 64;
-const CELL_GAP = SPACING.xs;
 const SERIES_GAP = SPACING.lg;
-const AXIS_SIZE = 28;
 
 /** The table's dimensions in dp. Cells grow with the system font size, so their text is never cut. */
 export function useTableLayout() {
-  const scale = Math.max(useWindowDimensions().fontScale, 1);
-  const width = CELL_WIDTH * scale;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const scale = Math.max(fontScale, 1);
+  const canFitAllGroups =
+    scale === 1 && windowWidth - insets.left - insets.right >= MAX_CONTENT_WIDTH;
+  const { cellWidth, gap, axisSize, endPadding } = canFitAllGroups ? COMPACT_SIZES : REGULAR_SIZES;
+  const width = cellWidth * scale;
   const height = CELL_HEIGHT * scale;
 
   function getCellFrame({ rowIndex, columnIndex }: TablePosition, columnSpan = 1) {
     return {
       position: 'absolute' as const,
-      left: columnIndex * (width + CELL_GAP),
-      top: rowIndex * (height + CELL_GAP) + (rowIndex >= PERIOD_COUNT ? SERIES_GAP : 0),
-      width: columnSpan * (width + CELL_GAP) - CELL_GAP,
+      left: columnIndex * (width + gap),
+      top: rowIndex * (height + gap) + (rowIndex >= PERIOD_COUNT ? SERIES_GAP : 0),
+      width: columnSpan * (width + gap) - gap,
       height,
     };
   }
@@ -36,7 +42,7 @@ export function useTableLayout() {
   });
   return {
     getCellFrame,
-    gridSize: { width: gridEnd.left + SPACING.md, height: gridEnd.top + SPACING.md },
-    axisSize: AXIS_SIZE * scale,
+    gridSize: { width: gridEnd.left + endPadding, height: gridEnd.top + endPadding },
+    axisSize: axisSize * scale,
   };
 }
