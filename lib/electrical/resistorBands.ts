@@ -1,26 +1,3 @@
-/** The paint of each band. It is the same in both themes. */
-export const BAND_COLORS = {
-  Black: '#111111',
-  Brown: '#7A4318',
-  Red: '#DC1F1F',
-  Orange: '#FF7F0E',
-  Yellow: '#FFEB14',
-  Green: '#169C3C',
-  Blue: '#1E5BE0',
-  Violet: '#9333D6',
-  Gray: '#7C7C7C',
-  White: '#FFFFFF',
-  Gold: '#C39410',
-  Silver: '#B4BCC6',
-};
-
-export const BODY_COLOR = '#EFDDBD';
-
-export type BandColor = keyof typeof BAND_COLORS;
-
-/** A color with the number that it stands for in one position of IEC 60062:2016. */
-export type Band = { color: BandColor; value: number };
-
 const DIGIT_COLORS = [
   'Black',
   'Brown',
@@ -33,6 +10,11 @@ const DIGIT_COLORS = [
   'Gray',
   'White',
 ] as const;
+
+export type BandColor = (typeof DIGIT_COLORS)[number] | 'Gold' | 'Silver';
+
+/** A color with the number that it stands for in one position of IEC 60062:2016. */
+export type Band = { color: BandColor; value: number };
 
 export const DIGIT_BANDS: readonly Band[] = DIGIT_COLORS.map((color, value) => ({ color, value }));
 

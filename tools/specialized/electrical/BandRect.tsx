@@ -1,6 +1,8 @@
 import { G, Rect } from 'react-native-svg';
 
-import { BAND_COLORS, type BandColor } from '@/lib/electrical/resistorBands';
+import type { BandColor } from '@/lib/electrical/resistorBands';
+
+import { BAND_COLORS } from './bandColors';
 
 const METALLIC_COLORS: readonly BandColor[] = ['Gold', 'Silver'];
 
@@ -14,7 +16,7 @@ type BandRectProps = {
   stroke: string;
 };
 
-/** An outlined area of band paint. A highlight tells gold from yellow, and silver from gray. */
+/** An outlined rectangle in a band's color. A highlight tells gold from yellow, and silver from gray. */
 export function BandRect({ color, ...rectProps }: BandRectProps) {
   const { x, y, width, height } = rectProps;
   return (

@@ -3,13 +3,15 @@ import Svg, { G, Line, Rect } from 'react-native-svg';
 
 import { SvgLabel } from '@/components/charts/SvgLabel';
 import { ON_GRADIENT, SPACING } from '@/constants/theme';
-import { BAND_COLORS, BODY_COLOR, type BandColor } from '@/lib/electrical/resistorBands';
+import type { BandColor } from '@/lib/electrical/resistorBands';
 
+import { BAND_COLORS } from './bandColors';
 import { BandRect } from './BandRect';
 
 const WIDTH = 280;
 const HEIGHT = 96;
 const BODY = { x: 30, y: 22, width: 220, height: 52, rx: 20 };
+const BODY_COLOR = '#EFDDBD';
 const BAND_WIDTH = 16;
 
 /** Names alternate between these baselines, above and below the body, so that they never overlap. */
