@@ -98,6 +98,7 @@ const encodeMode = createMode({
       initialValue: '100',
       initialUnitId: 'nanofarad',
       greaterThan: 0,
+      width: 'half',
     }),
     toleranceLetter: createChoiceField({
       label: 'Tolerance',
@@ -112,6 +113,7 @@ const encodeMode = createMode({
         { value: 'Z', label: '+80% −20% (Z)' },
       ],
       initialValue: 'K',
+      width: 'half',
     }),
   },
   buildResult({ capacitance, toleranceLetter }, formatter) {

@@ -27,6 +27,7 @@ const fields = {
     initialValue: '12',
     initialUnitId: 'volt',
     min: 0,
+    width: 'half',
   }),
   current: createQuantityField({
     label: LABELS.current,
@@ -34,6 +35,7 @@ const fields = {
     initialValue: '1.5',
     initialUnitId: 'ampere',
     min: 0,
+    width: 'half',
   }),
   resistance: createQuantityField({
     label: LABELS.resistance,
@@ -41,6 +43,7 @@ const fields = {
     initialValue: '8',
     initialUnitId: 'ohm',
     min: 0,
+    width: 'half',
   }),
   power: createQuantityField({
     label: LABELS.power,
@@ -49,6 +52,7 @@ const fields = {
     initialValue: '18',
     initialUnitId: 'watt',
     min: 0,
+    width: 'half',
   }),
 };
 

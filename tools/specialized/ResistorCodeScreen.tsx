@@ -104,6 +104,7 @@ const encodeMode = createMode({
       initialValue: '4.7',
       initialUnitId: 'kiloohm',
       min: 0,
+      width: 'half',
     }),
     tolerance: bandFields.tolerance,
     temperature: bandFields.temperature,
