@@ -60,7 +60,8 @@ export function parseCoordinate(text: string, axis: CoordinateAxis): number {
   if (letter && sign) throw new InputError(`Use either a sign or ${letter}, not both`);
 
   const degrees = sumAngleParts(partTexts.filter(Boolean));
-  if (degrees > maxDegrees)
+  if (degrees > maxDegrees) {
     throw new InputError(`Enter a ${axis} from −${maxDegrees}° to ${maxDegrees}°`);
+  }
   return sign === '-' || letter === negativeLetter ? -degrees : degrees;
 }

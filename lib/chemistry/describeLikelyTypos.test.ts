@@ -7,8 +7,8 @@ it.each([
   ['Co2', 'Co is read as cobalt. For carbon and oxygen, type CO.'],
   ['CaCo3', 'Co is read as cobalt. For carbon and oxygen, type CO.'],
   ['NaCl(S)', '(S) is read as sulfur. For a solid, type (s).'],
-  ['Fe203', 'The 0 is read as a digit. For oxygen, type the letter O.'],
-  ['Na20', 'The 0 is read as a digit. For oxygen, type the letter O.'],
+  ['Fe203', 'The zero is read as part of a count. For oxygen, type the letter O.'],
+  ['Na20', 'The zero is read as part of a count. For oxygen, type the letter O.'],
 ])('names the likely typo in %s', (text, expected) => {
   expect(describeLikelyTypos(parseFormula(text))).toEqual([expected]);
 });

@@ -20,7 +20,7 @@ const LIKELY_TYPOS = [
   {
     // Matches Fe203 and N20, but not C4H10 or C20H42.
     pattern: /[1-9]0[1-9]|^[A-Z][a-z]?20$/,
-    note: 'The 0 is read as a digit. For oxygen, type the letter O.',
+    note: 'The zero is read as part of a count. For oxygen, type the letter O.',
   },
 ];
 

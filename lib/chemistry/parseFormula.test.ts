@@ -104,7 +104,7 @@ describe('parseFormula', () => {
     ['YBa2Cu3O6.5', 'must be a whole number'],
     ['2H2O', 'Leave out the number before the formula'],
     ['(aq)', 'Enter a formula'],
-  ])('names the fault in %s', (text, expected) => {
+  ])('names the error in %s', (text, expected) => {
     expect(getErrorMessage(text)).toContain(expected);
   });
 

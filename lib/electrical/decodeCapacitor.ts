@@ -79,8 +79,9 @@ function matchValueWithUnit(code: string, numberFormat: NumberFormat): CodeParts
   const match = /^([\d.,]+)(R|[PNU]F?|MF)([A-Z])?$/.exec(code);
   if (!match) return null;
   const [, numberText, unit, toleranceLetter] = match;
-  if (unit === 'MF')
+  if (unit === 'MF') {
     throw new InputError('On older parts MF and MFD mean µF, not mF. Enter the value in uF.');
+  }
   // P and N are also tolerance letters, and a value of three digits ends in 0.
   if (/^\d\d[1-9][PN]$/.test(code)) {
     throw new InputError(
@@ -118,10 +119,11 @@ export function decodeCapacitor(text: string, numberFormat: NumberFormat): Capac
     matchThreeDigitCode(code) ??
     matchLetterCode(code) ??
     matchPicofaradCode(code);
-  if (!parts)
+  if (!parts) {
     throw new InputError(
       'Enter a code such as 104K or 4n7, or a value with its unit, such as 0.1uF',
     );
+  }
 
   const { significand, exponent, toleranceLetter, voltageCode } = parts;
   if (significand.isZero()) throw new InputError('This code stands for 0 pF. Check its digits.');

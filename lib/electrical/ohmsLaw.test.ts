@@ -16,7 +16,8 @@ it.each([
     [first]: new Decimal(CIRCUIT[first]),
     [second]: new Decimal(CIRCUIT[second]),
   });
-  expect(JSON.parse(JSON.stringify(actual))).toEqual(CIRCUIT);
+  const actualTexts = Object.entries(actual).map(([name, value]) => [name, value.toString()]);
+  expect(Object.fromEntries(actualTexts)).toEqual(CIRCUIT);
 });
 
 it('gives no current for a voltage of 0', () => {

@@ -20,10 +20,12 @@ function divideBy(dividend: Decimal, divisor: Decimal, divisorName: CircuitQuant
 
 function solveWithoutPower(known: Partial<CircuitValues>): Omit<CircuitValues, 'power'> {
   const { voltage, current, resistance, power } = known;
-  if (voltage && resistance)
+  if (voltage && resistance) {
     return { voltage, resistance, current: divideBy(voltage, resistance, 'resistance') };
-  if (voltage && current)
+  }
+  if (voltage && current) {
     return { voltage, current, resistance: divideBy(voltage, current, 'current') };
+  }
   if (current && resistance) return { current, resistance, voltage: current.times(resistance) };
   if (power && voltage) {
     return {
@@ -32,10 +34,12 @@ function solveWithoutPower(known: Partial<CircuitValues>): Omit<CircuitValues, '
       resistance: divideBy(voltage.pow(2), power, 'power'),
     };
   }
-  if (power && current)
+  if (power && current) {
     return solveWithoutPower({ current, voltage: divideBy(power, current, 'current') });
-  if (power && resistance)
+  }
+  if (power && resistance) {
     return solveWithoutPower({ resistance, voltage: power.times(resistance).squareRoot() });
+  }
   throw new RangeError(`known must hold two values, received [${Object.keys(known).join(', ')}]`);
 }
 

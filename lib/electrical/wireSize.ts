@@ -101,8 +101,9 @@ export function selectWire(run: WireRun): WireSelection {
   const voltageDropWire = wires.find((wire) =>
     dropGuardDigits(calculateVoltageDrop(wire, run).percent).lessThanOrEqualTo(run.maxDropPercent),
   );
-  if (!voltageDropWire)
+  if (!voltageDropWire) {
     throw new InputError(`${messageStart} drops too much voltage over this length.`);
+  }
 
   const decidingLimit = findDecidingLimit(ampacityWire, voltageDropWire, run);
   const wire = decidingLimit === 'voltage-drop' ? voltageDropWire : ampacityWire;

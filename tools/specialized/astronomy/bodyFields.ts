@@ -73,8 +73,9 @@ export function getCentralBody({
   radius,
 }: FieldValues<typeof centralBodyFields>): PhysicalBody {
   if (centralBody !== 'custom') return getPhysicalBody(centralBody);
-  if (!mass || !radius)
+  if (!mass || !radius) {
     throw new Error('mass and radius are required when centralBody is "custom"');
+  }
   return {
     gravitationalParameter: mass.value.times(UNIT_GRAVITATIONAL_PARAMETERS[mass.unitId]),
     radiusMeters: radius.baseValue,
