@@ -21,6 +21,8 @@ export type Field<Value> = {
   width: FieldWidth;
   /** Receives the values of the fields declared before this one. */
   isVisible: (previousValues: Record<string, unknown>) => boolean;
+  /** Returns `savedInput`, or the initial input when `savedInput` is missing or invalid. */
+  restoreInput: (savedInput: unknown) => unknown;
   /** Throws an InputError whose message is shown under the field. */
   parse: (savedInput: unknown, formatter: NumberFormatter) => Value;
   render: (props: ControlProps<unknown>) => ReactNode;
@@ -35,7 +37,6 @@ export type FieldValues<FormFields extends Fields> = {
 type FieldDefinition<Input, Value> = {
   label: string;
   width?: FieldWidth;
-  /** A saved input that does not match is replaced by the initial input. */
   inputSchema: v.GenericSchema<unknown, Input>;
   getInitialInput: () => Input;
   /** Throws an EmptyInputError for an empty input, and an InputError for an invalid one. */
@@ -63,6 +64,7 @@ export function createField<Input, Value>(definition: FieldDefinition<Input, Val
     label,
     width,
     isVisible: () => true,
+    restoreInput,
     parse: (savedInput, formatter) => parseInput(restoreInput(savedInput), formatter),
     render: (props) => renderControl({ ...props, input: restoreInput(props.input) }),
   };
