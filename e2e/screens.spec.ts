@@ -1,9 +1,14 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { addErrorListener, openScreen } from '@/scripts/preview/page';
 import { ALL_ROUTES } from '@/scripts/preview/routes';
 
 import { findOverflowingContent, findUnnamedControls } from './screenChecks';
+
+async function checkScreen(page: Page, stateName: string): Promise<void> {
+  expect.soft(await findOverflowingContent(page), `overflow in ${stateName}`).toEqual([]);
+  expect.soft(await findUnnamedControls(page), `unnamed controls in ${stateName}`).toEqual([]);
+}
 
 // The checks of a route share one page load; soft assertions report each failure separately.
 for (const route of ALL_ROUTES) {
@@ -15,8 +20,12 @@ for (const route of ALL_ROUTES) {
 
     await openScreen(page, route);
 
-    expect.soft(await findOverflowingContent(page), 'overflowing content').toEqual([]);
-    expect.soft(await findUnnamedControls(page), 'controls without a name').toEqual([]);
+    await checkScreen(page, 'the initial state');
+    const modeOptions = page.getByRole('radiogroup', { name: 'Mode' }).getByRole('radio');
+    for (const modeOption of (await modeOptions.all()).slice(1)) {
+      await modeOption.click();
+      await checkScreen(page, `mode "${await modeOption.textContent()}"`);
+    }
     const appOrigin = new URL(page.url()).origin;
     const externalUrls = requestUrls.filter((url) => new URL(url).origin !== appOrigin);
     expect.soft(externalUrls, 'requests to other origins').toEqual([]);
