@@ -1,8 +1,14 @@
 import { InputError } from '@/lib/InputError';
-import { addWithoutResidue, subtractWithoutResidue, type Decimal } from '@/lib/number/decimal';
+import {
+  addWithoutResidue,
+  Decimal,
+  SIGNIFICANT_DIGITS,
+  subtractWithoutResidue,
+} from '@/lib/number/decimal';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatCount } from '@/lib/text/formatCount';
 
-import { calculateMean, scaleToIntegers, sumDeviationProducts } from './scaledIntegers';
+import { scaleToIntegers, sumDeviationProducts } from './scaledIntegers';
 
 export type Regression = {
   slope: Decimal;
@@ -17,19 +23,23 @@ export type Regression = {
   covariation: Decimal;
 };
 
-function assertPaired(xCount: number, yCount: number): void {
-  if (xCount !== yCount) {
-    throw new InputError(
-      `The lists have ${formatCount(xCount, 'x value')} but ${formatCount(yCount, 'y value')}. Each x needs one y.`,
-      xCount < yCount ? 'xValues' : 'yValues',
-    );
-  }
-  if (xCount < 2) throw new InputError('A line needs at least 2 points', 'xValues');
+export function assertPaired(
+  xCount: number,
+  yCount: number,
+  { localizeText }: NumberFormatter,
+): void {
+  if (xCount === yCount) return;
+  const xText = localizeText(formatCount(xCount, 'x value'));
+  const yText = localizeText(formatCount(yCount, 'y value'));
+  throw new InputError(
+    `The lists have ${xText} but ${yText}. Each x needs one y.`,
+    xCount < yCount ? 'xValues' : 'yValues',
+  );
 }
 
-/** Fits y = slope × x + intercept by least squares. */
+/** Fits y = slope × x + intercept by least squares. The lists must be equally long. */
 export function fitLine(xValues: readonly Decimal[], yValues: readonly Decimal[]): Regression {
-  assertPaired(xValues.length, yValues.length);
+  if (xValues.length < 2) throw new InputError('A line needs at least 2 points', 'xValues');
   const x = scaleToIntegers(xValues);
   const y = scaleToIntegers(yValues);
 
@@ -40,18 +50,19 @@ export function fitLine(xValues: readonly Decimal[], yValues: readonly Decimal[]
       'xValues',
     );
   }
-  const variationY = sumDeviationProducts(y, y);
-  const covariation = sumDeviationProducts(x, y);
-  const meanX = calculateMean(x);
-  const meanY = calculateMean(y);
+  const maxCovariation = variationX.times(sumDeviationProducts(y, y)).sqrt();
+  const productSum = sumDeviationProducts(x, y);
+  // Uncorrelated values such as 1/3 leave rounding residue.
+  const covariation =
+    maxCovariation.e - productSum.e >= SIGNIFICANT_DIGITS ? new Decimal(0) : productSum;
+  const meanX = x.sum.dividedBy(xValues.length);
+  const meanY = y.sum.dividedBy(yValues.length);
   const slope = covariation.dividedBy(variationX);
 
   return {
     slope,
     intercept: subtractWithoutResidue(meanY, slope.times(meanX)),
-    correlation: variationY.isZero()
-      ? null
-      : covariation.dividedBy(variationX.times(variationY).sqrt()),
+    correlation: maxCovariation.isZero() ? null : covariation.dividedBy(maxCovariation),
     meanX,
     meanY,
     variationX,

@@ -2,24 +2,29 @@
 
 import { InputError } from '@/lib/InputError';
 import { scaleToInteger, unscaleInteger } from '@/lib/integers/decimalScale';
-import { Decimal } from '@/lib/number/decimal';
+import { Decimal, SIGNIFICANT_DIGITS } from '@/lib/number/decimal';
 
 /** Keeps the integers short: one long value lengthens every value of its list. */
 const MAX_SCALE = 150;
 
-/** Each integer is a value × 10^scale, and `integerSum` is their sum. */
-type ScaledList = { integers: bigint[]; integerSum: bigint; scale: number };
+/** Each integer is a value × 10^scale. `integerSum` adds the integers, and `sum` the values. */
+type ScaledList = { integers: bigint[]; integerSum: bigint; sum: Decimal; scale: number };
+
+/** Whether `sum` is within the rounding error of a value such as 1/3. */
+function isResidue(sum: Decimal, values: readonly Decimal[]): boolean {
+  return values.some(
+    (value) => value.e - sum.e >= SIGNIFICANT_DIGITS && value.precision() > SIGNIFICANT_DIGITS,
+  );
+}
 
 export function scaleToIntegers(values: readonly Decimal[]): ScaledList {
   const scale = values.reduce((maxScale, value) => Math.max(maxScale, value.decimalPlaces()), 0);
   if (scale > MAX_SCALE) throw new InputError(`Enter values with at most ${MAX_SCALE} decimals`);
 
   const integers = values.map((value) => scaleToInteger(value, scale));
-  return { integers, integerSum: integers.reduce((sum, integer) => sum + integer, 0n), scale };
-}
-
-export function calculateMean({ integers, integerSum, scale }: ScaledList): Decimal {
-  return unscaleInteger(integerSum, scale).dividedBy(integers.length);
+  const integerSum = integers.reduce((total, integer) => total + integer, 0n);
+  const sum = unscaleInteger(integerSum, scale);
+  return { integers, integerSum, sum: isResidue(sum, values) ? new Decimal(0) : sum, scale };
 }
 
 /** Returns Σ(left − its mean)(right − its mean). Only the final division rounds. */

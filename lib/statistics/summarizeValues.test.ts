@@ -32,6 +32,14 @@ it('keeps a tiny value between huge values that cancel', () => {
   expect(summarizeList(['1e100', '1e-100', '-1e100']).sum.toString()).toBe('1e-100');
 });
 
+it.each(['sum', 'mean', 'firstQuartile'] as const)(
+  'returns a %s of exactly 0 for fractions that cancel',
+  (name) => {
+    const third = Decimal.div(1, 3);
+    expect(summarizeList([third, third, third, -1])[name].toString()).toBe('0');
+  },
+);
+
 it('refuses a value with more than 150 decimals', () => {
   expect(() => summarizeList([`0.${'1'.repeat(151)}`])).toThrow('at most 150 decimals');
 });

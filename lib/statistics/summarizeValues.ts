@@ -1,8 +1,8 @@
 import { unscaleInteger } from '@/lib/integers/decimalScale';
-import type { Decimal } from '@/lib/number/decimal';
+import { addWithoutResidue, type Decimal } from '@/lib/number/decimal';
 
 import { buildHistogram } from './histogram';
-import { calculateMean, scaleToIntegers, sumDeviationProducts } from './scaledIntegers';
+import { scaleToIntegers, sumDeviationProducts } from './scaledIntegers';
 
 function compareIntegers(left: bigint, right: bigint): number {
   if (left < right) return -1;
@@ -12,10 +12,10 @@ function compareIntegers(left: bigint, right: bigint): number {
 /** Interpolates as QUARTILE.INC does. Quartile 0 is the minimum and quartile 4 the maximum. */
 function calculateQuartile(sortedIntegers: readonly bigint[], scale: number, quartile: number) {
   const position = ((sortedIntegers.length - 1) * quartile) / 4;
-  const lower = sortedIntegers[Math.floor(position)];
-  const upper = sortedIntegers[Math.ceil(position)];
-  const quarterCount = BigInt((position % 1) * 4);
-  return unscaleInteger(lower * 4n + (upper - lower) * quarterCount, scale).dividedBy(4);
+  const lower = unscaleInteger(sortedIntegers[Math.floor(position)], scale);
+  const upper = unscaleInteger(sortedIntegers[Math.ceil(position)], scale);
+  const upperWeight = position % 1;
+  return addWithoutResidue(lower.times(1 - upperWeight), upper.times(upperWeight));
 }
 
 /** Returns the most frequent values, or none when there are several values and none repeats. */
@@ -42,7 +42,7 @@ function calculateSpread(squaredDeviationSum: Decimal, divisor: number) {
 /** `values` must not be empty. */
 export function summarizeValues(values: readonly Decimal[]) {
   const list = scaleToIntegers(values);
-  const { integers, integerSum, scale } = list;
+  const { integers, sum, scale } = list;
   integers.sort(compareIntegers);
 
   const count = integers.length;
@@ -54,8 +54,8 @@ export function summarizeValues(values: readonly Decimal[]) {
 
   return {
     count,
-    sum: unscaleInteger(integerSum, scale),
-    mean: calculateMean(list),
+    sum,
+    mean: sum.dividedBy(count),
     min,
     firstQuartile,
     median,

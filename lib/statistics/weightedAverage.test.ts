@@ -45,6 +45,13 @@ describe('calculateRequiredScore', () => {
     expect(requiredScore.toString()).toBe('90');
   });
 
+  it('finds no weight left after three weights of 33⅓', () => {
+    const score = { value: new Decimal(80), weight: Decimal.div(100, 3) };
+    expect(() => calculateRequiredScore({ ...input, scores: [score, score, score] })).toThrow(
+      'already reach 100',
+    );
+  });
+
   it('requires the remaining weight when the weights reach 100', () => {
     expect(() => calculateRequiredScore({ ...input, scores: [createRow(80, 100)] })).toThrow(
       'already reach 100',

@@ -1,3 +1,4 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import {
   Decimal,
@@ -16,7 +17,12 @@ export function calculateWeightedAverage(rows: readonly WeightedValue[]) {
   const totalWeight = sumDecimals(rows.map(({ weight }) => weight));
   if (totalWeight.isZero()) throw new InputError('At least one weight must be more than 0');
   const weightedSum = sumDecimals(rows.map(({ value, weight }) => value.times(weight)));
-  return { average: weightedSum.dividedBy(totalWeight), weightedSum, totalWeight };
+  return {
+    average: weightedSum.dividedBy(totalWeight),
+    unweightedAverage: sumDecimals(rows.map(({ value }) => value)).dividedBy(rows.length),
+    weightedSum,
+    totalWeight,
+  };
 }
 
 type TargetInput = {
@@ -34,7 +40,8 @@ function classifyScore(requiredScore: Decimal): 'secured' | 'reachable' | 'unrea
 /** Returns the score on the remaining work that makes the weighted average equal `targetGrade`. */
 export function calculateRequiredScore(input: TargetInput) {
   const { average, weightedSum, totalWeight } = calculateWeightedAverage(input.scores);
-  const remainingWeight = input.remainingWeight ?? DEFAULT_COURSE_WEIGHT.minus(totalWeight);
+  const remainingWeight =
+    input.remainingWeight ?? subtractWithoutResidue(DEFAULT_COURSE_WEIGHT, totalWeight);
   if (remainingWeight.lessThanOrEqualTo(0)) {
     throw new InputError(
       'The weights already reach 100. Enter the weight that is left.',
@@ -53,6 +60,7 @@ export function calculateRequiredScore(input: TargetInput) {
     maxGrade: weightedSum.plus(remainingWeight.times(MAX_SCORE)).dividedBy(courseWeight),
     weightedSum,
     remainingWeight,
+    remainingPercent: calculatePercentRatio(remainingWeight, courseWeight),
     courseWeight,
   };
 }

@@ -11,7 +11,7 @@ import type { ToolScreenProps } from '@/lib/catalog/tool';
 import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatLineEquation } from '@/lib/statistics/formatLineEquation';
-import { fitLine, predictY, type Regression } from '@/lib/statistics/regression';
+import { assertPaired, fitLine, predictY, type Regression } from '@/lib/statistics/regression';
 import { formatOperand } from '@/lib/text/mathNotation';
 
 import { ScatterPlot } from './statistics/ScatterPlot';
@@ -44,6 +44,7 @@ function buildRegressionResult(
   formatter: NumberFormatter,
 ): ToolResult {
   const { formatNumber, formatExact } = formatter;
+  assertPaired(xValues.length, yValues.length, formatter);
   const regression = fitCachedLine(xValues, yValues);
   const { slope, intercept, correlation } = regression;
   const equation = formatLineEquation(regression, formatter);

@@ -19,11 +19,11 @@ const fields = {
 
 function buildModeItem(
   { modes, modeFrequency }: Summary,
-  { formatExact, formatInteger, formatList }: NumberFormatter,
+  { formatNumber, formatInteger, formatList }: NumberFormatter,
 ): ResultItem {
   if (modes.length === 0) return { label: 'Mode', value: 'None, no value repeats' };
 
-  const listText = formatList(modes.slice(0, MAX_LISTED_MODES).map(formatExact));
+  const listText = formatList(modes.slice(0, MAX_LISTED_MODES).map((mode) => formatNumber(mode)));
   const omittedCount = modes.length - MAX_LISTED_MODES;
   const frequencyText = modeFrequency === 1 ? 'once' : `${formatInteger(modeFrequency)} times`;
   if (modes.length === 1) return { label: 'Mode', value: listText, unit: `(${frequencyText})` };
@@ -35,12 +35,12 @@ function buildModeItem(
 }
 
 function buildSteps(summary: Summary, formatter: NumberFormatter): string[] {
-  const { formatNumber, formatExact, formatInteger } = formatter;
+  const { formatNumber, formatInteger } = formatter;
   const { count, sum, mean, squaredDeviationSum, population, sample } = summary;
   const formatDeviation = (divisor: number, deviation: Decimal) =>
     `√(${formatNumber(squaredDeviationSum)} ÷ ${formatInteger(divisor)}) ${formatEquality(deviation, formatter)}`;
   return [
-    `Mean = ${formatExact(sum)} ÷ ${formatInteger(count)} ${formatEquality(mean, formatter)}`,
+    `Mean = ${formatNumber(sum)} ÷ ${formatInteger(count)} ${formatEquality(mean, formatter)}`,
     `Σ(x − mean)² ${formatEquality(squaredDeviationSum, formatter)}`,
     `σ = ${formatDeviation(count, population.standardDeviation)}`,
     ...(sample ? [`s = ${formatDeviation(count - 1, sample.standardDeviation)}`] : []),
@@ -51,7 +51,10 @@ function buildStatisticsResult(
   { values }: FieldValues<typeof fields>,
   formatter: NumberFormatter,
 ): ToolResult {
-  const { formatNumber, formatExact, formatInteger } = formatter;
+  const { formatNumber, formatInteger } = formatter;
+  // Results that are as short as the values, such as the median, are not rounded.
+  const stepFormatter = createStepFormatter(formatter);
+  const formatDataValue = stepFormatter.formatNumber;
   const summary = summarizeValues(values);
   const { population, sample } = summary;
   const formatSampleValue = (value?: Decimal) => (value ? formatNumber(value) : 'Needs 2 values');
@@ -59,26 +62,26 @@ function buildStatisticsResult(
   return {
     primary: { label: 'Mean', value: formatNumber(summary.mean) },
     tiles: [
-      { label: 'Median', value: formatExact(summary.median) },
+      { label: 'Median', value: formatDataValue(summary.median) },
       { label: 'Count', value: formatInteger(summary.count) },
-      { label: 'Sum', value: formatExact(summary.sum) },
+      { label: 'Sum', value: formatDataValue(summary.sum) },
     ],
     details: [
       { label: 'Sample std. dev. s', value: formatSampleValue(sample?.standardDeviation) },
       { label: 'Population std. dev. σ', value: formatNumber(population.standardDeviation) },
       { label: 'Sample variance s²', value: formatSampleValue(sample?.variance) },
       { label: 'Population variance σ²', value: formatNumber(population.variance) },
-      buildModeItem(summary, formatter),
-      { label: 'Minimum', value: formatExact(summary.min) },
-      { label: 'Maximum', value: formatExact(summary.max) },
-      { label: 'Range', value: formatExact(summary.range) },
-      { label: 'First quartile Q1', value: formatExact(summary.firstQuartile) },
-      { label: 'Third quartile Q3', value: formatExact(summary.thirdQuartile) },
-      { label: 'Interquartile range', value: formatExact(summary.interquartileRange) },
+      buildModeItem(summary, stepFormatter),
+      { label: 'Minimum', value: formatDataValue(summary.min) },
+      { label: 'Maximum', value: formatDataValue(summary.max) },
+      { label: 'Range', value: formatDataValue(summary.range) },
+      { label: 'First quartile Q1', value: formatDataValue(summary.firstQuartile) },
+      { label: 'Third quartile Q3', value: formatDataValue(summary.thirdQuartile) },
+      { label: 'Interquartile range', value: formatDataValue(summary.interquartileRange) },
     ],
     content: <Histogram bins={summary.bins} />,
     formula: 'Mean = Σx ÷ n\nσ = √(Σ(x − mean)² ÷ n)\ns = √(Σ(x − mean)² ÷ (n − 1))',
-    steps: buildSteps(summary, createStepFormatter(formatter)),
+    steps: buildSteps(summary, stepFormatter),
     explanation:
       'Use the standard deviation s when the values are a sample of a larger group, and σ when they are the whole group. Quartiles are inclusive, like QUARTILE.INC in a spreadsheet; some textbooks use another rule.',
   };

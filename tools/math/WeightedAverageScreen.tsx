@@ -4,9 +4,10 @@ import { createRowsField } from '@/components/form/fields/rowsField';
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { sumDecimals } from '@/lib/number/decimal';
+import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import {
   calculateRequiredScore,
@@ -54,29 +55,36 @@ const targetFields = {
   ]),
 };
 
-function formatProducts(rows: readonly WeightedValue[], { formatExact }: NumberFormatter): string {
-  return rows
-    .map(({ value, weight }) => `${formatOperand(formatExact(value))} × ${formatExact(weight)}`)
-    .join(' + ');
+function formatSumStep(
+  rows: readonly WeightedValue[],
+  weightedSum: Decimal,
+  formatter: NumberFormatter,
+): string {
+  const { formatNumber } = formatter;
+  const products = rows.map(
+    ({ value, weight }) => `${formatOperand(formatNumber(value))} × ${formatNumber(weight)}`,
+  );
+  return `${products.join(' + ')} ${formatEquality(weightedSum, formatter)}`;
 }
 
 function buildAverageResult(
   { rows }: FieldValues<typeof averageFields>,
   formatter: NumberFormatter,
 ): ToolResult {
-  const { formatNumber, formatExact } = formatter;
-  const { average, weightedSum, totalWeight } = calculateWeightedAverage(rows);
-  const unweightedAverage = sumDecimals(rows.map(({ value }) => value)).dividedBy(rows.length);
+  const { formatNumber } = formatter;
+  const stepFormatter = createStepFormatter(formatter);
+  const formatStepValue = stepFormatter.formatNumber;
+  const { average, unweightedAverage, weightedSum, totalWeight } = calculateWeightedAverage(rows);
   return {
     primary: { label: 'Weighted average', value: formatNumber(average) },
     tiles: [
-      { label: 'Total weight', value: formatExact(totalWeight) },
+      { label: 'Total weight', value: formatStepValue(totalWeight) },
       { label: 'Without weights', value: formatNumber(unweightedAverage) },
     ],
     formula: 'Average = Σ(value × weight) ÷ Σ weight',
     steps: [
-      `${formatProducts(rows, formatter)} = ${formatExact(weightedSum)}`,
-      `${formatExact(weightedSum)} ÷ ${formatExact(totalWeight)} ${formatEquality(average, formatter)}`,
+      formatSumStep(rows, weightedSum, stepFormatter),
+      `${formatStepValue(weightedSum)} ÷ ${formatStepValue(totalWeight)} ${formatEquality(average, stepFormatter)}`,
     ],
     explanation: 'Weights can be percentages, credits or counts. They need not add up to 100.',
   };
@@ -86,13 +94,14 @@ function buildTargetResult(
   values: FieldValues<typeof targetFields>,
   formatter: NumberFormatter,
 ): ToolResult {
-  const { formatNumber, formatExact, formatPercent } = formatter;
+  const { formatNumber, formatPercent } = formatter;
+  const stepFormatter = createStepFormatter(formatter);
+  const formatStepValue = stepFormatter.formatNumber;
   const result = calculateRequiredScore(values);
   const { requiredScore, status, remainingWeight, courseWeight, weightedSum } = result;
-  const remainingPercent = remainingWeight.dividedBy(courseWeight).times(100);
   const captions = {
-    secured: `Already secured: even with 0 you finish at ${formatNumber(result.minGrade)}`,
-    reachable: `On the remaining ${formatPercent(remainingPercent, 2)} of the grade`,
+    secured: `Already secured: even with 0 you finish at ${formatStepValue(result.minGrade)}`,
+    reachable: `On the remaining ${formatPercent(result.remainingPercent, 2)} of the grade`,
     unreachable: 'Above 100: out of reach without extra credit',
   };
   return {
@@ -108,8 +117,8 @@ function buildTargetResult(
     formula:
       'Points = Σ(score × weight)\nScore needed = (target × total weight − points) ÷ weight left',
     steps: [
-      `${formatProducts(values.scores, formatter)} = ${formatExact(weightedSum)}`,
-      `(${formatExact(values.targetGrade)} × ${formatExact(courseWeight)} − ${formatOperand(formatExact(weightedSum))}) ÷ ${formatExact(remainingWeight)} ${formatEquality(requiredScore, formatter)}`,
+      formatSumStep(values.scores, weightedSum, stepFormatter),
+      `(${formatStepValue(values.targetGrade)} × ${formatStepValue(courseWeight)} − ${formatOperand(formatStepValue(weightedSum))}) ÷ ${formatStepValue(remainingWeight)} ${formatEquality(requiredScore, stepFormatter)}`,
     ],
     explanation:
       'Scores are out of 100. When “Weight left” is empty, the weights are percentages and the rest of 100 is left.',
