@@ -13,6 +13,8 @@ import { calculateDensity, calculateUpperTail, findCriticalZ } from './standardN
 
 export type NormalDistribution = { mean: Decimal; standardDeviation: Decimal };
 
+export type NormalRegion = 'below' | 'above' | 'between';
+
 /** An interval whose width × (1 + |z|) is below this is a rectangle to 21 digits. */
 const MAX_RECTANGULAR_WIDTH = 1e-10;
 
@@ -55,6 +57,17 @@ export function calculateNormalBetween(
   };
 }
 
+/** A region 'between' has two bounds, and the others have one. */
+export function calculateNormalProbability(
+  distribution: NormalDistribution,
+  region: NormalRegion,
+  [bound, upperBound]: Decimal[],
+): Probability {
+  if (region === 'between') return calculateNormalBetween(distribution, bound, upperBound);
+  const below = calculateNormalBelow(distribution, bound);
+  return region === 'below' ? below : negateProbability(below);
+}
+
 export type Quantile = { x: Decimal; z: Decimal };
 
 function createQuantile({ mean, standardDeviation }: NormalDistribution, z: Decimal): Quantile {
@@ -64,8 +77,6 @@ function createQuantile({ mean, standardDeviation }: NormalDistribution, z: Deci
   const digitCount = Math.max(1, ACCURATE_DIGITS + x.e - offset.e);
   return { x: offset.isZero() ? mean : x.toSignificantDigits(digitCount), z };
 }
-
-export type NormalRegion = 'below' | 'above' | 'between';
 
 /**
  * Returns the bound of the region that has `probability`, which is strictly between 0 and 1.

@@ -3,6 +3,7 @@ import { createFractionField } from '@/components/form/fields/fractionField';
 import { createIntegerField, createNumberField } from '@/components/form/fields/numberFields';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { formatPowerBase } from '@/lib/arithmetic/exponentNotation';
 import { InputError } from '@/lib/InputError';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import {
@@ -11,7 +12,7 @@ import {
   type DiscreteDistribution,
 } from '@/lib/probability/discreteDistributions';
 import { formatProbability } from '@/lib/probability/probability';
-import { formatFractionOperand } from '@/lib/rational/formatFraction';
+import { formatDecimalOrFraction } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import { formatSuperscript } from '@/lib/text/mathNotation';
 
@@ -88,7 +89,7 @@ function buildBinomialResult(
       );
     }
   }
-  const probabilityText = formatFractionOperand(successProbability, formatter);
+  const probabilityText = formatPowerBase(formatDecimalOrFraction(successProbability, formatter));
   const model: CountModel = {
     distribution: createBinomial(trialCount, convertToDecimal(successProbability)),
     xLabel: 'Successes',
@@ -116,7 +117,7 @@ function buildPoissonResult(
     distribution: createPoisson(values.rate),
     xLabel: 'Events',
     formatMassFormula: (count) =>
-      `${rateText}${formatSuperscript(count)} × e^(−${rateText}) ÷ ${formatter.formatInteger(count)}!`,
+      `${formatPowerBase(rateText)}${formatSuperscript(count)} × e^(−${rateText}) ÷ ${formatter.formatInteger(count)}!`,
   };
   return {
     ...buildEventResult(model, values, formatter),

@@ -2,21 +2,11 @@ import { showWhen, type FieldValues } from '@/components/form/field';
 import { createNumberField } from '@/components/form/fields/numberFields';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
+import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import { formatEquality } from '@/lib/arithmetic/formatEquality';
-import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import {
-  calculateNormalBelow,
-  calculateNormalBetween,
-  calculateZScore,
-  type NormalDistribution,
-  type NormalRegion,
-} from '@/lib/probability/normal';
-import {
-  formatProbability,
-  negateProbability,
-  type Probability,
-} from '@/lib/probability/probability';
+import { calculateNormalProbability, calculateZScore } from '@/lib/probability/normal';
+import { formatProbability, negateProbability } from '@/lib/probability/probability';
 import { formatOperand } from '@/lib/text/mathNotation';
 
 import { NormalChart } from './NormalChart';
@@ -42,16 +32,6 @@ const normalFields = {
   ...distributionFields,
 };
 
-function calculateArea(
-  distribution: NormalDistribution,
-  region: NormalRegion,
-  [bound, upperBound]: Decimal[],
-): Probability {
-  if (region === 'below') return calculateNormalBelow(distribution, bound);
-  if (region === 'above') return negateProbability(calculateNormalBelow(distribution, bound));
-  return calculateNormalBetween(distribution, bound, upperBound);
-}
-
 function buildNormalResult(
   values: FieldValues<typeof normalFields>,
   formatter: NumberFormatter,
@@ -59,7 +39,7 @@ function buildNormalResult(
   const { formatExact, formatList, formatNumber } = formatter;
   const { region, mean, standardDeviation } = values;
   const bounds = [values.bound, values.lowerBound, values.upperBound].filter((x) => x !== null);
-  const probability = calculateArea(values, region, bounds);
+  const probability = calculateNormalProbability(values, region, bounds);
   const zScores = bounds.map((x) => calculateZScore(values, x));
   const zTexts = zScores.map((z) => formatNumber(z));
   const eventLabel = formatEvent(region, bounds.map(formatExact));
@@ -86,7 +66,7 @@ function buildNormalResult(
       'z = (x − μ) ÷ σ\nP(X ≤ x) = Φ(z)\nP(X ≥ x) = Φ(−z)\nP(a ≤ X ≤ b) = P(X ≤ b) − P(X ≤ a)',
     steps: bounds.map(
       (x, index) =>
-        `z = (${formatExact(x)} − ${formatOperand(formatExact(mean))}) ÷ ${formatExact(standardDeviation)} ${formatEquality(zScores[index], formatter)}`,
+        `z = (${formatExact(x)} − ${formatOperand(formatExact(mean))}) ÷ ${formatExact(standardDeviation)} ${formatEquality(zScores[index], createStepFormatter(formatter))}`,
     ),
     explanation:
       'Φ(z) is the area under the standard bell curve to the left of z. σ is the standard deviation, not the variance. Keep μ = 0 and σ = 1 to look up a z-score.',
