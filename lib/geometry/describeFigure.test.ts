@@ -65,6 +65,11 @@ describe('text', () => {
     expect(listSteps(figure, integerFormatter)[1]).toBe('Area = 4 × 0.355 = 1.42 m²');
   });
 
+  it('rounds an input that does not terminate', () => {
+    const [figure] = solveTexts(square, [`0.${'3'.repeat(50)}`]);
+    expect(listSteps(figure, formatter)[0]).toBe('Area = 0.3333333333² ≈ 0.1111111111 cm²');
+  });
+
   it.each([
     ['5', 'a = 5 cm'],
     ['1.23456', 'a ≈ 1.235 cm'],

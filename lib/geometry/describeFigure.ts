@@ -1,7 +1,8 @@
 import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
+import { formatPowerBase } from '@/lib/arithmetic/exponentNotation';
 import { formatEquality } from '@/lib/arithmetic/formatEquality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { ANGLE_MARKS } from '@/lib/units/formatMeasurement';
+import { appendUnitSymbol } from '@/lib/units/formatMeasurement';
 
 import type { Amount, Figure, Variable } from './solveShape';
 
@@ -12,8 +13,7 @@ const LABEL_DIGIT_COUNT = 4;
 const MAX_LABEL_LENGTH = 14;
 
 function appendUnit(text: string, { unit }: Amount): string {
-  if (!unit) return text;
-  return ANGLE_MARKS.includes(unit.symbol) ? text + unit.symbol : `${text} ${unit.symbol}`;
+  return unit ? appendUnitSymbol(text, unit) : text;
 }
 
 export function formatAmount(amount: Amount, formatter: NumberFormatter): string {
@@ -40,21 +40,16 @@ export function listSteps(figure: Figure, displayFormatter: NumberFormatter): st
   const isConverted = ({ amount, stepAmount }: Variable) => amount.unit !== stepAmount.unit;
 
   function formatOperand(symbol: string): string {
-    const variable = getVariable(figure, symbol);
-    const { kind, stepAmount } = variable;
-    const isTyped = figure.inputs.includes(variable) && !isConverted(variable);
-    const text = isTyped
-      ? formatter.formatExact(stepAmount.value)
-      : formatter.formatNumber(stepAmount.value);
-    if (kind === 'angle') return appendUnit(text, stepAmount);
-    return text.includes('E') ? `(${text})` : text;
+    const { kind, stepAmount } = getVariable(figure, symbol);
+    const text = formatter.formatNumber(stepAmount.value);
+    return kind === 'angle' ? appendUnit(text, stepAmount) : formatPowerBase(text);
   }
 
   const conversions = figure.inputs
     .filter(isConverted)
     .map(
       ({ label, amount, stepAmount }) =>
-        `${label} = ${appendUnit(formatter.formatExact(amount.value), amount)} ${formatResult(stepAmount)}`,
+        `${label} = ${formatAmount(amount, formatter)} ${formatResult(stepAmount)}`,
     );
   const calculations = figure.outputs.map((output) => {
     const { label, formula, amount, stepAmount } = output;

@@ -37,6 +37,10 @@ export function formatParts(
   );
 }
 
+export function appendUnitSymbol(text: string, { symbol }: Unit): string {
+  return ANGLE_MARKS.includes(symbol) ? text + symbol : `${text} ${symbol}`;
+}
+
 /** Returns text such as "70 kg", "57.3°" or "5 ft 9 in". */
 export function formatMeasurement(
   value: Decimal,
@@ -46,8 +50,6 @@ export function formatMeasurement(
 ): string {
   const texts = formatParts(value, unit, formatter, maxDecimals);
   return getUnitParts(unit)
-    .map(({ symbol }, index) =>
-      [texts[index], symbol].join(ANGLE_MARKS.includes(symbol) ? '' : ' '),
-    )
+    .map((part, index) => appendUnitSymbol(texts[index], part))
     .join(' ');
 }

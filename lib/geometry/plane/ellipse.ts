@@ -34,7 +34,7 @@ export const ellipse = defineShape({
   id: 'ellipse',
   name: 'Ellipse',
   assumption: 'A semi-axis runs from center to edge',
-  explanation: 'E is the complete elliptic integral of the second kind.',
+  explanation: 'E(m) is the complete elliptic integral of the second kind with parameter m.',
   inputs: {
     semiAxisA: createInput(defineMeasure('Semi-axis a', 'a'), '5'),
     semiAxisB: createInput(defineMeasure('Semi-axis b', 'b'), '3'),
