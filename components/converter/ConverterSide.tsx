@@ -12,8 +12,9 @@ import { replaceItem } from '@/lib/replaceItem';
 
 import { AmountInput } from './AmountInput';
 
-const LEADING_BOX_WIDTH = 104;
-const LAST_BOX_WIDTH = 168;
+const NARROW_BOX_WIDTH = 104;
+const WIDE_BOX_WIDTH = 168;
+const MAX_NARROW_BOX_CHARACTERS = 5;
 
 type ConverterSideProps = {
   label: string;
@@ -63,7 +64,9 @@ export function ConverterSide({
       <View style={styles.boxes}>
         {symbols.map((symbol, index) => {
           const hasSignButton = isSigned && index === 0;
-          const boxWidth = index === symbols.length - 1 ? LAST_BOX_WIDTH : LEADING_BOX_WIDTH;
+          const isLongResult = isResult && texts[index].length > MAX_NARROW_BOX_CHARACTERS;
+          const isLastBox = index === symbols.length - 1;
+          const boxWidth = isLastBox || isLongResult ? WIDE_BOX_WIDTH : NARROW_BOX_WIDTH;
           return (
             <View
               key={index}
