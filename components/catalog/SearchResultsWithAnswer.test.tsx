@@ -54,8 +54,8 @@ it.each([
   ['212f in c', '212 °F = 100 °C'],
   ['5 ft 9 in to cm', '5 ft 9 in = 175.26 cm'],
   ['1,5 gb to mb', '1.5 GB = 1,500 MB'],
-  ['2 cups sugar to g', '400 g'],
-  ['250 gbp to jpy', '250'],
+  ['2 cups sugar to g', '2 US cup = 400 g'],
+  ['2.5k gbp to jpy', '2,500 GBP = '],
 ])('opens the converter on "%s"', async (query, expected) => {
   await openAnswer(query);
   expect(getResultText('Result')).toContain(expected);

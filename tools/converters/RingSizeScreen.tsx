@@ -27,15 +27,15 @@ type RingMode<Value> = {
   id: RingSource;
   label: string;
   field: Field<Value>;
-  convert: (value: Value) => RingSize;
+  convertValue: (value: Value) => RingSize;
 };
 
-function createRingMode<Value>({ id, label, field, convert }: RingMode<Value>): ToolMode {
+function createRingMode<Value>({ id, label, field, convertValue }: RingMode<Value>): ToolMode {
   return createMode({
     id,
     label,
     fields: { [id]: field },
-    buildResult: (values, formatter) => buildRingResult(convert(values[id]), id, formatter),
+    buildResult: (values, formatter) => buildRingResult(convertValue(values[id]), id, formatter),
   });
 }
 
@@ -44,7 +44,7 @@ const modes = [
     id: 'us',
     label: 'US',
     field: createNumberField({ label: 'US size', initialValue: '7', ...US_SIZE_RANGE }),
-    convert: convertUsSize,
+    convertValue: convertUsSize,
   }),
   createRingMode({
     id: 'uk',
@@ -55,7 +55,7 @@ const modes = [
       initialValue: 'N½',
       control: 'picker',
     }),
-    convert: convertUkSize,
+    convertValue: convertUkSize,
   }),
   createRingMode({
     id: 'iso',
@@ -66,13 +66,13 @@ const modes = [
       min: SMALLEST.iso,
       max: LARGEST.iso,
     }),
-    convert: convertCircumference,
+    convertValue: convertCircumference,
   }),
   createRingMode({
     id: 'japan',
     label: 'Japan',
     field: createNumberField({ label: 'Japan size', initialValue: '14', ...JAPAN_SIZE_RANGE }),
-    convert: convertJapanSize,
+    convertValue: convertJapanSize,
   }),
   createRingMode({
     id: 'diameter',
@@ -83,7 +83,7 @@ const modes = [
       min: SMALLEST.diameter,
       max: LARGEST.diameter,
     }),
-    convert: convertDiameter,
+    convertValue: convertDiameter,
   }),
   createRingMode({
     id: 'circumference',
@@ -94,7 +94,7 @@ const modes = [
       min: SMALLEST.circumference.toDecimalPlaces(1),
       max: LARGEST.circumference.toDecimalPlaces(1),
     }),
-    convert: convertCircumference,
+    convertValue: convertCircumference,
   }),
 ];
 
