@@ -36,7 +36,7 @@ const fields = {
     description: 'Tax the price less the trade-in',
     initialValue: true,
   }),
-  fees: makeOptional(createMoneyField({ label: 'Fees' })),
+  fees: makeOptional(createMoneyField({ label: 'Fees', width: 'half' })),
   ...repaymentFields,
 };
 

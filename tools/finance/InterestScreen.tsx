@@ -41,6 +41,7 @@ const compoundFields = {
   compounding: createChoiceField<Compounding>({
     label: 'Compounding',
     control: 'picker',
+    width: 'half',
     initialValue: 'monthly',
     options: [
       { value: 'yearly', label: 'Yearly' },

@@ -19,19 +19,29 @@ import {
 } from './loan/loanMethod';
 import { buildLoanResult } from './loan/loanResult';
 
-const principal = createMoneyField({ label: 'Loan amount', initialValue: '25000', greaterThan: 0 });
-const payment = createMoneyField({ label: 'Monthly payment', initialValue: '500', greaterThan: 0 });
+const AMOUNT_OPTIONS = { greaterThan: 0, width: 'half' } as const;
+
+const principal = createMoneyField({
+  label: 'Loan amount',
+  initialValue: '25000',
+  ...AMOUNT_OPTIONS,
+});
+const payment = createMoneyField({
+  label: 'Monthly payment',
+  initialValue: '500',
+  ...AMOUNT_OPTIONS,
+});
 const annualRatePercent = createPercentField({
   label: 'Interest rate',
   initialValue: '7.5',
-  presets: ['5', '7.5', '10', '12', '15'],
+  width: 'half',
 });
 const termMonths = createTermField({
   initialValue: '60',
   initialUnitId: 'months',
   presetYears: [1, 2, 3, 5, 10],
 });
-const fees = makeOptional(createMoneyField({ label: 'Fees' }));
+const fees = makeOptional(createMoneyField({ label: 'Fees', width: 'half' }));
 
 const paymentMode = createMode({
   id: 'payment',

@@ -10,11 +10,17 @@ import { buildTaxResult } from './pricing/buildTaxResult';
 const RATE_DECIMALS = 3;
 
 const labels = { net: 'Price before tax', tax: 'Tax', gross: 'Total' };
-const netField = createMoneyField({ label: 'Price', initialValue: '59.99', greaterThan: 0 });
+const netField = createMoneyField({
+  label: 'Price',
+  initialValue: '59.99',
+  greaterThan: 0,
+  width: 'half',
+});
 const grossField = createMoneyField({
   label: 'Total with tax',
   initialValue: '64.94',
   greaterThan: 0,
+  width: 'half',
 });
 const rateField = createPercentField({
   label: 'Tax rate',

@@ -62,6 +62,7 @@ type TimeFieldOptions = {
 export function createTimeField({ label, initialValue }: TimeFieldOptions): Field<ClockTime> {
   return createField<TimeInput, ClockTime>({
     label,
+    width: 'half',
     inputSchema: timeInputSchema,
     getInitialInput: () => parseClockTime(initialValue),
     parseInput: parseTimeInput,

@@ -23,7 +23,7 @@ export function createDurationField(
     max: MAX_YEARS * UNITS_PER_YEAR[unitId],
   }));
   return mapField(
-    createUnitChoiceField({ label: 'Time', initialValue, units }),
+    createUnitChoiceField({ label: 'Time', initialValue, units, width: 'half' }),
     ({ value, unitId }) => value.dividedBy(UNITS_PER_YEAR[unitId]),
   );
 }

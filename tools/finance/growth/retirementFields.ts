@@ -11,7 +11,7 @@ const MAX_RATE_PERCENT = 50;
 const RATE_RANGE = { min: -MAX_RATE_PERCENT, max: MAX_RATE_PERCENT };
 const AGE_OPTIONS = { min: 0, max: 100, width: 'half' } as const;
 
-const savingFields = {
+const planFields = {
   currentAge: createIntegerField({ label: 'Current age', initialValue: '35', ...AGE_OPTIONS }),
   retirementAge: createIntegerField({
     label: 'Retirement age',
@@ -28,34 +28,33 @@ const savingFields = {
     initialValue: '500',
     width: 'half',
   }),
-};
-
-const rateFields = {
   annualReturnPercent: createPercentField({
     label: 'Annual return',
     initialValue: '6',
     ...RATE_RANGE,
+    width: 'half',
   }),
   inflationPercent: createPercentField({
     label: 'Inflation',
     initialValue: '2.5',
     ...RATE_RANGE,
     min: -10,
+    width: 'half',
   }),
   retiredReturnPercent: makeOptional(
-    createPercentField({ label: 'Annual return once retired', ...RATE_RANGE }),
+    createPercentField({ label: 'Return once retired', ...RATE_RANGE, width: 'half' }),
   ),
 };
 
 export const incomeFields = {
-  ...savingFields,
+  ...planFields,
   endAge: createIntegerField({
     label: 'Income until age',
     initialValue: '90',
     min: 1,
     max: MAX_AGE,
+    width: 'third',
   }),
-  ...rateFields,
 };
 
 export const durationFields = {
@@ -64,6 +63,5 @@ export const durationFields = {
     initialValue: '2500',
     greaterThan: 0,
   }),
-  ...savingFields,
-  ...rateFields,
+  ...planFields,
 };

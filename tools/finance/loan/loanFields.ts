@@ -64,6 +64,6 @@ export function createTermField({
 
 /** The last fields of every loan form. */
 export const repaymentFields = {
-  extraPayment: makeOptional(createMoneyField({ label: 'Extra monthly payment' })),
+  extraPayment: makeOptional(createMoneyField({ label: 'Extra per month', width: 'half' })),
   firstPaymentDate: makeOptional(createDateField({ label: 'First payment date' })),
 };

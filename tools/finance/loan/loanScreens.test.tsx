@@ -15,7 +15,7 @@ import {
   toggleSwitch,
 } from '@/tests/toolScreen';
 
-const EXTRA_PAYMENT = { 'Extra monthly payment': '200' };
+const EXTRA_PAYMENT = { 'Extra per month': '200' };
 const HOME_COSTS = {
   'Yearly property tax': '1.2',
   'Yearly insurance': '1000',
@@ -146,7 +146,7 @@ describe('mortgage comparison', () => {
   });
 
   it('gives offer B its own price and down payment', () => {
-    fillFields({ 'Home price B, if different': '200000', 'Down payment B, if different': '50' });
+    fillFields({ 'Home price B': '200000', 'Down payment B': '50' });
     expect(getResultText('Loan payment B')).toBe('599.55');
   });
 

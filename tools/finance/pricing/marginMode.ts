@@ -7,7 +7,7 @@ import { solveMargin } from '@/lib/finance/pricing/margin';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 const AMOUNT_OPTIONS = { greaterThan: 0, width: 'half' } as const;
-const PERCENT_RANGE = { min: -1e6, max: 1e6 };
+const PERCENT_OPTIONS = { min: -1e6, max: 1e6, width: 'half' } as const;
 
 const fields = {
   knownPair: createChoiceField({
@@ -34,12 +34,12 @@ const fields = {
   marginPercent: showWhen(
     'knownPair',
     ['cost-margin', 'price-margin'],
-    createPercentField({ label: 'Margin', initialValue: '40', ...PERCENT_RANGE }),
+    createPercentField({ label: 'Margin', initialValue: '40', ...PERCENT_OPTIONS }),
   ),
   markupPercent: showWhen(
     'knownPair',
     ['cost-markup', 'price-markup'],
-    createPercentField({ label: 'Markup', initialValue: '50', ...PERCENT_RANGE }),
+    createPercentField({ label: 'Markup', initialValue: '50', ...PERCENT_OPTIONS }),
   ),
 };
 
