@@ -1,5 +1,5 @@
 import type { Decimal } from '@/lib/number/decimal';
-import { formatCount } from '@/lib/text/formatCount';
+import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 /** `personCount` people each pay `amount`. */
 export type Share = { amount: Decimal; personCount: number };
@@ -15,8 +15,12 @@ export function splitAmount(total: Decimal, personCount: number): Share[] {
   ].filter((share) => share.personCount > 0);
 }
 
-export function getShareLabel(share: Share, personCount: number): string {
-  return share.personCount === personCount
-    ? 'Each pays'
-    : formatCount(share.personCount, 'person', 'people');
+/** Returns a result item for each of `shares`. */
+export function describeShares(shares: readonly Share[], { formatMoney }: NumberFormatter) {
+  return shares.map(({ amount, personCount }) => {
+    const value = formatMoney(amount);
+    if (shares.length === 1) return { label: 'Each pays', value };
+    if (personCount === 1) return { label: '1 person pays', value };
+    return { label: `${personCount} people pay`, value, unit: 'each' };
+  });
 }

@@ -10,7 +10,7 @@ import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolResult } from '@/components/results/toolResult';
 import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { getShareLabel } from '@/lib/finance/shares';
+import { describeShares } from '@/lib/finance/shares';
 import { calculateTip } from '@/lib/finance/tip';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
@@ -41,14 +41,11 @@ const fields = {
 
 function buildTipResult(
   values: FieldValues<typeof fields>,
-  { formatMoney, formatPercent }: NumberFormatter,
+  formatter: NumberFormatter,
 ): ToolResult {
+  const { formatMoney, formatPercent } = formatter;
   const { billAmount, personCount, isRoundedUp } = values;
   const { total, tipAmount, shares } = calculateTip(values);
-  const shareTiles = shares.map((share) => ({
-    label: getShareLabel(share, personCount),
-    value: formatMoney(share.amount),
-  }));
   const effectivePercent = calculatePercentRatio(tipAmount, billAmount);
 
   return {
@@ -58,7 +55,7 @@ function buildTipResult(
       : undefined,
     tiles: [
       { label: 'Tip amount', value: formatMoney(tipAmount) },
-      ...(personCount > 1 ? shareTiles : []),
+      ...(personCount > 1 ? describeShares(shares, formatter) : []),
     ],
     content: (
       <ConvertCurrencyButton

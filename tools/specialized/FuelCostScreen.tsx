@@ -5,7 +5,7 @@ import { createSwitchField } from '@/components/form/fields/switchField';
 import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolResult } from '@/components/results/toolResult';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { getShareLabel } from '@/lib/finance/shares';
+import { describeShares } from '@/lib/finance/shares';
 import { calculateFuelCost } from '@/lib/fuel/fuelCost';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { formatMeasurement } from '@/lib/units/formatMeasurement';
@@ -59,16 +59,12 @@ function buildFuelCostResult(
 
   const isSplit = personCount > 1;
   const costPerDistanceItem = createCostPerDistanceItem(costPerDistance, distance.unit, formatter);
-  const shareTiles = shares.map((share) => ({
-    label: getShareLabel(share, personCount),
-    value: formatMoney(share.amount),
-  }));
 
   return {
     primary: { label: isRoundTrip ? 'Round trip cost' : 'Trip cost', value: formatMoney(cost) },
     tiles: [
       { label: 'Fuel needed', value: formatFuel(2) },
-      ...(isSplit ? shareTiles : [costPerDistanceItem]),
+      ...(isSplit ? describeShares(shares, formatter) : [costPerDistanceItem]),
     ],
     details: isSplit ? [costPerDistanceItem] : [],
     formula: 'Liters = kilometers × L/100 km ÷ 100\nGallons = miles ÷ mpg\nCost = fuel × price',

@@ -153,7 +153,11 @@ describe('purchasing-power', () => {
 describe('tip', () => {
   it('splits 84.50 with an 18% tip among 3 people', async () => {
     await renderTool('tip');
-    expect(getResultTexts('Total', '2 people', '1 person')).toEqual(['99.71', '33.24', '33.23']);
+    expect(getResultTexts('Total', '2 people pay', '1 person pays')).toEqual([
+      '99.71',
+      '33.24 each',
+      '33.23',
+    ]);
   });
 });
 

@@ -24,10 +24,10 @@ describe('fuel-cost', () => {
     await renderTool('fuel-cost');
     toggleSwitch('Round trip');
     fillFields({ People: '7' });
-    expect(['Round trip cost', '2 people', '5 people'].map(getResultText)).toEqual([
+    expect(['Round trip cost', '2 people pay', '5 people pay'].map(getResultText)).toEqual([
       '105.30',
-      '15.05',
-      '15.04',
+      '15.05 each',
+      '15.04 each',
     ]);
   });
 
