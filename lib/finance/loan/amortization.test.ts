@@ -32,11 +32,17 @@ it.each([
   },
 );
 
-it('rounds interest of exactly half a cent up when the monthly rate is a repeating decimal', () => {
-  // 1501.50 × 4% ÷ 12 = 5.005
-  const { rows } = buildAmortizationSchedule(createLoan('1501.50', '4', 12));
-  expect(rows[0].interest.toString()).toBe('5.01');
-});
+// 1501.50 × 4% ÷ 12 = 5.005, and 1530 × 6⅓% ÷ 12 = 8.075.
+it.each([
+  ['monthly', '1501.50', '4', '5.01'],
+  ['yearly', '1530', Decimal.div(19, 3), '8.08'],
+])(
+  'rounds half a cent of interest up when the %s rate is a repeating decimal',
+  (_, principal, rate, expected) => {
+    const { rows } = buildAmortizationSchedule(createLoan(principal, rate, 12));
+    expect(rows[0].interest.toString()).toBe(expected);
+  },
+);
 
 it('pays only what is owed when the extra payment exceeds the balance', () => {
   const { rows } = buildAmortizationSchedule(createLoan('1000', '12', 12), 5000);

@@ -1,5 +1,6 @@
 import { Decimal } from '@/lib/number/decimal';
 
+import { roundToCents } from '../money';
 import { MONTHS_PER_YEAR } from '../periods';
 
 /** Converts an annual percentage to a monthly fraction. */
@@ -8,9 +9,8 @@ const RATE_DIVISOR = new Decimal(100 * MONTHS_PER_YEAR);
 /** A lower monthly rate changes no cent of any loan, and 1 − (1 + r)^−n would cancel to noise. */
 const NEGLIGIBLE_MONTHLY_RATE = new Decimal('1e-20');
 
-/** Rounds half up to cents. Multiplying before dividing keeps a half-cent tie exact. */
 export function calculateMonthlyInterest(balance: Decimal, annualRatePercent: Decimal): Decimal {
-  return balance.times(annualRatePercent).dividedBy(RATE_DIVISOR).toDecimalPlaces(2);
+  return roundToCents(balance.times(annualRatePercent).dividedBy(RATE_DIVISOR));
 }
 
 /** Returns the present value of 1 that is paid after `monthCount` months. */
