@@ -5,7 +5,6 @@ import { ToolForm } from '@/components/form/ToolForm';
 import type { ToolResult } from '@/components/results/toolResult';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { calculateAutoLoan } from '@/lib/finance/loan/autoLoan';
-import { calculateRepayment } from '@/lib/finance/loan/repayment';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { createTermField, repaymentFields } from './loan/loanFields';
@@ -45,16 +44,15 @@ function buildAutoLoanResult(
   formatter: NumberFormatter,
 ): ToolResult {
   const { formatMoney } = formatter;
-  const { loan, salesTax, upfrontAmount } = calculateAutoLoan(values);
-  const repayment = calculateRepayment(loan, values.extraPayment);
+  const { repayment, salesTax, totalCost } = calculateAutoLoan(values);
   const result = buildLoanResult(repayment, values.firstPaymentDate, formatter);
   return {
     ...result,
     details: [
       ...result.details,
-      { label: 'Loan amount', value: formatMoney(loan.principal) },
+      { label: 'Loan amount', value: formatMoney(repayment.loan.principal) },
       ...(values.salesTaxPercent ? [{ label: 'Tax amount', value: formatMoney(salesTax) }] : []),
-      { label: 'Total cost', value: formatMoney(upfrontAmount.plus(repayment.schedule.totalPaid)) },
+      { label: 'Total cost', value: formatMoney(totalCost) },
     ],
     formula: `P = price + tax + fees − down payment − trade-in\n${result.formula}`,
     explanation: `${result.explanation}\n\n${TAX_EXPLANATION}`,

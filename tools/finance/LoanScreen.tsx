@@ -3,7 +3,7 @@ import { createMoneyField, createPercentField } from '@/components/form/fields/n
 import { ToolForm } from '@/components/form/ToolForm';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
-import { calculateAprPercent } from '@/lib/finance/loan/apr';
+import { calculateBorrowingCost } from '@/lib/finance/loan/apr';
 import { calculateRepayment } from '@/lib/finance/loan/repayment';
 import { solveForPayment, solveForPrincipal, solveForTerm } from '@/lib/finance/loan/solveLoan';
 import { formatYearsAndMonths, MONTHS_PER_YEAR } from '@/lib/finance/periods';
@@ -52,8 +52,7 @@ const paymentMode = createMode({
     const result = buildLoanResult(repayment, values.firstPaymentDate, formatter);
     if (!values.fees || values.fees.isZero()) return result;
 
-    const aprPercent = calculateAprPercent(repayment, values.fees);
-    const financeCharge = repayment.schedule.totalInterest.plus(values.fees);
+    const { aprPercent, financeCharge } = calculateBorrowingCost(repayment, values.fees);
     return {
       ...result,
       tiles: [...result.tiles, { label: 'APR', value: formatApr(aprPercent, formatter) }],

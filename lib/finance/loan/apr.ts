@@ -25,3 +25,13 @@ export function calculateAprPercent({ loan, contractSchedule }: Repayment, fees:
   const maxMonthlyRate = Decimal.max(loan.payment, lastPayment).times(2).dividedBy(amountFinanced);
   return findRoot(calculateNetPresentValue, 0, maxMonthlyRate).times(100 * MONTHS_PER_YEAR);
 }
+
+/** `fees` are paid to the lender at the start. `financeCharge` is the interest plus the fees. */
+export function calculateBorrowingCost(repayment: Repayment, fees: Decimal) {
+  return {
+    financeCharge: repayment.schedule.totalInterest.plus(fees),
+    aprPercent: fees.isZero()
+      ? repayment.loan.annualRatePercent
+      : calculateAprPercent(repayment, fees),
+  };
+}

@@ -2,6 +2,7 @@ import { InputError } from '@/lib/InputError';
 import { Decimal } from '@/lib/number/decimal';
 
 import { calculatePercentAmount } from '../money';
+import { calculateRepayment } from './repayment';
 import { assertPrincipalWithinLimit, solveForPayment } from './solveLoan';
 
 type AutoLoanInput = {
@@ -14,11 +15,12 @@ type AutoLoanInput = {
   /** Taxes the price less the trade-in instead of the full price. */
   hasTradeInTaxCredit: boolean;
   fees: Decimal | null;
+  extraPayment: Decimal | null;
 };
 
 const ZERO = new Decimal(0);
 
-/** Sales tax and fees are financed. `upfrontAmount` is the down payment plus the trade-in. */
+/** Sales tax and fees are financed. `totalCost` is the down payment, the trade-in and all payments. */
 export function calculateAutoLoan(input: AutoLoanInput) {
   const { price, annualRatePercent, termMonths, hasTradeInTaxCredit } = input;
   const downPayment = input.downPayment ?? ZERO;
@@ -46,5 +48,6 @@ export function calculateAutoLoan(input: AutoLoanInput) {
   assertPrincipalWithinLimit(principal, 'price');
 
   const loan = solveForPayment({ principal, annualRatePercent, termMonths });
-  return { loan, salesTax, upfrontAmount };
+  const repayment = calculateRepayment(loan, input.extraPayment);
+  return { repayment, salesTax, totalCost: upfrontAmount.plus(repayment.schedule.totalPaid) };
 }

@@ -3,6 +3,7 @@ import { Decimal, sumDecimals } from '@/lib/number/decimal';
 
 import { calculatePercentAmount, roundToCents } from '../money';
 import { MONTHS_PER_YEAR } from '../periods';
+import { calculateRepayment } from './repayment';
 import { solveForPayment } from './solveLoan';
 
 /** An amount, or a percentage of the price. */
@@ -19,6 +20,7 @@ type MortgageInput = MortgageTerms & {
   yearlyTax: PriceShare | null;
   yearlyInsurance: Decimal | null;
   monthlyFees: Decimal | null;
+  extraPayment: Decimal | null;
 };
 
 function resolveAmount({ value, unitId }: PriceShare, price: Decimal): Decimal {
@@ -52,5 +54,16 @@ export function calculateMortgage(input: MortgageInput) {
   const monthlyInsurance = convertToMonthly(input.yearlyInsurance);
   const monthlyFees = input.monthlyFees ?? new Decimal(0);
   const monthlyCosts = sumDecimals([monthlyTax, monthlyInsurance, monthlyFees]);
-  return { loan, downPayment, monthlyTax, monthlyInsurance, monthlyFees, monthlyCosts };
+  const repayment = calculateRepayment(loan, input.extraPayment);
+  const { rows, totalPaid } = repayment.schedule;
+  const totalCost = sumDecimals([downPayment, totalPaid, monthlyCosts.times(rows.length)]);
+  return {
+    repayment,
+    downPayment,
+    monthlyTax,
+    monthlyInsurance,
+    monthlyFees,
+    monthlyCosts,
+    totalCost,
+  };
 }

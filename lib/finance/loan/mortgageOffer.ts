@@ -1,15 +1,14 @@
 import { Decimal } from '@/lib/number/decimal';
 
-import { calculateAprPercent } from './apr';
+import { calculateBorrowingCost } from './apr';
 import { calculateMortgageLoan, type MortgageTerms } from './mortgage';
 import { calculateRepayment } from './repayment';
 
-/** `fees` are paid to the lender at the start. */
 type MortgageOfferTerms = MortgageTerms & { fees: Decimal | null };
 
 export type MortgageOffer = ReturnType<typeof calculateMortgageOffer>;
 
-/** Returns the figures by which offers are compared. `financeCharge` is the interest plus the fees. */
+/** Returns the figures by which offers are compared. */
 export function calculateMortgageOffer(terms: MortgageOfferTerms) {
   const { loan, downPayment } = calculateMortgageLoan(terms);
   const repayment = calculateRepayment(loan, null);
@@ -18,7 +17,6 @@ export function calculateMortgageOffer(terms: MortgageOfferTerms) {
     loan,
     schedule: repayment.schedule,
     upfrontAmount: downPayment.plus(fees),
-    financeCharge: repayment.schedule.totalInterest.plus(fees),
-    aprPercent: fees.isZero() ? loan.annualRatePercent : calculateAprPercent(repayment, fees),
+    ...calculateBorrowingCost(repayment, fees),
   };
 }

@@ -1,11 +1,11 @@
 import { formatDate } from '@/components/date/deviceDateFormat';
 import type { ResultItem, ToolResult } from '@/components/results/toolResult';
 import type { CalendarDate } from '@/lib/datetime/calendarDate';
-import { describeRoundingEffect } from '@/lib/finance/loan/describeLoan';
+import { describeRoundingEffect } from '@/lib/finance/loan/describeRoundingEffect';
 import type { Repayment } from '@/lib/finance/loan/repayment';
 import { getPaymentDate } from '@/lib/finance/loan/scheduleCalendar';
 import { formatYearsAndMonths } from '@/lib/finance/periods';
-import type { Decimal } from '@/lib/number/decimal';
+import type { DecimalValue } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { buildPaymentSteps, PAYMENT_FORMULA, SCHEDULE_EXPLANATION } from './loanMethod';
@@ -34,17 +34,18 @@ function buildDetails(
   return details;
 }
 
-/** Returns the required `payment` as the primary result, and its sum with `extraPayment` as the caption. */
+/** Returns the required payment as the primary result, and the payment with the extra as the caption. */
 export function buildPaymentSummary(
-  payment: Decimal,
-  extraPayment: Decimal,
+  { loan, schedule }: Repayment,
+  monthlyCosts: DecimalValue,
   { formatMoney }: NumberFormatter,
 ): Pick<ToolResult, 'primary' | 'caption'> {
+  const firstPayment = schedule.rows[0].payment;
   return {
-    primary: { label: 'Monthly payment', value: formatMoney(payment) },
-    caption: extraPayment.isZero()
+    primary: { label: 'Monthly payment', value: formatMoney(loan.payment.plus(monthlyCosts)) },
+    caption: firstPayment.equals(loan.payment)
       ? undefined
-      : `${formatMoney(payment.plus(extraPayment))} with the extra payment`,
+      : `${formatMoney(firstPayment.plus(monthlyCosts))} with the extra payment`,
   };
 }
 
@@ -54,10 +55,10 @@ export function buildLoanResult(
   firstPaymentDate: CalendarDate | null,
   formatter: NumberFormatter,
 ) {
-  const { loan, extraPayment, schedule } = repayment;
+  const { loan, schedule } = repayment;
   const roundingNote = describeRoundingEffect(repayment, formatter);
   return {
-    ...buildPaymentSummary(loan.payment, extraPayment, formatter),
+    ...buildPaymentSummary(repayment, 0, formatter),
     tiles: [
       { label: 'Total interest', value: formatter.formatMoney(schedule.totalInterest) },
       { label: 'Total repaid', value: formatter.formatMoney(schedule.totalPaid) },

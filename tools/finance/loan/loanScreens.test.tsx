@@ -110,6 +110,12 @@ it('taxes the full vehicle price when the trade-in does not lower the tax', asyn
   expect(getResultText('Monthly payment')).toBe('481.19');
 });
 
+it('limits the payment with the extra to what is owed', async () => {
+  await renderTool('loan');
+  fillFields({ 'Extra per month': '90000' });
+  expect(screen.getByText('25,156.25 with the extra payment')).toBeOnTheScreen();
+});
+
 describe('loan modes', () => {
   it.each([
     ['Amount', 'You can borrow', '24,952.65'],

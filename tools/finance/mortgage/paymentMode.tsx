@@ -3,8 +3,6 @@ import type { FieldValues } from '@/components/form/field';
 import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
 import { calculateMortgage } from '@/lib/finance/loan/mortgage';
-import { calculateRepayment } from '@/lib/finance/loan/repayment';
-import { sumDecimals } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { paymentFields } from './mortgageFields';
@@ -18,22 +16,20 @@ function buildMortgageResult(
   formatter: NumberFormatter,
 ): ToolResult {
   const { formatMoney } = formatter;
-  const { loan, downPayment, monthlyTax, monthlyInsurance, monthlyFees, monthlyCosts } =
-    calculateMortgage(values);
-  const repayment = calculateRepayment(loan, values.extraPayment);
-  const { rows, totalPaid } = repayment.schedule;
-  const totalCost = sumDecimals([downPayment, totalPaid, monthlyCosts.times(rows.length)]);
+  const mortgage = calculateMortgage(values);
+  const { repayment, downPayment, monthlyCosts, totalCost } = mortgage;
+  const { loan } = repayment;
   const paymentParts = [
     { label: 'Loan payment', accent: 'blue', value: loan.payment },
-    { label: 'Property tax', accent: 'amber', value: monthlyTax },
-    { label: 'Insurance', accent: 'teal', value: monthlyInsurance },
-    { label: 'Fees', accent: 'fuchsia', value: monthlyFees },
+    { label: 'Property tax', accent: 'amber', value: mortgage.monthlyTax },
+    { label: 'Insurance', accent: 'teal', value: mortgage.monthlyInsurance },
+    { label: 'Fees', accent: 'fuchsia', value: mortgage.monthlyFees },
   ] as const;
 
   const result = buildLoanResult(repayment, values.firstPaymentDate, formatter);
   return {
     ...result,
-    ...buildPaymentSummary(loan.payment.plus(monthlyCosts), repayment.extraPayment, formatter),
+    ...buildPaymentSummary(repayment, monthlyCosts, formatter),
     details: [
       ...result.details,
       { label: 'Loan amount', value: formatMoney(loan.principal) },

@@ -1,7 +1,7 @@
 import { createDisplayFormatter } from '@/lib/number/numberFormatter';
 import { createLoan } from '@/tests/createLoan';
 
-import { describeRoundingEffect } from './describeLoan';
+import { describeRoundingEffect } from './describeRoundingEffect';
 import { calculateRepayment } from './repayment';
 
 it.each([
