@@ -1,4 +1,5 @@
-import { formatNumericDate } from './calendarDate';
+import { formatIsoDate } from '@/tests/isoDates';
+
 import { parseCalendarDate } from './parseCalendarDate';
 
 it.each([
@@ -17,7 +18,7 @@ it.each([
   ['Sept 3rd, 1990', 'dmy', '1990-09-03'],
   ['２９/０２/２０２８', 'dmy', '2028-02-29'],
 ])('reads %j in the %s order as %s', (text, dateOrder, expected) => {
-  expect(formatNumericDate(parseCalendarDate(text, dateOrder), 'ymd')).toBe(expected);
+  expect(formatIsoDate(parseCalendarDate(text, dateOrder))).toBe(expected);
 });
 
 it.each([

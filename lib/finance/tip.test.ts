@@ -4,7 +4,7 @@ import { Decimal, sumDecimals } from '@/lib/number/decimal';
 
 import { calculateTip } from './tip';
 
-function calculateFor(billAmount, tipPercent, personCount, isRoundedUp = false) {
+function splitBill(billAmount, tipPercent, personCount, isRoundedUp = false) {
   return calculateTip({
     billAmount: new Decimal(billAmount),
     tipPercent: new Decimal(tipPercent),
@@ -14,11 +14,11 @@ function calculateFor(billAmount, tipPercent, personCount, isRoundedUp = false) 
 }
 
 it('rounds half a cent of tip up', () => {
-  expect(calculateFor('10.10', 15, 1).tipAmount.toString()).toBe('1.52');
+  expect(splitBill('10.10', 15, 1).tipAmount.toString()).toBe('1.52');
 });
 
 it('gives the remaining cents to some of the people', () => {
-  const { shares } = calculateFor('84.50', 18, 3);
+  const { shares } = splitBill('84.50', 18, 3);
   expect(shares.map(({ personCount, amount }) => [personCount, amount.toString()])).toEqual([
     [2, '33.24'],
     [1, '33.23'],
@@ -26,7 +26,7 @@ it('gives the remaining cents to some of the people', () => {
 });
 
 it('rounds each share up to a whole amount', () => {
-  expect(calculateFor('84.50', 18, 3, true).total.toString()).toBe('102');
+  expect(splitBill('84.50', 18, 3, true).total.toString()).toBe('102');
 });
 
 it('returns shares that sum to the total', () => {
@@ -37,7 +37,7 @@ it('returns shares that sum to the total', () => {
       fc.integer({ min: 1, max: 1000 }),
       fc.boolean(),
       (cents, ...otherInputs) => {
-        const { total, shares } = calculateFor(`${cents}e-2`, ...otherInputs);
+        const { total, shares } = splitBill(`${cents}e-2`, ...otherInputs);
         const shareSum = sumDecimals(
           shares.map(({ amount, personCount }) => amount.times(personCount)),
         );

@@ -7,26 +7,15 @@ import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { getCurrency } from '@/lib/currency/currencies';
 import { MAX_MONEY_AMOUNT } from '@/lib/finance/money';
 import { COUNTRIES, getCountry } from '@/lib/finance/purchasingPower';
+import { COUNTRY_ALIASES } from '@/lib/text/countryAliases';
 
 import { buildPurchasingPowerResult } from './pricing/buildPurchasingPowerResult';
-
-const ALIASES_BY_COUNTRY_CODE: Partial<Record<string, string[]>> = {
-  AE: ['UAE'],
-  CI: ['Ivory Coast'],
-  CV: ['Cape Verde'],
-  CZ: ['Czech Republic'],
-  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales'],
-  NL: ['Holland'],
-  PS: ['Palestine'],
-  TR: ['Turkey'],
-  US: ['USA', 'America'],
-};
 
 const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name, currencyCode }) => ({
   value: code,
   label: name,
   description: `${getCurrency(currencyCode).name} (${currencyCode})`,
-  keywords: [code, ...(ALIASES_BY_COUNTRY_CODE[code] ?? [])],
+  keywords: [code, ...(COUNTRY_ALIASES[code] ?? [])],
 }));
 
 function createCountryField(label: string, initialValue: string) {

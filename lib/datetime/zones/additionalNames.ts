@@ -15,12 +15,3 @@ export const ADDITIONAL_CITY_NAMES: Partial<Record<string, string[]>> = {
   'Europe/London': ['Belfast', 'Cardiff', 'Edinburgh', 'Manchester'],
   'Europe/Rome': ['Florence', 'Venice'],
 };
-
-/** Other names of a country, by ISO 3166 code. */
-export const COUNTRY_KEYWORDS: Partial<Record<string, string[]>> = {
-  AE: ['UAE'],
-  CZ: ['Czech Republic'],
-  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales'],
-  NL: ['Holland'],
-  US: ['US', 'USA'],
-};

@@ -2,9 +2,10 @@ import zoneGroups from '@vvo/tzdb/raw-time-zones.json';
 import canonicalZoneNames from '@vvo/tzdb/time-zones-names.json';
 import * as v from 'valibot';
 
+import { COUNTRY_ALIASES } from '@/lib/text/countryAliases';
 import { normalizeSearchText } from '@/lib/text/createSearch';
 
-import { ADDITIONAL_CITY_NAMES, COUNTRY_KEYWORDS } from './additionalNames';
+import { ADDITIONAL_CITY_NAMES } from './additionalNames';
 
 /** A stored city is complete, so it stays valid when an update changes the list of cities. */
 export const citySchema = v.object({ name: v.string(), zoneName: v.string() });
@@ -56,7 +57,7 @@ function listGroupCities({ name: mainZoneName, group, mainCities }: ZoneGroup): 
 
 function listGroupEntries(zoneGroup: ZoneGroup): CityEntry[] {
   const { countryName, countryCode, alternativeName, abbreviation } = zoneGroup;
-  const countryKeywords = COUNTRY_KEYWORDS[countryCode] ?? [];
+  const countryKeywords = COUNTRY_ALIASES[countryCode] ?? [];
   return listGroupCities(zoneGroup).map((city) => ({
     city,
     description: `${countryName} · ${alternativeName}`,

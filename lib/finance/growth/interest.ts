@@ -1,3 +1,4 @@
+import { calculatePercentOf } from '@/lib/arithmetic/percentage';
 import type { Decimal } from '@/lib/number/decimal';
 
 import { calculatePeriodicRate } from '../periods';
@@ -46,7 +47,7 @@ export function calculateSimpleInterest({
   annualRatePercent,
   years,
 }: InterestInput): GrowthSchedule {
-  const yearlyInterest = principal.times(annualRatePercent).dividedBy(100);
+  const yearlyInterest = calculatePercentOf(annualRatePercent, principal);
   return buildGrowthSchedule(
     listYearEnds(years).map((yearEnd) => ({
       years: yearEnd,

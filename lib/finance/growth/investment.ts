@@ -1,3 +1,4 @@
+import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { roundToCents } from '@/lib/finance/money';
 import { Decimal, dropGuardDigits, subtractWithoutResidue } from '@/lib/number/decimal';
 
@@ -64,7 +65,7 @@ export function calculateReturn({ startValue, endValue, years }: ReturnInput) {
   const gain = endValue.minus(startValue);
   return {
     gain,
-    totalReturnPercent: gain.dividedBy(startValue).times(100),
+    totalReturnPercent: calculatePercentRatio(gain, startValue),
     annualReturnPercent: calculateAnnualizedRate(endValue.dividedBy(startValue), years),
   };
 }

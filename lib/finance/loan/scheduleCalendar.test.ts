@@ -1,5 +1,6 @@
-import { createCalendarDate, formatNumericDate } from '@/lib/datetime/calendarDate';
+import { createCalendarDate } from '@/lib/datetime/calendarDate';
 import { createLoan } from '@/tests/createLoan';
+import { formatIsoDate } from '@/tests/isoDates';
 
 import { buildAmortizationSchedule } from './amortization';
 import { getPaymentDate, sumRowsByYear } from './scheduleCalendar';
@@ -10,9 +11,7 @@ it.each([
   [2, '2027-03-31'],
   [13, '2028-02-29'],
 ])('dates row %i of a loan that starts on 31 January 2027 as %s', (rowIndex, expected) => {
-  expect(formatNumericDate(getPaymentDate(createCalendarDate(2027, 1, 31), rowIndex), 'ymd')).toBe(
-    expected,
-  );
+  expect(formatIsoDate(getPaymentDate(createCalendarDate(2027, 1, 31), rowIndex))).toBe(expected);
 });
 
 describe('sumRowsByYear', () => {

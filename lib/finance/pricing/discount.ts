@@ -2,8 +2,7 @@ import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import { Decimal } from '@/lib/number/decimal';
 
-import { calculatePercentAmount } from '../money';
-import { reversePercentChange } from './percentChange';
+import { calculatePercentAmount, reversePercentChange } from '../money';
 import { calculateTax } from './tax';
 
 export type Discount = { value: Decimal; unitId: 'percent' | 'amount' };

@@ -2,8 +2,7 @@ import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import type { Decimal } from '@/lib/number/decimal';
 
-import { calculatePercentAmount } from '../money';
-import { reversePercentChange } from './percentChange';
+import { calculatePercentAmount, reversePercentChange } from '../money';
 
 /** Two values are given and the others are null. A given amount is greater than 0. */
 export type MarginInput = Record<

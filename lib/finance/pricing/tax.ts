@@ -2,8 +2,7 @@ import { calculatePercentRatio } from '@/lib/arithmetic/percentage';
 import { InputError } from '@/lib/InputError';
 import type { Decimal } from '@/lib/number/decimal';
 
-import { calculatePercentAmount } from '../money';
-import { reversePercentChange } from './percentChange';
+import { calculatePercentAmount, reversePercentChange } from '../money';
 
 /** `net + tax` equals `gross` exactly. */
 export type TaxBreakdown = { net: Decimal; tax: Decimal; gross: Decimal };

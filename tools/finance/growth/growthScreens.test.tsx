@@ -1,8 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 
-import { flushPendingWork } from '@/tests/renderApp';
+import { tapChart } from '@/tests/chartActions';
 import {
   fillFields,
   getFieldError,
@@ -109,10 +107,6 @@ it.each([
 ])('reads a touched bar of %s', async (_, text, expected) => {
   await renderTool('cash-flow');
   fillFields({ 'Cash flows': text });
-  fireEvent(screen.getByRole('img', { name: /cash flows/ }), 'layout', {
-    nativeEvent: { layout: { width: 300, height: 220 } },
-  });
-  await flushPendingWork();
-  act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 299 }]));
+  await tapChart(/cash flows/, 299);
   expect(screen.getByTestId('chart-readout')).toHaveTextContent(expected);
 });

@@ -1,7 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { fireLayout, fireTap, tapChart } from '@/tests/chartActions';
 import { flushPendingWork } from '@/tests/renderApp';
 import {
   copyToClipboard,
@@ -25,16 +24,6 @@ const TRADE_IN = { 'Trade-in': '8000', 'Sales tax': '7', Fees: '500' };
 
 function getResultTexts(labels) {
   return Object.fromEntries(labels.map((label) => [label, getResultText(label)]));
-}
-
-function fireTap(gestureTestId, position) {
-  act(() =>
-    fireGestureHandler(getByGestureTestId(gestureTestId), [{ state: State.ACTIVE, ...position }]),
-  );
-}
-
-function fireLayout(element) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { width: 300, height: 400 } } });
 }
 
 it.each([
@@ -249,9 +238,7 @@ describe('balance chart', () => {
   ])('reads the nearest balance at x = %i', async (x, expected) => {
     await renderTool('loan');
     fillFields({ 'Interest rate': '0', Term: '4' });
-    fireLayout(screen.getByRole('img', { name: /^The balance/ }));
-    await flushPendingWork();
-    fireTap('chart-tap', { x });
+    await tapChart(/^The balance/, x);
     expect(screen.getByTestId('chart-readout')).toHaveTextContent(expected);
   });
 });

@@ -219,7 +219,7 @@ describe('price-comparison', () => {
       expect(screen.getByRole('button', { name: 'Remove offer 1' })).toBeDisabled();
     });
 
-    it('ignores a blank row and keeps the numbers of later rows', () => {
+    it('keeps the number of a row after a blank one', () => {
       pressButton('Add offer');
       fillFields({ 'Price 1': '', 'Quantity 1': '', 'Price 3': '1', 'Quantity 3': '250' });
       expect(getResultText('Best value')).toBe('Offer 3');
