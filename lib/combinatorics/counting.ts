@@ -43,11 +43,20 @@ function hasTooFewItems({ itemCount, chosenCount, allowsRepetition }: Selection)
   return allowsRepetition ? itemCount === 0 : itemCount < chosenCount;
 }
 
+/** Choosing r of n with repetition equals choosing r of n + r − 1 positions without it. */
+export function countCombinationPositions({
+  itemCount,
+  chosenCount,
+  allowsRepetition,
+}: Selection): number {
+  return allowsRepetition ? itemCount + chosenCount - 1 : itemCount;
+}
+
 export function countCombinations(selection: Selection): Count {
-  const { itemCount, chosenCount, allowsRepetition } = selection;
+  const { chosenCount } = selection;
   if (chosenCount === 0) return factorizeInteger(1);
   if (hasTooFewItems(selection)) return null;
-  const totalCount = allowsRepetition ? itemCount + chosenCount - 1 : itemCount;
+  const totalCount = countCombinationPositions(selection);
   return divideFactorials(totalCount, [chosenCount, totalCount - chosenCount]);
 }
 

@@ -8,10 +8,10 @@ import {
   factorizeFactorial,
   MAX_ITEM_COUNT,
 } from '@/lib/combinatorics/counting';
+import { buildFactorialSteps } from '@/lib/combinatorics/countingSteps';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { buildCountResult } from './combinatorics/buildCountResult';
-import { formatFallingProduct } from './combinatorics/formatFallingProduct';
 
 const fields = {
   value: createIntegerField({
@@ -28,8 +28,12 @@ function buildFactorialResult(
   formatter: NumberFormatter,
 ): ToolResult {
   const { formatInteger } = formatter;
-  const label = `${formatInteger(value)}!`;
-  const result = buildCountResult(label, factorizeFactorial(value), formatter);
+  const result = buildCountResult(
+    `${formatInteger(value)}!`,
+    factorizeFactorial(value),
+    (equality) => buildFactorialSteps(value, equality, formatter),
+    formatter,
+  );
   return {
     ...result,
     tiles: [
@@ -37,7 +41,6 @@ function buildFactorialResult(
       { label: 'Trailing zeros', value: formatInteger(countFactorialTrailingZeros(value)) },
     ],
     formula: 'n! = n × (n − 1) × … × 2 × 1',
-    steps: [`${label} = ${formatFallingProduct(value, value, formatter)}`],
     explanation:
       'n! is the number of ways to put n items in order; 0! is 1 by definition. It ends in one zero for each factor 5 that it contains.',
   };

@@ -5,10 +5,9 @@ import type { ToolResult } from '@/components/results/toolResult';
 import type { ToolScreenProps } from '@/lib/catalog/tool';
 import { InputError } from '@/lib/InputError';
 import { calculateListGcd, calculateListLcm, MAX_LCM_DIGITS } from '@/lib/integers/gcd';
+import { buildGcdSteps } from '@/lib/integers/gcdSteps';
 import type { Decimal } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-
-import { buildGcdSteps } from './integers/gcdSteps';
 
 const MAX_VALUE_COUNT = 1000;
 

@@ -5,7 +5,7 @@ import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import { ExactDigitsCard } from './ExactDigitsCard';
 
-export type CountResult = Pick<ToolResult, 'primary' | 'caption' | 'content'> & {
+export type CountResult = Pick<ToolResult, 'primary' | 'caption' | 'content' | 'steps'> & {
   tiles: ResultItem[];
 };
 
@@ -13,15 +13,19 @@ export type CountResult = Pick<ToolResult, 'primary' | 'caption' | 'content'> & 
 export function buildCountResult(
   label: string,
   factorization: Factorization,
+  buildSteps: (equality: string) => string[],
   { formatInteger, formatNumber }: NumberFormatter,
 ): CountResult {
   const { value, isExact, digitCount } = estimateProduct(factorization);
   const tiles = [{ label: 'Digits', value: formatInteger(digitCount) }];
-  if (isExact) return { primary: { label, value: formatInteger(value) }, tiles };
+  const valueText = isExact ? formatInteger(value) : formatNumber(value);
+  const primary = { label, value: valueText };
+  if (isExact) return { primary, tiles, steps: buildSteps(`= ${valueText}`) };
   return {
-    primary: { label, value: formatNumber(value) },
+    primary,
     caption: 'The exact value is written out below',
     tiles,
     content: <ExactDigitsCard key={label} factorization={factorization} />,
+    steps: buildSteps(`≈ ${valueText}`),
   };
 }

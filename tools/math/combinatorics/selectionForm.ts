@@ -28,19 +28,32 @@ export function createSelectionFields(initialValues: { itemCount: string; chosen
   };
 }
 
+type CountingMethod = {
+  symbol: 'C' | 'P';
+  countSelections: (selection: Selection) => Count;
+  buildSteps: (selection: Selection, equality: string, formatter: NumberFormatter) => string[];
+};
+
 export function buildSelectionResult(
-  symbol: 'C' | 'P',
-  { itemCount, chosenCount, allowsRepetition }: Selection,
-  count: Count,
+  { symbol, countSelections, buildSteps }: CountingMethod,
+  selection: Selection,
   formatter: NumberFormatter,
 ): CountResult {
+  const { itemCount, chosenCount, allowsRepetition } = selection;
   const { formatInteger, formatList } = formatter;
   const notation = `${symbol}(${formatList([itemCount, chosenCount].map(String))})`;
   const label = allowsRepetition ? `${notation} with repetition` : notation;
-  if (count !== null) return buildCountResult(label, count, formatter);
-  return {
-    primary: { label, value: '0' },
-    caption: `There is no way to choose ${formatInteger(chosenCount)} out of ${formatInteger(itemCount)}.`,
-    tiles: [],
-  };
+  const count = countSelections(selection);
+  if (count === null) {
+    return {
+      primary: { label, value: '0' },
+      caption: `There is no way to choose ${formatInteger(chosenCount)} out of ${formatInteger(itemCount)}.`,
+      tiles: [],
+    };
+  }
+  const buildCountSteps = (equality: string) =>
+    chosenCount === 0
+      ? ['There is exactly one way to choose nothing.']
+      : buildSteps(selection, equality, formatter);
+  return buildCountResult(label, count, buildCountSteps, formatter);
 }

@@ -1,10 +1,8 @@
 import { createIntegerField } from '@/components/form/fields/numberFields';
 import { createMode } from '@/components/form/toolMode';
 import type { ResultItem } from '@/components/results/toolResult';
-import { getAbsoluteValue } from '@/lib/integers/gcd';
 import { formatInRadix, MAX_RADIX } from '@/lib/integers/radix';
-import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatSuperscript } from '@/lib/text/mathNotation';
+import { buildRadixSteps } from '@/lib/integers/radixSteps';
 import { truncateText } from '@/lib/text/truncateText';
 
 import { createRadixItem } from './createRadixItem';
@@ -15,25 +13,9 @@ const RADIX_OPTIONS = { min: 2, max: MAX_RADIX, presets: COMMON_RADIXES.map(Stri
 
 /** A sign and 64 digits in groups of four. A longer value would push the inputs off the screen. */
 const MAX_PANEL_VALUE_LENGTH = 80;
-const MAX_EXPANDED_DIGITS = 16;
 
 function fitsPanel({ value }: ResultItem): boolean {
   return value.length <= MAX_PANEL_VALUE_LENGTH;
-}
-
-/** Returns a step such as "FF in base 16 = 15 × 16¹ + 15 × 16⁰ = 255", or none for a long number. */
-function buildExpansionSteps(
-  magnitude: bigint,
-  radix: number,
-  { formatInteger }: NumberFormatter,
-): string[] {
-  const digits = formatInRadix(magnitude, radix);
-  if (radix === 10 || digits.length > MAX_EXPANDED_DIGITS) return [];
-  const terms = Array.from(digits).map(
-    (digit, index) =>
-      `${parseInt(digit, radix)} × ${radix}${formatSuperscript(digits.length - 1 - index)}`,
-  );
-  return [`${digits} in base ${radix} = ${terms.join(' + ')} = ${formatInteger(magnitude)}`];
 }
 
 export const convertBaseMode = createMode({
@@ -61,9 +43,7 @@ export const convertBaseMode = createMode({
       tiles,
       details: items.filter((item) => item !== primary && !tiles.includes(item)),
       formula: 'Value = sum of digit × baseⁿ',
-      steps: [...new Set([radix, targetRadix])].flatMap((stepRadix) =>
-        buildExpansionSteps(getAbsoluteValue(value), stepRadix, formatter),
-      ),
+      steps: buildRadixSteps({ value, radix }, targetRadix, formatter),
       explanation:
         'n counts the digits from the right, starting at 0. The letters A to Z stand for 10 to 35. A number can start with 0b (binary), 0o (octal) or 0x (hexadecimal).',
     };

@@ -2,13 +2,9 @@ import { createBigIntegerField } from '@/components/form/fields/numberFields';
 import { createMode } from '@/components/form/toolMode';
 import { InputError } from '@/lib/InputError';
 import { calculateGcd, getAbsoluteValue } from '@/lib/integers/gcd';
-import {
-  calculateModularInverse,
-  calculateModularPower,
-  calculateModulo,
-} from '@/lib/integers/modular';
+import { calculateModularInverse, calculateModularPower } from '@/lib/integers/modular';
+import { buildModularInverseSteps, buildModularPowerSteps } from '@/lib/integers/modularSteps';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
-import { formatOperand, formatSuperscript } from '@/lib/text/mathNotation';
 
 /** Throws an InputError that names the common factor when no inverse exists. */
 function requireInverse(
@@ -36,14 +32,18 @@ export const modularPowerMode = createMode({
     const isInverted = exponent < 0n;
     const factor = isInverted ? requireInverse(base, modulus, formatter) : base;
     const factorCount = getAbsoluteValue(exponent);
-    const powerText = formatInteger(calculateModularPower(factor, factorCount, modulus));
-    const modulusText = formatInteger(modulus);
-    const inverseStep = `The inverse of ${formatInteger(base)} mod ${modulusText} is ${formatInteger(factor)}`;
-    const powerStep = `${formatOperand(formatInteger(factor))}${formatSuperscript(factorCount)} mod ${modulusText} = ${powerText}`;
+    const power = calculateModularPower(factor, factorCount, modulus);
+    const inverseStep = `The inverse of ${formatInteger(base)} mod ${formatInteger(modulus)} is ${formatInteger(factor)}`;
     return {
-      primary: { label: 'Modular power', value: powerText },
+      primary: { label: 'Modular power', value: formatInteger(power) },
       formula: 'baseⁿ mod modulus, with exponent n',
-      steps: isInverted ? [inverseStep, powerStep] : [powerStep],
+      steps: [
+        ...(isInverted ? [inverseStep] : []),
+        ...buildModularPowerSteps(
+          { base: factor, exponent: factorCount, modulus, power },
+          formatter,
+        ),
+      ],
       explanation:
         'The power is built by repeated squaring, keeping only the remainder each time. A negative exponent raises the inverse of the base.',
     };
@@ -54,22 +54,22 @@ export const modularInverseMode = createMode({
   id: 'inverse',
   label: 'Inverse',
   fields: {
-    value: createBigIntegerField({ label: 'Number', initialValue: '17' }),
-    inverseModulus: createBigIntegerField({ label: 'Modulus', initialValue: '3120', min: 2 }),
+    value: createBigIntegerField({ label: 'Number', initialValue: '17', width: 'half' }),
+    inverseModulus: createBigIntegerField({
+      label: 'Modulus',
+      initialValue: '3120',
+      min: 2,
+      width: 'half',
+    }),
   },
   buildResult({ value, inverseModulus: modulus }, formatter) {
-    const { formatInteger } = formatter;
     const inverse = requireInverse(value, modulus, formatter);
-    const product = value * inverse;
     return {
-      primary: { label: 'Modular inverse', value: formatInteger(inverse) },
+      primary: { label: 'Modular inverse', value: formatter.formatInteger(inverse) },
       formula: '(number × inverse) mod modulus = 1',
-      steps: [
-        `${formatInteger(value)} × ${formatInteger(inverse)} = ${formatInteger(product)}`,
-        `${formatInteger(product)} mod ${formatInteger(modulus)} = ${formatInteger(calculateModulo(product, modulus))}`,
-      ],
+      steps: buildModularInverseSteps({ value, modulus, inverse }, formatter),
       explanation:
-        'The extended Euclidean algorithm finds the inverse. It exists only when the number and the modulus share no factor.',
+        'The extended Euclidean algorithm finds the inverse. It exists only when the number and the modulus share no factor but 1.',
     };
   },
 });

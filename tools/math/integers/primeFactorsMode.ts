@@ -7,6 +7,7 @@ import {
   formatFactorization,
   listDivisors,
 } from '@/lib/integers/factorization';
+import { buildFactorizationSteps } from '@/lib/integers/factorizationSteps';
 import { findNextPrime, findPreviousPrime, MAX_PRIME_INPUT } from '@/lib/integers/primality';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
@@ -15,7 +16,7 @@ const MAX_LISTED_DIVISORS = 100;
 function describeFactors(
   value: number,
   formatter: NumberFormatter,
-): Pick<ToolResult, 'primary' | 'caption' | 'details'> {
+): Pick<ToolResult, 'primary' | 'caption' | 'details' | 'steps'> {
   const { formatInteger, formatList } = formatter;
   const label = 'Prime factors';
   if (value < 2) {
@@ -37,6 +38,7 @@ function describeFactors(
     primary: { label, value: formatFactorization(factorization, formatter) },
     caption: `${formatInteger(value)} is ${divisorCount === 2 ? 'prime' : 'not prime'}`,
     details,
+    steps: buildFactorizationSteps(value, factorization, formatter),
   };
 }
 

@@ -12,7 +12,7 @@ import {
 } from '@/lib/integers/primeRange';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
-const BOUND_RANGE = { min: 0, max: MAX_PRIME_INPUT };
+const BOUND_OPTIONS = { min: 0, max: MAX_PRIME_INPUT, width: 'half' } as const;
 
 function describeWidthLimit({ formatInteger }: NumberFormatter): string {
   return `The ends can be up to ${formatInteger(MAX_SIEVED_RANGE_WIDTH)} apart, or ${formatInteger(MAX_TESTED_RANGE_WIDTH)} apart above ${formatInteger(MAX_SIEVED_VALUE)}.`;
@@ -22,8 +22,8 @@ export const primeRangeMode = createMode({
   id: 'range',
   label: 'Primes in a range',
   fields: {
-    start: createIntegerField({ ...BOUND_RANGE, label: 'From', initialValue: '1' }),
-    end: createIntegerField({ ...BOUND_RANGE, label: 'To', initialValue: '100' }),
+    start: createIntegerField({ ...BOUND_OPTIONS, label: 'From', initialValue: '1' }),
+    end: createIntegerField({ ...BOUND_OPTIONS, label: 'To', initialValue: '100' }),
   },
   buildResult({ start, end }, formatter) {
     const { formatInteger } = formatter;

@@ -15,11 +15,13 @@ export const remainderMode = createMode({
     dividend: createNotationField({
       label: 'Dividend',
       initialValue: '17',
+      width: 'half',
       parseInput: parseUnboundedFraction,
     }),
     divisor: createNotationField({
       label: 'Divisor',
       initialValue: '5',
+      width: 'half',
       parseInput: parseUnboundedFraction,
     }),
   },
@@ -31,7 +33,7 @@ export const remainderMode = createMode({
     const dividendText = formatValue(dividend);
     const divisorText = formatOperand(formatValue(divisor));
     const quotientText = formatValue(quotient);
-    const truncationNote = `The % operator of C, Java and JavaScript rounds the quotient toward 0, and gives ${formatValue(truncatedRemainder)}.`;
+    const truncationNote = `C, Java and JavaScript round the quotient toward 0, which leaves the remainder ${formatValue(truncatedRemainder)}.`;
 
     return {
       primary: { label: 'Remainder', value: formatValue(remainder) },

@@ -1,10 +1,7 @@
-import {
-  factorizeInteger,
-  formatFactorization,
-  mergeFactorizations,
-} from '@/lib/integers/factorization';
-import { getAbsoluteValue } from '@/lib/integers/gcd';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
+
+import { factorizeInteger, formatFactorization, mergeFactorizations } from './factorization';
+import { getAbsoluteValue } from './gcd';
 
 /** Every number is factorized on each key press, so the steps have lower limits than the result. */
 const MAX_FACTORIZED_COUNT = 12;
