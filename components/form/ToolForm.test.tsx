@@ -56,7 +56,7 @@ describe('input', () => {
   it('reads a single separator in a percent field as decimal', async () => {
     await renderTool('tip');
     fillFields({ 'Bill amount': '1000', Tip: '12,125' });
-    expect(getResultText('Tip amount')).toBe('121.25');
+    expect(getResultText('Tip')).toBe('121.25');
   });
 
   it('says when it rounds an amount to cents', async () => {
@@ -99,7 +99,7 @@ describe('copying', () => {
 
   it('copies the value of a tile', async () => {
     await renderTool('tip');
-    expect(await copyToClipboard('Tip amount: 15.21')).toBe('15.21');
+    expect(await copyToClipboard('Tip: 15.21')).toBe('15.21');
   });
 });
 

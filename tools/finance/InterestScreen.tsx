@@ -45,7 +45,7 @@ const compoundFields = {
     initialValue: 'monthly',
     options: [
       { value: 'yearly', label: 'Yearly' },
-      { value: 'semiannual', label: 'Twice a year' },
+      { value: 'semiannual', label: 'Half-yearly' },
       { value: 'quarterly', label: 'Quarterly' },
       { value: 'monthly', label: 'Monthly' },
       { value: 'weekly', label: 'Weekly' },

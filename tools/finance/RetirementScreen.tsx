@@ -35,7 +35,9 @@ function buildIncomeResult(
   return {
     ...METHOD,
     primary: { label: 'Savings at retirement', value: formatMoney(savingSchedule.finalBalance) },
-    caption: `Pays a monthly income until age ${values.endAge}`,
+    caption: firstWithdrawal.isZero()
+      ? undefined
+      : `Pays a monthly income until age ${values.endAge}`,
     tiles: [
       { label: 'In today’s money', value: formatMoney(realSavings) },
       { label: 'First monthly income', value: formatMoney(firstWithdrawal) },

@@ -54,7 +54,7 @@ function buildTipResult(
       ? `Rounded up, the tip is ${formatPercent(effectivePercent, 2)}`
       : undefined,
     tiles: [
-      { label: 'Tip amount', value: formatMoney(tipAmount) },
+      { label: 'Tip', value: formatMoney(tipAmount) },
       ...(personCount > 1 ? describeShares(shares, formatter) : []),
     ],
     content: (

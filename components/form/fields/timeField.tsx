@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
 import { ClockSheet } from '@/components/date/ClockSheet';
@@ -42,6 +43,7 @@ function TimeControl({ label, input, error, placeholder, onChange }: ControlProp
         keyboardType={PUNCTUATION_KEYBOARD}
         placeholder={placeholder ?? 'HH:MM'}
         isInvalid={error !== undefined}
+        style={styles.input}
       >
         <IconButton icon="time-outline" label={`Pick ${label}`} onPress={openSheet} />
       </TextBox>
@@ -69,3 +71,8 @@ export function createTimeField({ label, initialValue }: TimeFieldOptions): Fiel
     renderControl: (props) => <TimeControl {...props} />,
   });
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for "10:30 PM" in half a row.
+  input: { paddingRight: 0 },
+});

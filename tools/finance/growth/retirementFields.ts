@@ -49,7 +49,7 @@ const planFields = {
 export const incomeFields = {
   ...planFields,
   endAge: createIntegerField({
-    label: 'Income until age',
+    label: 'Income to age',
     initialValue: '90',
     min: 1,
     max: MAX_AGE,
