@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import { summarizeCashFlows } from '@/lib/finance/cashFlow/summarizeCashFlows';
 import { applyBitwiseOperation } from '@/lib/integers/bitwise';
 import { factorizeInteger } from '@/lib/integers/factorization';
 import { calculateModularPower } from '@/lib/integers/modular';
@@ -8,6 +9,7 @@ import { listPrimes } from '@/lib/integers/primeRange';
 import { formatInRadix, parseRadixInteger } from '@/lib/integers/radix';
 import { invertMatrix } from '@/lib/matrix/elimination';
 import { createMatrix } from '@/lib/matrix/matrix';
+import { Decimal } from '@/lib/number/decimal';
 
 import type { TestCase } from './testCase';
 
@@ -79,5 +81,14 @@ export const EXACT_CASES: TestCase[] = [
       '7560 -220500 1512000 -3969000 4410000 -1746360',
       '-2772 83160 -582120 1552320 -1746360 698544',
     ],
+  },
+  {
+    name: 'sum and double IRR of cash flows in fixed point',
+    calculate() {
+      const flows = [-100, 220, -121].map((flow) => new Decimal(flow));
+      const { netTotal, internalRates } = summarizeCashFlows(flows);
+      return [netTotal, internalRates.ratePercents];
+    },
+    expected: ['-1', ['10']],
   },
 ];
