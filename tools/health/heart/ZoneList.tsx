@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { ACCENTS, RADII, SPACING } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { AccentName } from '@/lib/catalog/tool';
 import type { HeartRateZone } from '@/lib/health/heartRate';
 
@@ -14,6 +15,7 @@ const BADGE_SIZE = 36;
 export function ZoneList({ zones }: { zones: readonly HeartRateZone[] }) {
   const { colorScheme } = useAppTheme();
   const { formatInteger } = useNumberFormatter();
+  const { hasLargeFont } = useWindowLayout();
   const formatRange = (min: number, max: number) => `${formatInteger(min)}–${formatInteger(max)}`;
 
   return (
@@ -34,13 +36,15 @@ export function ZoneList({ zones }: { zones: readonly HeartRateZone[] }) {
                 {index + 1}
               </AppText>
             </View>
-            <View style={styles.description}>
-              <AppText variant="strong">{zone.name}</AppText>
-              <AppText variant="caption" color="secondaryText">
-                {intensityText}
-              </AppText>
+            <View style={[styles.texts, !hasLargeFont && styles.textRow]}>
+              <View>
+                <AppText variant="strong">{zone.name}</AppText>
+                <AppText variant="caption" color="secondaryText">
+                  {intensityText}
+                </AppText>
+              </View>
+              <AppText variant="value">{bpmText}</AppText>
             </View>
-            <AppText variant="value">{bpmText}</AppText>
           </View>
         );
       })}
@@ -49,7 +53,7 @@ export function ZoneList({ zones }: { zones: readonly HeartRateZone[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -57,5 +61,11 @@ const styles = StyleSheet.create({
     minHeight: BADGE_SIZE,
     borderRadius: RADII.md,
   },
-  description: { flexGrow: 1 },
+  texts: { flex: 1 },
+  textRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });
