@@ -25,7 +25,7 @@ export default function PeriodicTableScreen() {
       <View style={styles.search}>
         <SearchField
           label="Search elements"
-          placeholder="Name, symbol or number"
+          placeholder="Try iron, Fe or 26"
           query={query}
           onChange={setQuery}
         />

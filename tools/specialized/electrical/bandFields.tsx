@@ -52,8 +52,8 @@ function createBandField(label: string, role: BandRole, initialColor: BandColor)
 
 export const bandFields = {
   bandCount: createChoiceField({
-    label: 'Bands',
-    options: ['4', '5', '6'].map((value) => ({ value, label: `${value} bands` })),
+    label: 'Number of bands',
+    options: ['4', '5', '6'].map((value) => ({ value, label: value })),
   }),
   firstDigit: createBandField('First digit', DIGIT, 'Yellow'),
   secondDigit: createBandField('Second digit', DIGIT, 'Violet'),

@@ -113,13 +113,13 @@ describe('resistor-code', () => {
   });
 
   it('reads the third digit of five bands', () => {
-    selectOption('5 bands');
+    selectOption('5');
     pickOption('Third digit', 'Green');
     expect(getResultText('Resistance')).toBe('47.5 kΩ ±5%');
   });
 
   it('reads the temperature coefficient of six bands', () => {
-    selectOption('6 bands');
+    selectOption('6');
     pickOption('Temperature', 'Red');
     expect(getResultText('Temperature coefficient')).toBe('50 ppm/K');
   });
