@@ -15,6 +15,8 @@ export function DiscreteChart({ distribution, event, xLabel }: DiscreteChartProp
   const { samples, step } = sampleMasses(distribution);
   const selectMasses = (isIncluded: boolean) =>
     samples.map(({ count, mass }) => (event.includesCount(count) === isIncluded ? mass : 0));
+  const hasEventBar = samples.some(({ count }) => event.includesCount(count));
+  const eventLabel = hasEventBar ? event.description : `${event.description}, not on the chart`;
 
   function formatReadout(barIndex: number): string {
     const { count } = samples[barIndex];
@@ -25,10 +27,10 @@ export function DiscreteChart({ distribution, event, xLabel }: DiscreteChartProp
   return (
     <BarChart
       title="Distribution"
-      summary={`Probability of each count, highest at ${formatInteger(distribution.mode)}. Highlighted: ${event.description}`}
+      summary={`Probability of each count, highest at ${formatInteger(distribution.mode)}. Highlighted: ${eventLabel}`}
       barLabels={samples.map(({ count }) => formatInteger(count))}
       series={[
-        { label: event.description, accent: 'orange', values: selectMasses(true) },
+        { label: eventLabel, accent: 'orange', values: selectMasses(true) },
         { label: 'Other counts', accent: 'blue', values: selectMasses(false) },
       ]}
       xLabel={step === 1 ? xLabel : `${xLabel}, in steps of ${formatInteger(step)}`}
