@@ -3,7 +3,7 @@ import { Decimal } from '@/lib/number/decimal';
 
 import { createInverse } from '../createInverse';
 import { drawPolygon, getRectangleVertices } from '../drawing/polygons';
-import { drawDimension, getProportions, ORIGIN, type Drawing } from '../drawing/primitives';
+import { drawDimension, getProportions, ORIGIN, UP, type Drawing } from '../drawing/primitives';
 import { AREA, DIAGONAL, LENGTH, PERIMETER, SIDE, WIDTH } from '../measure';
 import { calculateLeg, isLessThan } from '../relations';
 import { createInput, createOutput, defineShape, type Shape } from '../shape';
@@ -41,7 +41,7 @@ export const rectangle = defineShape({
 function drawRectangle([width, height]: number[], sideSymbols: string[]): Drawing {
   return [
     ...drawPolygon(getRectangleVertices(width, height), sideSymbols),
-    ...drawDimension('d', [width, height], ORIGIN),
+    ...drawDimension('d', ORIGIN, [width, height], { anchor: [width, height], direction: UP }),
   ];
 }
 

@@ -64,5 +64,5 @@ export function createResultUnitField(kind: UnitKind): Field<Unit | undefined> {
 
 const styles = StyleSheet.create({
   button: { gap: 0, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.xs },
 });
