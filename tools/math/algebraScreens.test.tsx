@@ -87,6 +87,11 @@ describe('complex numbers', () => {
     expect(getResultText(label)).toBe(expected);
   });
 
+  it('copies the polar form of a converted rectangular number', async () => {
+    selectOption('Convert');
+    expect(await copyToClipboard()).toBe('5 ∠ 53.1301023542°');
+  });
+
   it('reads a polar angle in multiples of π', () => {
     selectOption('Convert');
     selectOption('Polar');

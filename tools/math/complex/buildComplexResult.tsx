@@ -13,17 +13,28 @@ type Calculation = Pick<ToolResult, 'formula' | 'steps' | 'explanation'> & {
   polar?: Polar;
   operands: readonly Complex[];
   angleUnit: PolarAngleUnit;
+  isPolarPrimary?: boolean;
 };
 
 /** Shows one complex number in both forms, and draws it with its operands. */
 export function buildComplexResult(
-  { label, value, polar = convertToPolar(value), operands, angleUnit, ...method }: Calculation,
+  {
+    label,
+    value,
+    polar = convertToPolar(value),
+    operands,
+    angleUnit,
+    isPolarPrimary,
+    ...method
+  }: Calculation,
   formatter: NumberFormatter,
 ): ToolResult {
+  const rectangularItem = { label, value: formatComplex(value, formatter) };
+  const polarItem = { label: 'Polar form', value: formatPolar(polar, angleUnit, formatter) };
   return {
     ...method,
-    primary: { label, value: formatComplex(value, formatter) },
-    tiles: [{ label: 'Polar form', value: formatPolar(polar, angleUnit, formatter) }],
+    primary: isPolarPrimary ? polarItem : rectangularItem,
+    tiles: [isPolarPrimary ? rectangularItem : polarItem],
     details: [
       { label: 'Real part', value: formatter.formatNumber(value.real) },
       { label: 'Imaginary part', value: formatter.formatNumber(value.imaginary) },

@@ -45,6 +45,7 @@ export const convertMode = createMode({
         polar,
         operands: [],
         angleUnit,
+        isPolarPrimary: enteredPolar === null,
         formula: '|z| = √(a² + b²)\na = |z| × cos(arg z)\nb = |z| × sin(arg z)',
         steps: enteredPolar
           ? [describeRectangularForm('z', { value, polar: enteredPolar }, angleUnit, stepFormatter)]
