@@ -42,6 +42,11 @@ it.each(['e^(x^4)', '1e300x', '1/x^9'])('keeps the coordinates of %s near the pl
   expect(buildPoints(text).filter(({ y }) => y < -100 || y > 300)).toEqual([]);
 });
 
+it('does not return to the axis where a sum overflows', () => {
+  const pointsAfterZero = buildPoints('(x-1)e^(x^4)+1').filter(({ x }) => x > 200);
+  expect(pointsAfterZero.filter(({ y }) => y >= 0)).toEqual([]);
+});
+
 it('draws a root up to the edge of its domain', () => {
   const firstPoint = buildPoints('sqrt(x-1)').find(({ y }) => !Number.isNaN(y));
   expect(firstPoint).toEqual({ x: expect.closeTo(175), y: expect.closeTo(100) });

@@ -2,6 +2,7 @@ import type { AngleUnit } from '@/lib/expression/angleUnit';
 import { evaluateTree, isPercentOfLeft } from '@/lib/expression/evaluateTree';
 import type { BinaryNode, BinaryOperator, ExpressionNode } from '@/lib/expression/parseExpression';
 import { catchInputError } from '@/lib/InputError';
+import { clampNumber } from '@/lib/number/clampNumber';
 import { Decimal } from '@/lib/number/decimal';
 
 import { hasVariable } from './expressionTree';
@@ -31,7 +32,7 @@ const UNARY_OPERATIONS = {
 function createEstimate(value: number, minMagnitude = 0): Estimate {
   return {
     value: Number.isFinite(value) ? value : NaN,
-    magnitude: Math.max(Math.abs(value), minMagnitude),
+    magnitude: clampNumber(Math.abs(value), minMagnitude, Number.MAX_VALUE),
   };
 }
 
