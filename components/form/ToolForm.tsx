@@ -66,7 +66,7 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
         </InputCard>
       }
       banner={props.disclaimer !== undefined && <Notice text={props.disclaimer} />}
-      details={result && <ResultDetails result={result} onCopy={copyItem} />}
+      details={result ? <ResultDetails result={result} onCopy={copyItem} /> : mode.fallbackContent}
     />
   );
 }

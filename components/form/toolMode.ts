@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { ToolResult } from '@/components/results/toolResult';
 import type { SavedInputs } from '@/hooks/useToolInputs';
 import { catchInputError } from '@/lib/InputError';
@@ -24,6 +26,8 @@ type ModeInfo = {
   label: string;
   /** A line above the fields that says how they relate, such as "ax² + bx + c = 0". */
   heading?: string;
+  /** Follows the inputs while there is no result. */
+  fallbackContent?: ReactNode;
 };
 
 export type ToolMode = ModeInfo & {

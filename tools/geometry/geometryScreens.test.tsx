@@ -11,6 +11,12 @@ import {
   selectOption,
 } from '@/tests/toolScreen';
 
+function getDrawingLabels(summary: string): string[] {
+  const drawing = screen.getByLabelText(summary);
+  fireEvent(drawing, 'layout', { nativeEvent: { layout: { width: 300, height: 0 } } });
+  return drawing.findAllByType(SvgLabel).map(({ props }) => props.children);
+}
+
 it.each([
   ['shapes-2d', { Area: '28 cm²', Perimeter: '24 cm' }],
   ['bodies-3d', { Volume: '37.6991118431 cm³', 'Surface area': '75.3982236862 cm²' }],
@@ -80,12 +86,14 @@ describe('rectangle', () => {
     expect(await copyToClipboard()).toBe('48');
   });
 
+  it('names the dimensions in the drawing while an input is invalid', () => {
+    fillFields({ Length: '' });
+    const actual = getDrawingLabels('Rectangle with the names of its dimensions');
+    expect(actual).toEqual(['Length', 'Width', 'Diagonal']);
+  });
+
   it('labels the dimensions in the drawing', () => {
-    const drawing = screen.getByLabelText(
-      'Rectangle: Length = 8 cm, Width = 6 cm, Diagonal = 10 cm',
-    );
-    fireEvent(drawing, 'layout', { nativeEvent: { layout: { width: 300, height: 0 } } });
-    const actual = drawing.findAllByType(SvgLabel).map(({ props }) => props.children);
+    const actual = getDrawingLabels('Rectangle: Length = 8 cm, Width = 6 cm, Diagonal = 10 cm');
     expect(actual).toEqual(['l = 8 cm', 'w = 6 cm', 'd = 10 cm']);
   });
 });

@@ -8,7 +8,10 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { formatDrawingLabel, summarizeDrawing } from '@/lib/geometry/describeFigure';
+import { drawExample } from '@/lib/geometry/drawExample';
 import { layoutDrawing } from '@/lib/geometry/drawing/layoutDrawing';
+import type { Drawing } from '@/lib/geometry/drawing/primitives';
+import type { Shape } from '@/lib/geometry/shape';
 import type { Figure } from '@/lib/geometry/solveShape';
 
 import { StrokePath } from './StrokePath';
@@ -16,12 +19,12 @@ import { StrokePath } from './StrokePath';
 /** From the middle of a label to its baseline. */
 const BASELINE_OFFSET = 4;
 
-function FigureDrawing({ figure, width }: { figure: Figure; width: number }) {
+type DrawingProps = { drawing: Drawing; formatLabel: (symbol: string) => string };
+
+function DrawingSvg({ drawing, formatLabel, width }: DrawingProps & { width: number }) {
   const { colors } = useAppTheme();
-  const formatter = useNumberFormatter();
-  const formatLabel = (symbol: string) => formatDrawingLabel(figure, symbol, formatter);
   const { height, strokes, labels } = layoutDrawing(
-    figure.drawing,
+    drawing,
     width,
     (symbol) => formatLabel(symbol).length * LABEL_CHARACTER_WIDTH,
   );
@@ -47,21 +50,43 @@ function FigureDrawing({ figure, width }: { figure: Figure; width: number }) {
   );
 }
 
+function DrawingCard({
+  title,
+  summary,
+  ...drawingProps
+}: DrawingProps & { title?: string; summary: string }) {
+  const { width, onLayout } = useLayoutSize();
+  return (
+    <Card title={title}>
+      <View accessible role="img" aria-label={summary} onLayout={onLayout}>
+        {width > 0 && <DrawingSvg {...drawingProps} width={width} />}
+      </View>
+    </Card>
+  );
+}
+
 type ShapeDiagramProps = { name: string; figure: Figure; isNameVisible?: boolean };
 
 export function ShapeDiagram({ name, figure, isNameVisible = false }: ShapeDiagramProps) {
   const formatter = useNumberFormatter();
-  const { width, onLayout } = useLayoutSize();
   return (
-    <Card title={isNameVisible ? name : undefined}>
-      <View
-        accessible
-        role="img"
-        aria-label={`${name}: ${summarizeDrawing(figure, formatter)}`}
-        onLayout={onLayout}
-      >
-        {width > 0 && <FigureDrawing figure={figure} width={width} />}
-      </View>
-    </Card>
+    <DrawingCard
+      title={isNameVisible ? name : undefined}
+      summary={`${name}: ${summarizeDrawing(figure, formatter)}`}
+      drawing={figure.drawing}
+      formatLabel={(symbol) => formatDrawingLabel(figure, symbol, formatter)}
+    />
+  );
+}
+
+/** The figure of the initial inputs, with the names of its dimensions instead of their values. */
+export function ExampleDiagram({ shape }: { shape: Shape }) {
+  const { drawing, labelsBySymbol } = drawExample(shape);
+  return (
+    <DrawingCard
+      summary={`${shape.name} with the names of its dimensions`}
+      drawing={drawing}
+      formatLabel={(symbol) => labelsBySymbol[symbol]}
+    />
   );
 }

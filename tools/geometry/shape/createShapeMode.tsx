@@ -3,6 +3,7 @@ import type { Shape } from '@/lib/geometry/shape';
 import { solveShape } from '@/lib/geometry/solveShape';
 
 import { buildShapeResult } from './buildShapeResult';
+import { ExampleDiagram } from './ShapeDiagram';
 import { createShapeFields } from './shapeFields';
 
 export function createShapeMode(shape: Shape): ToolMode {
@@ -10,6 +11,7 @@ export function createShapeMode(shape: Shape): ToolMode {
     id: shape.id,
     label: shape.modeLabel ?? shape.name,
     heading: shape.assumption,
+    fallbackContent: <ExampleDiagram shape={shape} />,
     fields: createShapeFields(shape),
     buildResult(values, formatter) {
       const fieldValues = Object.values(values);
