@@ -1,25 +1,24 @@
 import { useWindowDimensions } from 'react-native';
 
 import { clampNumber } from '@/lib/number/clampNumber';
+import { getEmWidth } from '@/lib/text/getEmWidth';
 
 import { useLayoutSize } from './useLayoutSize';
 
-/** The width of a bold tabular digit, relative to the font size. */
-const CHARACTER_WIDTH = 0.63;
+/** Covers the error of the estimated width, in em. */
+const WIDTH_MARGIN = 0.3;
 
 type FitOptions = { minSize: number; maxSize: number; horizontalPadding: number };
 
-/** The font size at which `characterCount` digits fit one line of the view that receives `onLayout`. */
+/** The font size at which each line of `text` fits the view that receives `onLayout`. */
 export function useFittingFontSize(
-  characterCount: number,
+  text: string,
   { minSize, maxSize, horizontalPadding }: FitOptions,
 ) {
   const { width, onLayout } = useLayoutSize();
   const { fontScale } = useWindowDimensions();
-  const textWidth = width - 2 * horizontalPadding;
-  const fittingSize = Math.floor(
-    textWidth / (Math.max(characterCount, 1) * CHARACTER_WIDTH * fontScale),
-  );
+  const emWidth = Math.max(...text.split('\n').map(getEmWidth)) + WIDTH_MARGIN;
+  const fittingSize = Math.floor((width - 2 * horizontalPadding) / (emWidth * fontScale));
   return {
     fontSize: width === 0 ? maxSize : clampNumber(fittingSize, minSize, maxSize),
     onLayout,

@@ -4,7 +4,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { Tick } from '@/lib/charts/createAxis';
 import { clampNumber } from '@/lib/number/clampNumber';
 
-import { LABEL_CHARACTER_WIDTH, SvgLabel } from './SvgLabel';
+import { getLabelWidth, SvgLabel } from './SvgLabel';
 
 export const CHART_HEIGHT = 220;
 export const PLOT_TOP = 10;
@@ -12,21 +12,34 @@ export const PLOT_BOTTOM = CHART_HEIGHT - 38;
 
 const LABEL_GAP = 8;
 
-function getLabelWidth({ label }: Tick): number {
-  return label.length * LABEL_CHARACTER_WIDTH;
+function getMaxLabelWidth(ticks: readonly Tick[]): number {
+  return Math.max(0, ...ticks.map(({ label }) => getLabelWidth(label)));
 }
 
 /** Returns the left edge of a plot that leaves room for the labels of `yTicks`. */
 export function getPlotLeft(yTicks: readonly Tick[]): number {
-  return Math.max(0, ...yTicks.map(getLabelWidth)) + LABEL_GAP;
+  return getMaxLabelWidth(yTicks) + LABEL_GAP;
+}
+
+/** Returns the center of a tick's label, which stays inside a chart `width` wide. */
+function getLabelX({ label, position }: Tick, width: number): number {
+  const margin = getLabelWidth(label) / 2;
+  return clampNumber(position, margin, width - margin);
 }
 
 /** Keeps every n-th of evenly spaced ticks, so that their labels do not overlap. */
-function thinTicks(ticks: readonly Tick[]): readonly Tick[] {
+function thinTicks(ticks: readonly Tick[], width: number): readonly Tick[] {
   if (ticks.length < 2) return ticks;
-  const spacing = ticks[1].position - ticks[0].position;
-  const step = Math.ceil((Math.max(...ticks.map(getLabelWidth)) + LABEL_GAP) / spacing);
-  return ticks.filter((_, index) => index % step === 0);
+  const minDistance = getMaxLabelWidth(ticks) + LABEL_GAP;
+  const step = Math.ceil(minDistance / (ticks[1].position - ticks[0].position));
+  const spacedTicks = ticks.filter((_, index) => index % step === 0);
+  // A label at an edge moves inward, toward its neighbor.
+  return spacedTicks.filter(
+    (tick, index) =>
+      index === 0 ||
+      getLabelX(tick, width) - getLabelX(spacedTicks[index - 1], width) >=
+        (getLabelWidth(tick.label) + getLabelWidth(spacedTicks[index - 1].label)) / 2,
+  );
 }
 
 type ChartAxesProps = {
@@ -55,23 +68,20 @@ export function ChartAxes({ width, xTicks, yTicks, xLabel }: ChartAxesProps) {
           </SvgLabel>
         </G>
       ))}
-      {thinTicks(xTicks).map((tick, index) => {
-        const margin = getLabelWidth(tick) / 2;
-        return (
-          <G key={index}>
-            <Line
-              x1={tick.position}
-              x2={tick.position}
-              y1={PLOT_BOTTOM}
-              y2={PLOT_BOTTOM + 4}
-              stroke={colors.secondaryText}
-            />
-            <SvgLabel x={clampNumber(tick.position, margin, width - margin)} y={PLOT_BOTTOM + 17}>
-              {tick.label}
-            </SvgLabel>
-          </G>
-        );
-      })}
+      {thinTicks(xTicks, width).map((tick, index) => (
+        <G key={index}>
+          <Line
+            x1={tick.position}
+            x2={tick.position}
+            y1={PLOT_BOTTOM}
+            y2={PLOT_BOTTOM + 4}
+            stroke={colors.secondaryText}
+          />
+          <SvgLabel x={getLabelX(tick, width)} y={PLOT_BOTTOM + 17}>
+            {tick.label}
+          </SvgLabel>
+        </G>
+      ))}
       <SvgLabel x={(left + width) / 2} y={CHART_HEIGHT - 4}>
         {xLabel}
       </SvgLabel>

@@ -2,9 +2,14 @@ import { Text, type TextProps } from 'react-native-svg';
 
 import { FONTS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { getEmWidth } from '@/lib/text/getEmWidth';
 
-/** The average width of a character of an SvgLabel. */
-export const LABEL_CHARACTER_WIDTH = 7.5;
+const FONT_SIZE = 12;
+
+/** Returns the width of an SvgLabel at its default size. */
+export function getLabelWidth(text: string): number {
+  return getEmWidth(text) * FONT_SIZE;
+}
 
 /** Text inside a drawing, centered on `x` by default. */
 export function SvgLabel(textProps: TextProps) {
@@ -12,7 +17,7 @@ export function SvgLabel(textProps: TextProps) {
   return (
     <Text
       fontFamily={FONTS.medium}
-      fontSize={12}
+      fontSize={FONT_SIZE}
       fill={colors.secondaryText}
       textAnchor="middle"
       {...textProps}

@@ -14,7 +14,7 @@ type AmountInputProps = ComponentProps<typeof NumberInput> & { isResult: boolean
 export function AmountInput({ isResult, ...inputProps }: AmountInputProps) {
   const styles = useStyles();
   const { isShort } = useWindowLayout();
-  const { fontSize, onLayout } = useFittingFontSize(inputProps.value.length, FIT_OPTIONS);
+  const { fontSize, onLayout } = useFittingFontSize(inputProps.value, FIT_OPTIONS);
   return (
     <NumberInput
       {...inputProps}

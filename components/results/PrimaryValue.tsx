@@ -11,8 +11,7 @@ const FIT_OPTIONS = { minSize: 20, maxSize: 36, horizontalPadding: 0 };
 /** The main value of a result. It shrinks to fit one line and then wraps; it is never cut. */
 export function PrimaryValue({ item }: { item: ResultItem }) {
   const text = getItemText(item);
-  const lineLength = Math.max(...text.split('\n').map((line) => line.length));
-  const { fontSize, onLayout } = useFittingFontSize(lineLength, FIT_OPTIONS);
+  const { fontSize, onLayout } = useFittingFontSize(text, FIT_OPTIONS);
 
   return (
     <View onLayout={onLayout} style={styles.container}>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
-import { LABEL_CHARACTER_WIDTH, SvgLabel } from '@/components/charts/SvgLabel';
+import { getLabelWidth, SvgLabel } from '@/components/charts/SvgLabel';
 import { RADII } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -23,10 +23,8 @@ type DrawingProps = { drawing: Drawing; formatLabel: (symbol: string) => string 
 
 function DrawingSvg({ drawing, formatLabel, width }: DrawingProps & { width: number }) {
   const { colors } = useAppTheme();
-  const { height, strokes, labels } = layoutDrawing(
-    drawing,
-    width,
-    (symbol) => formatLabel(symbol).length * LABEL_CHARACTER_WIDTH,
+  const { height, strokes, labels } = layoutDrawing(drawing, width, (symbol) =>
+    getLabelWidth(formatLabel(symbol)),
   );
 
   return (

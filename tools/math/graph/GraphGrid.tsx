@@ -1,7 +1,7 @@
 import { G, Line } from 'react-native-svg';
 
 import { getPlotLeft } from '@/components/charts/ChartAxes';
-import { LABEL_CHARACTER_WIDTH, SvgLabel } from '@/components/charts/SvgLabel';
+import { getLabelWidth, SvgLabel } from '@/components/charts/SvgLabel';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNumberFormatter } from '@/hooks/useNumberFormatter';
 import { createAxis, type Tick } from '@/lib/charts/createAxis';
@@ -36,7 +36,7 @@ export function GraphGrid({ viewport, size }: { viewport: Viewport; size: Size }
       {xAxis.ticks.map((tick) => (
         <G key={tick.position}>
           <Line x1={tick.position} x2={tick.position} y2={height} stroke={getLineColor(tick)} />
-          {hasLabel(tick, (tick.label.length * LABEL_CHARACTER_WIDTH) / 2, width) && (
+          {hasLabel(tick, getLabelWidth(tick.label) / 2, width) && (
             <SvgLabel x={tick.position} y={labelBaseline}>
               {tick.label}
             </SvgLabel>
