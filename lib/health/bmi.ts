@@ -1,5 +1,5 @@
 import { Decimal, dropGuardDigits } from '@/lib/number/decimal';
-import { getUnitParts } from '@/lib/units/compoundUnit';
+import { getSmallestPart } from '@/lib/units/compoundUnit';
 import { convertUnit } from '@/lib/units/convertUnit';
 import type { Unit } from '@/lib/units/unit';
 
@@ -31,7 +31,7 @@ export function calculateBmi(heightMeters: Decimal, weightKilograms: Decimal) {
  * Both are multiples of WEIGHT_STEP of the smallest part of `unit`.
  */
 export function calculateHealthyWeightRange(heightMeters: Decimal, unit: Unit): Decimal[] {
-  const [smallestPart] = getUnitParts(unit).slice(-1);
+  const smallestPart = getSmallestPart(unit);
   const findLowestWeight = (bmi: string) => {
     const weight = smallestPart.convertFromBase(heightMeters.pow(2).times(bmi));
     return dropGuardDigits(weight).toNearest(WEIGHT_STEP, Decimal.ROUND_CEIL);

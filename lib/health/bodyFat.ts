@@ -2,7 +2,7 @@ import { calculatePercentOf } from '@/lib/arithmetic/percentage';
 import { calculateCommonLogarithm } from '@/lib/expression/operations/logarithms';
 import { InputError } from '@/lib/InputError';
 import { Decimal, dropGuardDigits, subtractWithoutResidue } from '@/lib/number/decimal';
-import { getUnitParts } from '@/lib/units/compoundUnit';
+import { getSmallestPart } from '@/lib/units/compoundUnit';
 import { convertUnit } from '@/lib/units/convertUnit';
 import type { Measurement } from '@/lib/units/measurement';
 
@@ -52,7 +52,7 @@ function assertPossibleFatPercent(fatPercent: Decimal): void {
  * the unit's smallest part, so that the two shown masses sum to `weight`.
  */
 export function splitBodyMass(weight: Measurement, fatPercent: Decimal) {
-  const [smallestPart] = getUnitParts(weight.unit).slice(-1);
+  const smallestPart = getSmallestPart(weight.unit);
   const exactMass = smallestPart.convertFromBase(calculatePercentOf(fatPercent, weight.baseValue));
   const roundedMass = dropGuardDigits(exactMass).toDecimalPlaces(1);
   const fatMass = convertUnit(roundedMass, smallestPart, weight.unit);

@@ -13,6 +13,11 @@ export function getUnitParts(unit: Unit): readonly Unit[] {
   return unit.parts ?? [unit];
 }
 
+export function getSmallestPart(unit: Unit): Unit {
+  const parts = getUnitParts(unit);
+  return parts[parts.length - 1];
+}
+
 /** Adds `partValues` up in `unit`. A minus on the first part, even on 0, applies to the whole. */
 export function joinParts(partValues: readonly Decimal[], unit: Unit): Decimal {
   const [firstValue, ...otherValues] = partValues;
@@ -32,7 +37,7 @@ export function splitIntoParts(value: Decimal, unit: Unit, decimals: number): De
   const { parts } = unit;
   if (!parts) return [dropGuardDigits(value).toDecimalPlaces(decimals)];
 
-  const lastPart = parts[parts.length - 1];
+  const lastPart = getSmallestPart(unit);
   const total = dropGuardDigits(convertUnit(value, unit, lastPart)).toDecimalPlaces(decimals);
   const partValues: Decimal[] = [];
   let remainder = total.abs();

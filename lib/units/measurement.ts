@@ -4,7 +4,7 @@ import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { assertInRange, type LimitSide, type NumberRange } from '@/lib/number/numberRange';
 import { parseFieldNumber } from '@/lib/number/parseFieldNumber';
 
-import { getUnitParts, joinParts } from './compoundUnit';
+import { getSmallestPart, getUnitParts, joinParts } from './compoundUnit';
 import { convertUnit } from './convertUnit';
 import { formatMeasurement } from './formatMeasurement';
 import type { Unit } from './unit';
@@ -28,6 +28,13 @@ export function parsePartTexts(texts: readonly string[], unit: Unit): Decimal {
   return joinParts(partValues, unit);
 }
 
+/** Throws for decimals in the first part of a compound unit: 5.11 ft usually means 5 ft 11 in. */
+export function assertWholeFirstPart([firstText = '']: readonly string[], unit: Unit): void {
+  if (unit.parts && /[.,]\d*[1-9]/.test(firstText)) {
+    throw new InputError(`Enter ${unit.name.toLowerCase()} in separate boxes`);
+  }
+}
+
 function convertRange(baseRange: NumberRange, unit: Unit): NumberRange {
   const [min, max, greaterThan, lessThan] = [
     baseRange.min,
@@ -42,7 +49,7 @@ function convertRange(baseRange: NumberRange, unit: Unit): NumberRange {
 
 /** Rounds toward the inside of the range, so that the limit in a message is itself accepted. */
 function roundLimit(limit: Decimal, unit: Unit, side: LimitSide): Decimal {
-  const [smallestPart] = getUnitParts(unit).slice(-1);
+  const smallestPart = getSmallestPart(unit);
   const rounding = side === 'lower' ? Decimal.ROUND_CEIL : Decimal.ROUND_FLOOR;
   const partValue = dropGuardDigits(convertUnit(limit, unit, smallestPart));
   return convertUnit(

@@ -44,7 +44,7 @@ describe('bmi', () => {
   it('rejects 5.11 ft, which may mean 5 ft 11 in', async () => {
     await renderTool('bmi', US_DEVICE);
     fillFields({ 'Height (ft)': '5.11', 'Height (in)': '' });
-    expect(getFieldError('height')).toBe('Enter whole feet, then the inches in the second box');
+    expect(getFieldError('height')).toBe('Enter feet and inches in separate boxes');
   });
 
   it('accepts decimals in the inches and the pounds', async () => {

@@ -2,7 +2,12 @@ import { getLocales } from 'expo-localization';
 import * as v from 'valibot';
 
 import { allowsNegativeValues, type NumberRange } from '@/lib/number/numberRange';
-import { createMeasurement, parsePartTexts, type Measurement } from '@/lib/units/measurement';
+import {
+  assertWholeFirstPart,
+  createMeasurement,
+  parsePartTexts,
+  type Measurement,
+} from '@/lib/units/measurement';
 import type { QuantityInput } from '@/lib/units/quantityInput';
 import { getUnit, type Quantity } from '@/lib/units/unit';
 
@@ -42,6 +47,7 @@ export function createQuantityField(options: QuantityFieldOptions): Field<Measur
         : { texts: [initialValue], unitId: initialUnitId },
     parseInput({ texts, unitId }, formatter) {
       const unit = getUnit(quantity, unitId);
+      assertWholeFirstPart(texts, unit);
       return createMeasurement(parsePartTexts(texts, unit), unit, options, formatter);
     },
     renderControl: (props) => (
