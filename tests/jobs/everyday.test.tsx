@@ -19,7 +19,7 @@ jest.mock('@/assets/data/bundledRates.json', () => ({
 }));
 
 async function openShareInCurrency() {
-  pressButton('One share in another currency');
+  pressButton('Convert one share');
   await flushPendingWork();
 }
 

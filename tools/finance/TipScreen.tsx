@@ -59,7 +59,7 @@ function buildTipResult(
     ],
     content: (
       <ConvertCurrencyButton
-        label={`${personCount > 1 ? 'One share' : 'Total'} in another currency`}
+        label={personCount > 1 ? 'Convert one share' : 'Convert the total'}
         amount={shares[0].amount}
       />
     ),

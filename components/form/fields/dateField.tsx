@@ -4,6 +4,7 @@ import { CalendarSheet } from '@/components/date/CalendarSheet';
 import { getDeviceDateOrder } from '@/components/date/deviceDateFormat';
 import { IconButton } from '@/components/IconButton';
 import { useSheet } from '@/hooks/useSheet';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import {
   DATE_ORDERS,
   formatNumericDate,
@@ -38,6 +39,7 @@ function DateControl({ label, input, error, placeholder, onChange }: ControlProp
   const { isSheetOpen, openSheet, closeSheet } = useSheet();
   const dateOrder = getDeviceDateOrder();
   const pattern = NUMERIC_DATE_PATTERNS[dateOrder].toUpperCase();
+  const patternSuffix = useWindowLayout().hasLargeFont ? '' : `, ${pattern}`;
   const { value: date } = catchInputError(() => parseDateInput(input));
 
   return (
@@ -50,7 +52,7 @@ function DateControl({ label, input, error, placeholder, onChange }: ControlProp
         onChangeText={(text) => onChange({ text, dateOrder })}
         characterLimit={MAX_DATE_TEXT_LENGTH}
         keyboardType={PUNCTUATION_KEYBOARD}
-        placeholder={placeholder ? `${placeholder}, ${pattern}` : pattern}
+        placeholder={placeholder === undefined ? pattern : placeholder + patternSuffix}
         isInvalid={error !== undefined}
       >
         <IconButton icon="calendar-outline" label={`Pick ${label}`} onPress={openSheet} />
