@@ -10,8 +10,10 @@ import {
   type Polynomial,
 } from './polynomial';
 
-/** Bounds the time of a search. Only terms that cancel almost everywhere need more steps. */
+/** Bounds the time of a search. More are needed only where the terms cancel over a range of x. */
 const MAX_STEP_COUNT = 1000;
+
+/** A search for turning points may evaluate in fixed point, which is slower than a step. */
 const STEPS_PER_DERIVATIVE = 10;
 
 /** An interval is not split further once no term varies by more than this fraction in it. */
@@ -27,7 +29,7 @@ function createSample(polynomial: Polynomial, x: Decimal): Sample {
   return { x, sign: estimateSign(polynomial, x.toNumber()) ?? calculateSign(polynomial, x) };
 }
 
-/** Returns ascending samples with at most one root between neighbors, at which the sign changes. */
+/** Returns ascending samples. Neighbors have one root between them if their signs are opposite, else none. */
 function separateRoots(polynomial: Polynomial, start: number, end: number, budget: Budget) {
   const { floats, signChangeCount } = polynomial;
   // By Descartes' rule, there are no more roots than sign changes.
