@@ -7,7 +7,7 @@ import { createComplex, divideComplex } from './complex';
 import { findAxisLimit } from './findAxisLimit';
 import { formatAngle, formatComplex, formatPolar } from './formatComplex';
 import { convertAngle, convertFromPolar, convertToPolar } from './polar';
-import { findComplexRoots, raiseComplex } from './powers';
+import { findComplexRoots, findPrincipalPolar, raiseComplex } from './powers';
 
 const formatter = createDisplayFormatter({ decimals: 10, numberFormat: 'dot' });
 
@@ -82,6 +82,17 @@ describe('raiseComplex', () => {
     expect(() => raiseComplex(createComplex(0, 0), new Decimal(exponent))).toThrow(
       '0 can only be raised to a positive power',
     );
+  });
+});
+
+describe('findPrincipalPolar', () => {
+  it.each([
+    [1, 1, 6, '8 ∠ −90°'],
+    [1, -1, 4, '4 ∠ 180°'],
+    [-1, 1e-60, 2, '1 ∠ −1.1459155903E−58°'],
+  ])('of (%d, %d) to the power %d is %s', (real, imaginary, exponent, expected) => {
+    const power = raiseComplex(createComplex(real, imaginary), new Decimal(exponent));
+    expect(formatPolar(findPrincipalPolar(power), 'deg', formatter)).toBe(expected);
   });
 });
 

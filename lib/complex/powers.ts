@@ -17,6 +17,7 @@ type ComplexRoot = { value: Complex; polar: Polar };
 export type ComplexPower = { value: Complex; polarBase: Polar; polarPower: Polar };
 
 const ONE = createComplex(1, 0);
+const MIN_AXIS_OFFSET_DEGREES = 0.001;
 
 function raiseToInteger(base: Complex, exponent: number): Complex {
   if (exponent === 0) return ONE;
@@ -41,6 +42,17 @@ export function raiseComplex(base: Complex, exponent: Decimal): ComplexPower {
     ? raiseToInteger(base, exponent.toNumber())
     : convertFromPolar(polarPower);
   return { value, polarBase, polarPower };
+}
+
+/**
+ * Reduces the angle of `polarPower` to the principal argument, which saves an arctangent.
+ * Next to the real axis that would cancel digits, so there the argument comes from `value`.
+ */
+export function findPrincipalPolar({ value, polarPower }: ComplexPower): Polar {
+  const { modulus, angleDegrees } = polarPower;
+  const axisOffset = angleDegrees.minus(angleDegrees.toNearest(180));
+  if (axisOffset.abs().lessThan(MIN_AXIS_OFFSET_DEGREES)) return convertToPolar(value);
+  return { modulus, angleDegrees: angleDegrees.minus(angleDegrees.toNearest(360)) };
 }
 
 /** Returns all `degree` roots of `radicand`, counterclockwise from the principal root. */

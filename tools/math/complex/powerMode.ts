@@ -4,7 +4,7 @@ import { createMode } from '@/components/form/toolMode';
 import type { ToolResult } from '@/components/results/toolResult';
 import { createStepFormatter } from '@/lib/arithmetic/createStepFormatter';
 import { buildPowerSteps } from '@/lib/complex/polarSteps';
-import { raiseComplex } from '@/lib/complex/powers';
+import { findPrincipalPolar, raiseComplex } from '@/lib/complex/powers';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 import { convertToDecimal } from '@/lib/rational/fraction';
 
@@ -27,6 +27,7 @@ function buildPowerResult(
     {
       label: 'z to the power n',
       value: power.value,
+      polar: findPrincipalPolar(power),
       operands: [base],
       angleUnit: values.angleUnit,
       formula: 'Modulus = |z|ⁿ\nAngle = n × arg z',
