@@ -27,7 +27,7 @@ export function ResultMatrix({ cells }: { cells: Matrix<string> }) {
       >
         <View style={[styles.bracket, styles.leftBracket]} />
         {cells[0].map((_, columnIndex) => (
-          <View key={columnIndex} style={styles.column}>
+          <View key={columnIndex} style={[styles.column, isLarge && styles.largeColumn]}>
             {cells.map((row, rowIndex) => (
               <AppText key={rowIndex} variant={isLarge ? 'title' : 'strong'} color="onGradient">
                 {row[columnIndex]}
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  largeColumn: { paddingHorizontal: SPACING.md },
   bracket: { width: SPACING.sm, borderWidth: 2, borderColor: ON_GRADIENT.text },
   leftBracket: { borderRightWidth: 0 },
   rightBracket: { borderLeftWidth: 0 },
