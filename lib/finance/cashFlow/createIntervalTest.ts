@@ -1,3 +1,5 @@
+import { getMaxExponent } from './polynomial';
+
 /** Bounds the relative rounding error that each term adds to a Taylor coefficient. */
 const ERROR_PER_TERM = 4 * Number.EPSILON;
 
@@ -5,7 +7,7 @@ const ERROR_PER_TERM = 4 * Number.EPSILON;
 function expandPolynomial(coefficients: readonly number[], x: number): number[] {
   // An inner loop over an array takes several times as long on Hermes.
   let [value, slope, quadratic, cubic, quartic] = [0, 0, 0, 0, 0];
-  for (let power = coefficients.length - 1; power >= 0; power--) {
+  for (let power = Math.min(coefficients.length - 1, getMaxExponent(x) + 4); power >= 0; power--) {
     quartic = quartic * x + cubic;
     cubic = cubic * x + quadratic;
     quadratic = quadratic * x + slope;

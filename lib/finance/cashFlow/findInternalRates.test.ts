@@ -15,6 +15,11 @@ it.each([
   ['a rate of 0', [-0.3, 0.1, 0.2], ['0']],
   ['a negative rate', [-1000, 1], ['-99.9']],
   ['a rate with more digits than a float', [-0.03, 1e12], ['3333333333333233.33']],
+  [
+    'a rate from the smallest and the largest flow',
+    [-1e-100, ...Array(111).fill(0), 1e12],
+    ['900'],
+  ],
   ['a rate on a rounding tie', [-100000, 112345], ['12.35']],
   ['a rate between zero flows', [0, 0, -100, 0, 121, 0], ['10']],
   ['two rates', [-100, 230, -132], ['10', '20']],

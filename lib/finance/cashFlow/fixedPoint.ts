@@ -11,13 +11,21 @@ const EXTRA_DECIMALS = 50;
 const FRACTION_BITS = 1024n;
 const ONE_HALF = 1n << (FRACTION_BITS - 1n);
 
-/** Each integer is an amount × 10^scale. */
-export type FixedPointList = { integers: readonly bigint[]; scale: number };
+/** Each integer is an amount × 10^scale, and each float approximates that amount. */
+export type FixedPointList = {
+  integers: readonly bigint[];
+  scale: number;
+  floats: readonly number[];
+};
 
 export function convertToFixedPoint(amounts: readonly Decimal[]): FixedPointList {
   const { integers, scale } = scaleToIntegers(amounts);
   const padding = calculatePowerOfTen(EXTRA_DECIMALS);
-  return { integers: integers.map((integer) => integer * padding), scale: scale + EXTRA_DECIMALS };
+  return {
+    integers: integers.map((integer) => integer * padding),
+    scale: scale + EXTRA_DECIMALS,
+    floats: amounts.map((amount) => amount.toNumber()),
+  };
 }
 
 /**

@@ -12,8 +12,11 @@ const FLOAT_ERROR = 1e-14;
 /** A value below this fraction of that magnitude is rounding residue. */
 const ZERO_TOLERANCE = 1e-40;
 
-/** `integers` and `floats` hold the same coefficients, from the constant term up. */
-export type Polynomial = FixedPointList & { floats: readonly number[]; signChangeCount: number };
+/** A smaller power of x changes no float, because flows differ by a factor of at most 1e112. */
+const NEGLIGIBLE_POWER = 1e-160;
+
+/** The list holds the coefficients, from the constant term up. */
+export type Polynomial = FixedPointList & { signChangeCount: number };
 
 function countSignChanges(values: readonly number[]): number {
   const signs = values.filter((value) => value !== 0).map(Math.sign);
@@ -21,10 +24,7 @@ function countSignChanges(values: readonly number[]): number {
 }
 
 /** Drops the zero coefficients at both ends, which changes no root above 0. */
-export function createPolynomial(
-  { integers, scale }: FixedPointList,
-  floats: readonly number[],
-): Polynomial {
+export function createPolynomial({ integers, scale, floats }: FixedPointList): Polynomial {
   const zeroFlags = floats.map((value) => value === 0);
   const range = [zeroFlags.indexOf(false), zeroFlags.lastIndexOf(false) + 1];
   return {
@@ -43,10 +43,11 @@ export function reverseCoefficients(polynomial: Polynomial): Polynomial {
 
 /** Returns a polynomial with the sign of the derivative. */
 export function differentiatePolynomial({ integers, scale, floats }: Polynomial): Polynomial {
-  return createPolynomial(
-    { integers: integers.map((integer, power) => integer * BigInt(power)), scale },
-    floats.map((value, power) => value * power),
-  );
+  return createPolynomial({
+    integers: integers.map((integer, power) => integer * BigInt(power)),
+    scale,
+    floats: floats.map((value, power) => value * power),
+  });
 }
 
 export function evaluatePolynomial({ integers, scale }: Polynomial, x: Decimal): Decimal {
@@ -57,10 +58,15 @@ export function evaluatePolynomial({ integers, scale }: Polynomial, x: Decimal):
   );
 }
 
+/** Returns the exponent above which the powers of `x` are negligible. It is Infinity for 1. */
+export function getMaxExponent(x: number): number {
+  return Math.ceil(Math.abs(Math.log(NEGLIGIBLE_POWER) / Math.log(x)));
+}
+
 function estimateValue({ floats }: Polynomial, x: number) {
   let value = 0;
   let magnitude = 0;
-  for (let power = floats.length - 1; power >= 0; power--) {
+  for (let power = Math.min(floats.length - 1, getMaxExponent(x)); power >= 0; power--) {
     value = value * x + floats[power];
     magnitude = magnitude * x + (value < 0 ? -value : value);
   }

@@ -25,10 +25,7 @@ export function summarizeCashFlows(flows: readonly Decimal[]) {
   assertCashFlows(flows);
   const fixedPointFlows = convertToFixedPoint(flows);
   const undiscounted = discountCashFlows(fixedPointFlows, new Decimal(0));
-  const npvPolynomial = createPolynomial(
-    fixedPointFlows,
-    flows.map((flow) => flow.toNumber()),
-  );
+  const npvPolynomial = createPolynomial(fixedPointFlows);
   return {
     fixedPointFlows,
     netTotal: undiscounted.netPresentValue,
