@@ -1,12 +1,9 @@
 import type { ComponentProps } from 'react';
 
 import { NumberInput } from '@/components/form/NumberInput';
-import { FONTS, SPACING } from '@/constants/theme';
+import { FONTS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useFittingFontSize } from '@/hooks/useFittingFontSize';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-
-const FIT_OPTIONS = { minSize: 12, maxSize: 30, horizontalPadding: SPACING.md };
 
 type AmountInputProps = ComponentProps<typeof NumberInput> & { isResult: boolean };
 
@@ -14,12 +11,11 @@ type AmountInputProps = ComponentProps<typeof NumberInput> & { isResult: boolean
 export function AmountInput({ isResult, ...inputProps }: AmountInputProps) {
   const styles = useStyles();
   const { isShort } = useWindowLayout();
-  const { fontSize, onLayout } = useFittingFontSize(inputProps.value, FIT_OPTIONS);
   return (
     <NumberInput
       {...inputProps}
-      onLayout={onLayout}
-      style={[styles.input, !isShort && styles.tallInput, isResult && styles.result, { fontSize }]}
+      maxFontSize={30}
+      style={[styles.input, !isShort && styles.tallInput, isResult && styles.result]}
     />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useFittingFontSize } from '@/hooks/useFittingFontSize';
 import { convertSeparators } from '@/lib/number/numberFormat';
 import { MAX_NUMBER_TEXT_LENGTH } from '@/lib/number/parseDecimal';
 import { toggleSign } from '@/lib/number/toggleSign';
@@ -11,10 +12,14 @@ import { selectNumberFormat } from '@/store/settingsSlice';
 
 import { TextBox, type TextBoxProps } from './TextBox';
 
+const MIN_FONT_SIZE = 12;
+
 type NumberInputProps = Omit<TextBoxProps, 'characterLimit'> & {
   /** Adds a ± button, because the iOS number pad has no minus key. */
   isSigned?: boolean;
   suffix?: string;
+  /** The text shrinks from this size to fit the box. */
+  maxFontSize?: number;
 };
 
 /** A number box. `value` and `onChangeText` use the dot format; the user sees their own format. */
@@ -23,10 +28,17 @@ export function NumberInput({
   onChangeText,
   isSigned = false,
   suffix,
+  maxFontSize = 16,
+  style,
   children,
   ...boxProps
 }: NumberInputProps) {
   const numberFormat = useAppSelector(selectNumberFormat);
+  const { fontSize, onLayout } = useFittingFontSize(value, {
+    minSize: MIN_FONT_SIZE,
+    maxSize: maxFontSize,
+    horizontalPadding: SPACING.md,
+  });
   return (
     <TextBox
       keyboardType="decimal-pad"
@@ -34,6 +46,8 @@ export function NumberInput({
       characterLimit={MAX_NUMBER_TEXT_LENGTH}
       value={convertSeparators(value, numberFormat)}
       onChangeText={(text) => onChangeText(convertSeparators(text, numberFormat))}
+      onLayout={onLayout}
+      style={[style, { fontSize }]}
     >
       {suffix !== undefined && (
         <AppText variant="strong" color="secondaryText" style={!isSigned && styles.suffix}>

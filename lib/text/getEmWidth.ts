@@ -6,6 +6,8 @@ const CHARACTER_WIDTHS: Partial<Record<string, number>> = {
   '.': 0.29,
   ',': 0.29,
   '!': 0.29,
+  '-': 0.44,
+  '/': 0.39,
   '(': 0.39,
   ')': 0.39,
   '%': 0.76,
