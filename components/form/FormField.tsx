@@ -44,4 +44,5 @@ const styles = StyleSheet.create({
   full: { width: '100%' },
   half: { width: '40%' },
   third: { width: '26%' },
+  quarter: { width: '20%' },
 });

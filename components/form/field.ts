@@ -5,7 +5,7 @@ import { EmptyInputError } from '@/lib/InputError';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 /** The share of a form row that a field takes. Adjacent narrow fields share a row. */
-export type FieldWidth = 'full' | 'half' | 'third';
+export type FieldWidth = 'full' | 'half' | 'third' | 'quarter';
 
 export type ControlProps<Input> = {
   label: string;

@@ -61,7 +61,7 @@ export const systemModes = [
     id: 'system-3',
     label: '3 unknowns',
     heading: 'ax + by + cz = d',
-    fields: createCoefficientFields('system-3', 'half', {
+    fields: createCoefficientFields('system-3', 'quarter', {
       'a₁ (x)': '1',
       'b₁ (y)': '2',
       'c₁ (z)': '3',
