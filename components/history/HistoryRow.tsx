@@ -22,8 +22,8 @@ import { selectDisplayOptions } from '@/store/settingsSlice';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
-/** A shorter expression fits one line at 360 dp. */
-const MAX_UNBROKEN_LENGTH = 18;
+/** In characters, at 360 dp. */
+const LINE_LENGTH = 20;
 
 type HistoryRowProps = { entry: HistoryEntry; uses24HourClock: boolean };
 
@@ -60,9 +60,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, uses24HourClock }: H
           <Card style={styles.card}>
             <View style={styles.row}>
               <AppText color="secondaryText" numberOfLines={3} style={styles.expression}>
-                {expression.length > MAX_UNBROKEN_LENGTH
-                  ? allowBreaksInExpression(expression)
-                  : expression}
+                {allowBreaksInExpression(expression, LINE_LENGTH)}
               </AppText>
               <AppText variant="caption" color="secondaryText">
                 {detail}
@@ -72,7 +70,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, uses24HourClock }: H
               <AppText variant="title" color="primary" style={styles.result}>
                 {'=\u00A0'}
               </AppText>
-              {allowBreaksInNumbers(result)}
+              {allowBreaksInNumbers(result, LINE_LENGTH)}
             </AppText>
           </Card>
         </Touchable>

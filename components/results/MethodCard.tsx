@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { allowBreaksInNumbers, BODY_LINE_LENGTH } from '@/lib/text/breakOpportunities';
 
 import type { ToolResult } from './toolResult';
 
@@ -27,7 +28,7 @@ export function MethodCard({
           <AppText variant="strong" color="primary">
             {index + 1}.
           </AppText>
-          <AppText style={styles.stepText}>{step}</AppText>
+          <AppText style={styles.stepText}>{allowBreaksInNumbers(step, BODY_LINE_LENGTH)}</AppText>
         </View>
       ))}
       {explanation !== undefined && <AppText color="secondaryText">{explanation}</AppText>}

@@ -7,6 +7,8 @@ import { allowBreaksInNumbers } from '@/lib/text/breakOpportunities';
 import { getItemDescription, getItemText, type ResultItem } from './toolResult';
 
 const FIT_OPTIONS = { minSize: 20, maxSize: 36, horizontalPadding: 0 };
+/** In characters, at 360 dp and the minimum size. */
+const LINE_LENGTH = 26;
 
 /** The main value of a result. It shrinks to fit one line and then wraps; it is never cut. */
 export function PrimaryValue({ item }: { item: ResultItem }) {
@@ -22,7 +24,7 @@ export function PrimaryValue({ item }: { item: ResultItem }) {
         color="onGradient"
         style={{ fontSize }}
       >
-        {fontSize === FIT_OPTIONS.minSize ? allowBreaksInNumbers(text) : text}
+        {fontSize === FIT_OPTIONS.minSize ? allowBreaksInNumbers(text, LINE_LENGTH) : text}
       </AppText>
     </View>
   );

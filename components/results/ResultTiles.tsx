@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { ON_GRADIENT, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { allowBreaksInNumbers, BODY_LINE_LENGTH } from '@/lib/text/breakOpportunities';
 
 import { getItemDescription, getItemText, type ResultItem } from './toolResult';
 
@@ -25,7 +26,7 @@ export function ResultTiles({ items, onCopy }: ResultTilesProps) {
           style={styles.tile}
         >
           <AppText variant={hasLongValue ? 'strong' : 'value'} color="onGradient">
-            {getItemText(item)}
+            {allowBreaksInNumbers(getItemText(item), BODY_LINE_LENGTH)}
           </AppText>
           <AppText variant="caption" color="onGradient">
             {item.label}

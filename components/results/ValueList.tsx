@@ -3,6 +3,7 @@ import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { allowBreaksInNumbers, BODY_LINE_LENGTH } from '@/lib/text/breakOpportunities';
 
 import { getItemDescription, getItemText, type ResultItem } from './toolResult';
 
@@ -41,7 +42,7 @@ export function ValueList({ items, highlightedIndex, pressHint, onPressItem }: V
               color={isHighlighted ? 'primary' : 'text'}
               style={styles.value}
             >
-              {getItemText(item)}
+              {allowBreaksInNumbers(getItemText(item), BODY_LINE_LENGTH)}
             </AppText>
           </Touchable>
         );

@@ -1,16 +1,22 @@
 // Without a break opportunity, text that is wider than its line wraps between any two digits.
 
-const ZERO_WIDTH_SPACE = '\u200B';
-const LONG_GROUPED_NUMBER = /(?:[.,]\d{3}){5,}/g;
+/** The characters of a number that fit one line of body text in a card at 360 dp. */
+export const BODY_LINE_LENGTH = 34;
 
-/** Lets a long number wrap after a separator. */
-export function allowBreaksInNumbers(text: string): string {
-  return text.replace(LONG_GROUPED_NUMBER, (groups) =>
-    groups.replace(/[.,]/g, `$&${ZERO_WIDTH_SPACE}`),
+const ZERO_WIDTH_SPACE = '\u200B';
+const GROUPED_NUMBER_PATTERN = /\b\d{1,3}(?:[.,]\d+){3,}/g;
+
+/** Lets a number of more than `lineLength` characters wrap after a separator. */
+export function allowBreaksInNumbers(text: string, lineLength: number): string {
+  return text.replace(GROUPED_NUMBER_PATTERN, (numberText) =>
+    numberText.length > lineLength
+      ? numberText.replace(/[.,]/g, `$&${ZERO_WIDTH_SPACE}`)
+      : numberText,
   );
 }
 
-/** Lets an expression wrap after an operator. */
-export function allowBreaksInExpression(text: string): string {
-  return allowBreaksInNumbers(text).replace(/[\d)%!][+−×÷]/g, `$&${ZERO_WIDTH_SPACE}`);
+/** Lets an expression of more than `lineLength` characters wrap after an operator. */
+export function allowBreaksInExpression(text: string, lineLength: number): string {
+  if (text.length <= lineLength) return text;
+  return allowBreaksInNumbers(text, lineLength).replace(/[\d)%!][+−×÷]/g, `$&${ZERO_WIDTH_SPACE}`);
 }
