@@ -30,6 +30,7 @@ it.each([
   ['mortgage calculator', 'mortgage'],
   ['currency converter', 'currency'],
   ['length converter', 'unit-conversion'],
+  ['length', 'unit-conversion'],
 ])('finds %s first in the tool %s', (query, expected) => {
   expect(createToolSearch(TOOLS)(query)[0].id).toBe(expected);
 });

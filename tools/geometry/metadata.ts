@@ -94,7 +94,7 @@ export const GEOMETRY_TOOLS: readonly Tool[] = [
     categoryId: 'geometry',
     name: 'Rectangle',
     description: 'Sides, area, perimeter and diagonal',
-    keywords: ['square footage', 'square feet', 'square', 'room', 'floor', 'length', 'width'],
+    keywords: ['square footage', 'square feet', 'square', 'room', 'floor', 'width'],
     icon: 'tablet-landscape-outline',
     accent: 'green',
     screenLoader: () => import('./RectangleScreen'),
