@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as v from 'valibot';
 
 import { AppButton } from '@/components/AppButton';
@@ -22,6 +22,8 @@ import { FieldError } from '../FieldError';
 import { FieldGrid } from '../FieldGrid';
 import { parseFields } from '../parseFields';
 
+const LABEL_HEIGHT = 16;
+
 type RowsFieldOptions<RowFields extends Fields> = {
   /** What one row is, in lower case: "offer". */
   rowName: string;
@@ -36,6 +38,7 @@ type RowsFieldOptions<RowFields extends Fields> = {
 function RowsControl(props: ControlProps<SavedInputs[]> & RowsFieldOptions<Fields>) {
   const { input: rows, error, onChange, rowName, fields, minRowCount, maxRowCount } = props;
   const formatter = useNumberFormatter();
+  const { fontScale } = useWindowDimensions();
   const rowStates = rows.map((row) => getRowState(fields, row, formatter));
   const hasRowError = rowStates.some(({ fieldErrors }) => Object.keys(fieldErrors).length > 0);
   return (
@@ -51,7 +54,7 @@ function RowsControl(props: ControlProps<SavedInputs[]> & RowsFieldOptions<Field
               onSave={(inputs) => onChange(replaceItem(rows, index, { ...row, ...inputs }))}
             />
           </View>
-          <View style={styles.removeButton}>
+          <View style={[styles.removeButton, { paddingTop: LABEL_HEIGHT * fontScale }]}>
             <IconButton
               icon="close"
               label={`Remove ${rowName} ${index + 1}`}
@@ -112,5 +115,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fields: { flex: 1 },
   // Level with the boxes below the labels, and partly inside the card's padding.
-  removeButton: { marginTop: 23, marginRight: -SPACING.lg },
+  removeButton: { marginTop: 7, marginRight: -SPACING.lg },
 });
