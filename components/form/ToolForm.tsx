@@ -14,6 +14,7 @@ import type { Fields } from './field';
 import { FieldGrid } from './FieldGrid';
 import { InputCard } from './InputCard';
 import { ModeSelector } from './ModeSelector';
+import { FIELD_ERROR_MESSAGE } from './parseFields';
 import { createMode, type FormDefinition, type ToolMode } from './toolMode';
 
 type ToolFormProps<FormFields extends Fields> = {
@@ -45,7 +46,7 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
       return item?.copyText ?? item?.value ?? '';
     });
 
-  const message = formError ?? 'Check the marked input';
+  const message = formError ?? FIELD_ERROR_MESSAGE;
   return (
     <ToolLayout
       header={

@@ -4,6 +4,9 @@ import type { NumberFormatter } from '@/lib/number/numberFormatter';
 
 import type { Fields, FieldValues } from './field';
 
+/** Replaces the result while a field has an error. */
+export const FIELD_ERROR_MESSAGE = 'Check the marked input';
+
 export type FieldsState = { visibleFieldNames: string[]; fieldErrors: Record<string, string> };
 
 type ParsedFields<FormFields extends Fields> = FieldsState & {

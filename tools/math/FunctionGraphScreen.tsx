@@ -1,6 +1,6 @@
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { InputCard } from '@/components/form/InputCard';
-import { parseFields } from '@/components/form/parseFields';
+import { FIELD_ERROR_MESSAGE, parseFields } from '@/components/form/parseFields';
 import { MethodCard } from '@/components/results/MethodCard';
 import { ResultBar } from '@/components/results/ResultBar';
 import { getItemDescription, type ResultItem } from '@/components/results/toolResult';
@@ -23,14 +23,13 @@ import { ZerosPanel } from './graph/ZerosPanel';
 const ZEROS_OFFSET = 340;
 
 const RESULT_LABEL = 'Zeros in view';
-const NO_RESULT_MESSAGE = 'Check the marked input';
 const FORMULA = 'Curve: y = f(x)\nZero: an x where f(x) = 0';
 const EXPLANATION =
   'Drag sideways or with two fingers to move the graph, pinch to zoom, and hold to trace. ' +
   'Zeros are rounded; zoom in to separate close ones. A dash means that there is no value.';
 
 function summarizeZeros(items: ResultItem[]): string {
-  if (items.length === 0) return NO_RESULT_MESSAGE;
+  if (items.length === 0) return FIELD_ERROR_MESSAGE;
   return items.length === 1 ? items[0].value : items.map(getItemDescription).join('\n');
 }
 
@@ -66,7 +65,7 @@ export default function FunctionGraphScreen({ tool }: ToolScreenProps) {
           <ZerosPanel
             title={RESULT_LABEL}
             items={zeroItems}
-            message={NO_RESULT_MESSAGE}
+            message={FIELD_ERROR_MESSAGE}
             onCopy={() => copyText((formatter) => summarizeZeros(listZeros(formatter)))}
           />
         </>
