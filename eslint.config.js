@@ -52,6 +52,7 @@ module.exports = defineConfig([
     // TypeScript checks imports from packages; parsing them here only costs time.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

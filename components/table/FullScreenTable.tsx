@@ -33,8 +33,9 @@ export function FullScreenTable({ table, onClose }: { table: Table; onClose: () 
       highlightedRowIndex === undefined ||
       highlightedRowIndex < 0 ||
       highlightedRowIndex >= rowCount
-    )
+    ) {
       return;
+    }
     listRef.current?.scrollToIndex({
       index: highlightedRowIndex,
       viewPosition: 0.5,

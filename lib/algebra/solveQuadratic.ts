@@ -19,8 +19,9 @@ export function solveQuadratic(quadratic: Polynomial): Roots {
   const center = calculateVertexX(quadratic);
   const offset = calculateSquareRoot(discriminant.abs().div(a.mul(a).mul(4)));
 
-  if (discriminant.lt(0))
+  if (discriminant.lt(0)) {
     return { realRoots: [], complexPair: { real: center, imaginary: offset } };
+  }
   if (isRational(offset)) return { realRoots: [center.sub(offset), center.add(offset)] };
 
   // center ± offset cancels for the root nearer to 0, so that one comes from the product c/a.

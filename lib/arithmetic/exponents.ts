@@ -33,8 +33,9 @@ export function calculateRealPower(base: Decimal, exponent: Fraction): Decimal {
   const { value: magnitude, error: overflowError } = catchInputError(() =>
     calculatePower(base.abs(), convertToDecimal(exponent)),
   );
-  if (overflowError)
+  if (overflowError) {
     throw new InputError('The result is too large. The limit is 1E308.', 'exponent');
+  }
   if (magnitude.isZero() && !base.isZero()) {
     throw new InputError('The result is too close to 0. The limit is 1E−9999.', 'exponent');
   }

@@ -32,8 +32,9 @@ function getKnownTerms({ kind, unknownName, terms }: Proportion): Fraction[] {
 function assertSolvable({ kind, unknownName, terms }: Proportion): void {
   const zeroNames = PROPORTION_TERM_NAMES.filter((name) => terms[name]?.equals(0));
   if (zeroNames.length === 0) return;
-  if (kind === 'inverse')
+  if (kind === 'inverse') {
     throw new InputError('An inverse proportion cannot contain 0', zeroNames[0]);
+  }
 
   const isDenominator = (name: ProportionTermName) => name === 'B' || name === 'D';
   const zeroDenominatorName = zeroNames.find(isDenominator);

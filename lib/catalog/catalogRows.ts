@@ -13,8 +13,9 @@ export function buildCatalogRows(
 ): CatalogRow[] {
   const rows: CatalogRow[] = [];
   for (const { title, tools } of sections) {
-    if (tools.length > 0)
+    if (tools.length > 0) {
       rows.push({ kind: 'heading', key: title, title, toolCount: tools.length });
+    }
     for (let index = 0; index < tools.length; index += columnCount) {
       rows.push({
         kind: 'cards',

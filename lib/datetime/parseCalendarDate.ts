@@ -78,13 +78,15 @@ export function parseCalendarDate(text: string, dateOrder: DateOrder): CalendarD
   const hasMonthName = findMonthNumber(month) > 0;
   // Where the year comes first, "01/02/2027" has no conventional reading.
   const isAmbiguous = dateOrder === 'ymd' && !hasMonthName && year !== parts[0];
-  if (isAmbiguous || !/^\d\d?$/.test(day) || !(hasMonthName || /^\d\d?$/.test(month)))
+  if (isAmbiguous || !/^\d\d?$/.test(day) || !(hasMonthName || /^\d\d?$/.test(month))) {
     throw formatError;
+  }
   if (!/^[1-9]\d{3}$/.test(year)) throw new InputError('Enter the year with four digits');
 
   const monthNumber = hasMonthName ? findMonthNumber(month) : Number(month);
-  if (monthNumber < 1 || monthNumber > 12)
+  if (monthNumber < 1 || monthNumber > 12) {
     throw new InputError(`There is no month ${monthNumber}. ${formatError.message}.`);
+  }
 
   const date = createCalendarDate(Number(year), monthNumber, Number(day));
   if (date.getDate() !== Number(day)) {

@@ -47,8 +47,9 @@ export function parseRadixInteger(
   if (digits.length === 0) throw new InputError('Enter at least one digit');
   const invalidDigit = digits.find((digit) => !isDigit(digit, radix));
   if (invalidDigit !== undefined) throw new InputError(describeInvalidDigit(invalidDigit, radix));
-  if (digits.length > MAX_DIGIT_COUNT)
+  if (digits.length > MAX_DIGIT_COUNT) {
     throw new InputError(`Use at most ${MAX_DIGIT_COUNT} digits`);
+  }
 
   const magnitude = digits.reduce(
     (sum, digit) => sum * BigInt(radix) + BigInt(parseInt(digit, radix)),

@@ -59,8 +59,9 @@ export function parsePastedBlock(text: string, numberFormat: NumberFormat): stri
 
   const block = splitBlock(text, numberFormat).map((row) => row.map((cell) => cell.trim()));
   const invalidCell = block.flat().find((cell) => cell !== '' && !parseDecimal(cell, numberFormat));
-  if (invalidCell !== undefined)
+  if (invalidCell !== undefined) {
     throw new InputError(`“${truncateText(invalidCell)}” is not a number`);
+  }
   if (block.some((row) => row.length !== block[0].length)) {
     throw new InputError('The pasted rows have different lengths');
   }

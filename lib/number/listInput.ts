@@ -17,8 +17,9 @@ export type ListInput = v.InferOutput<typeof listInputSchema>;
 /** Returns text that has the values of `input` when it is read in `numberFormat`. An invalid list stays as typed. */
 export function convertListText(input: ListInput, numberFormat: NumberFormat): string {
   if (input.numberFormat === numberFormat) return input.text;
-  if (catchInputError(() => parseNumberList(input.text, input.numberFormat)).error)
+  if (catchInputError(() => parseNumberList(input.text, input.numberFormat)).error) {
     return input.text;
+  }
 
   const { items, header } = splitListText(input.text, input.numberFormat);
   const body = items.map((item) => convertSeparators(item, 'comma')).join('; ');

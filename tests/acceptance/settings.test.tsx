@@ -7,8 +7,9 @@ const LIGHT_THEME_TEXT = { color: '#0B1120' };
 const DARK_THEME_TEXT = { color: '#F0F4FF' };
 
 function pressControl(role: string, name: string, pressCount = 1) {
-  for (let index = 0; index < pressCount; index++)
+  for (let index = 0; index < pressCount; index++) {
     fireEvent.press(screen.getByRole(role, { name }));
+  }
 }
 
 describe('acceptance check 11: theme', () => {

@@ -65,8 +65,9 @@ export default function UnitConversionScreen({ tool }: ToolScreenProps) {
 
   useLayoutEffect(() => {
     const quantity = findQuantity(QUANTITIES, query);
-    if (quantity)
+    if (quantity) {
       dispatch(saveToolValues({ toolId: tool.id, values: { quantityId: quantity.id } }));
+    }
   }, [dispatch, query, tool.id]);
 
   return <UnitConverter tool={tool} quantities={QUANTITIES} />;

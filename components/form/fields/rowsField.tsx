@@ -96,8 +96,9 @@ export function createRowsField<RowFields extends Fields>(
       if (!values) throw new InputError(`Check ${rowName} ${index + 1}`);
       return [{ ...values, rowNumber: index + 1 }];
     });
-    if (parsedRows.length < minRowCount)
+    if (parsedRows.length < minRowCount) {
       throw new InputError(`Enter at least ${formatCount(minRowCount, rowName)}`);
+    }
     return parsedRows;
   }
 

@@ -22,8 +22,9 @@ const COLON_PATTERN = /^(\d+):(\d\d)(?::(\d\d))?$/;
 
 /** Both separators are decimal separators, so saved text does not depend on the number format. */
 function parseAmount(text: string): Decimal {
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text))
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
     throw new InputError('Use no thousands separator, and at most two decimals');
+  }
   return new Decimal(text.replace(',', '.'));
 }
 

@@ -24,8 +24,9 @@ export type TargetTime = ZonedTime & {
 };
 
 export function convertTime({ sourceCity, targetCities, occurrence, date, time }: ConversionInput) {
-  if (date.getFullYear() < MIN_YEAR || date.getFullYear() > MAX_YEAR)
+  if (date.getFullYear() < MIN_YEAR || date.getFullYear() > MAX_YEAR) {
     throw new InputError(`Enter a year from ${MIN_YEAR} to ${MAX_YEAR}`, 'date');
+  }
 
   const { kind, instants } = resolveLocalTime({ date, time }, sourceCity.zoneName);
   const instant = instants[kind === 'repeated' && occurrence === 'second' ? 1 : 0];

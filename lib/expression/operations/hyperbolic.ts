@@ -43,7 +43,8 @@ export function calculateAcosh(value: Decimal): Decimal {
 }
 
 export function calculateAtanh(value: Decimal): Decimal {
-  if (roundNearOne(value).abs().greaterThanOrEqualTo(1))
+  if (roundNearOne(value).abs().greaterThanOrEqualTo(1)) {
     throw new CalculationError('invalid-input');
+  }
   return value.atanh();
 }

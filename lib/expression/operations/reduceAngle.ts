@@ -38,8 +38,9 @@ function wrapRightAngleCount(count: Decimal): number {
 export function reduceAngle(angle: Decimal, angleUnit: AngleUnit): ReducedAngle {
   const rightAngle = RIGHT_ANGLES[angleUnit];
   const exactCount = findExactInteger(enforceRange(angle).dividedBy(rightAngle));
-  if (exactCount)
+  if (exactCount) {
     return { rightAngleCount: wrapRightAngleCount(exactCount), offset: new Decimal(0) };
+  }
   if (isLostToRounding(angle)) {
     throw new CalculationError('invalid-input', 'The angle is too large for an accurate result');
   }

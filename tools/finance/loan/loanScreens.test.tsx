@@ -215,8 +215,9 @@ describe('first payment date', () => {
     await renderTool('loan');
     fillFields({ 'First payment date': '01/03/2027' });
     pressButton('Pick First payment date');
-    for (const view of screen.getByTestId('calendar').findAll((node) => node.props.onLayout))
+    for (const view of screen.getByTestId('calendar').findAll((node) => node.props.onLayout)) {
       fireLayout(view);
+    }
     await flushPendingWork();
     fireEvent.press(screen.getByTestId('react-native-paper-dates-day-2027-2-15'));
     expect(screen.getByLabelText('First payment date')).toHaveDisplayValue('15/03/2027');

@@ -44,8 +44,9 @@ export function LinesPlot({
   function formatReadout(pointIndex: number): string {
     const [a, b, c] = lines[0].equation;
     const point = lines[0].points[pointIndex];
-    if (b.equals(0))
+    if (b.equals(0)) {
       return formatCoordinates(c.div(a), convertSampleToFraction(point.y), formatter);
+    }
     const x = convertSampleToFraction(point.x);
     return formatCoordinates(x, c.sub(a.mul(x)).div(b), formatter);
   }
