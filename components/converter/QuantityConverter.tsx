@@ -87,31 +87,31 @@ export function QuantityConverter({
         />
       }
       details={
-        <>
-          {value && (
-            <EquivalentList
-              title="In other units"
-              equivalents={quantity.units
-                .filter(({ id }) => id !== unitIds.from)
-                .map((unit) => ({
-                  id: unit.id,
-                  name: unit.name,
-                  text: notation.formatMeasurement(
-                    convertUnit(value, sourceUnit, unit),
-                    unit,
-                    formatter,
-                  ),
-                }))}
-              targetId={unitIds.to}
-              onSelectTarget={(to) => onChange(setUnitPair(input, quantity, { ...unitIds, to }))}
-            />
-          )}
-          <MethodCard
-            formula={formatFormula(sourceUnit, resultUnit, formatter)}
-            steps={value && formatSteps(value, sourceUnit, resultUnit, formatter)}
-            explanation={explanation}
+        value && (
+          <EquivalentList
+            title="In other units"
+            equivalents={quantity.units
+              .filter(({ id }) => id !== unitIds.from)
+              .map((unit) => ({
+                id: unit.id,
+                name: unit.name,
+                text: notation.formatMeasurement(
+                  convertUnit(value, sourceUnit, unit),
+                  unit,
+                  formatter,
+                ),
+              }))}
+            targetId={unitIds.to}
+            onSelectTarget={(to) => onChange(setUnitPair(input, quantity, { ...unitIds, to }))}
           />
-        </>
+        )
+      }
+      method={
+        <MethodCard
+          formula={formatFormula(sourceUnit, resultUnit, formatter)}
+          steps={value && formatSteps(value, sourceUnit, resultUnit, formatter)}
+          explanation={explanation}
+        />
       }
     />
   );

@@ -5,7 +5,9 @@ import { ChipPicker } from '@/components/ChipPicker';
 import { ChipRow } from '@/components/ChipRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { SavedInputs } from '@/hooks/useToolInputs';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
+import { PresetChips } from './PresetChips';
 import type { ToolMode } from './toolMode';
 
 /** The most options, and characters in all their labels, that fit one row at 360 dp. */
@@ -19,13 +21,14 @@ type ModeSelectorProps = {
   onSave: (values: SavedInputs) => void;
 };
 
-/** Segments when all the modes fit one row. Otherwise scrolling chips, with a list when many. */
+/** Segments when all the modes fit one row. Otherwise chips, which wrap on a tablet and scroll on a phone. */
 export const ModeSelector = memo(function ModeSelector({
   modes,
   selectedModeId,
   onSave,
 }: ModeSelectorProps) {
   const { fontScale } = useWindowDimensions();
+  const { isWide, isShort } = useWindowLayout();
   const labels = modes.map(({ label }) => label);
   const fitsOneRow =
     labels.length <= MAX_SEGMENT_COUNT &&
@@ -38,6 +41,7 @@ export const ModeSelector = memo(function ModeSelector({
   };
 
   if (fitsOneRow) return <SegmentedControl {...selection} />;
+  if (isWide && !isShort) return <PresetChips {...selection} isStretched={false} />;
   if (modes.length <= MAX_CHIP_COUNT_WITHOUT_LIST) return <ChipRow {...selection} />;
   return <ChipPicker {...selection} listLabel="All modes" />;
 });

@@ -4,13 +4,16 @@ import { Chip, CHIP_INSET } from '@/components/Chip';
 import type { SelectionProps } from '@/components/option';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-/** Chips under a field, which wrap so that all of them are visible. */
+type PresetChipsProps<Value extends string> = SelectionProps<Value> & { isStretched?: boolean };
+
+/** Chips that wrap, so that all of them are visible. */
 export function PresetChips<Value extends string>({
   label,
   options,
   value,
+  isStretched = true,
   onChange,
-}: SelectionProps<Value>) {
+}: PresetChipsProps<Value>) {
   const { hasLargeFont } = useWindowLayout();
   if (options.length === 0) return null;
   return (
@@ -19,7 +22,7 @@ export function PresetChips<Value extends string>({
         <Chip
           key={option.value}
           // Large text wraps the row, and a stretched chip would fill the last line alone.
-          isStretched={!hasLargeFont}
+          isStretched={isStretched && !hasLargeFont}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

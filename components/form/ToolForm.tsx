@@ -1,4 +1,5 @@
 import { Notice } from '@/components/Notice';
+import { MethodCard } from '@/components/results/MethodCard';
 import { ResultBar } from '@/components/results/ResultBar';
 import { ResultDetails } from '@/components/results/ResultDetails';
 import { ResultPanel } from '@/components/results/ResultPanel';
@@ -68,6 +69,7 @@ export function ToolForm<FormFields extends Fields>(props: ToolFormProps<FormFie
       }
       banner={props.disclaimer !== undefined && <Notice text={props.disclaimer} />}
       details={result ? <ResultDetails result={result} onCopy={copyItem} /> : mode.fallbackContent}
+      method={result && <MethodCard {...result} />}
     />
   );
 }

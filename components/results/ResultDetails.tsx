@@ -1,12 +1,11 @@
 import { Notice } from '@/components/Notice';
 
-import { MethodCard } from './MethodCard';
 import type { CopyItem, ToolResult } from './toolResult';
 import { ValueList } from './ValueList';
 
-/** The blocks of a result that follow the inputs. */
+/** The notes, details, charts and tables of a result. */
 export function ResultDetails({ result, onCopy }: { result: ToolResult; onCopy: CopyItem }) {
-  const { notes = [], details = [], content, formula, steps, explanation } = result;
+  const { notes = [], details = [], content } = result;
   return (
     <>
       {notes.map((note) => (
@@ -20,7 +19,6 @@ export function ResultDetails({ result, onCopy }: { result: ToolResult; onCopy: 
         />
       )}
       {content}
-      <MethodCard formula={formula} steps={steps} explanation={explanation} />
     </>
   );
 }

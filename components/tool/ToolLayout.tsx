@@ -19,6 +19,8 @@ type ToolLayoutProps = {
   primaryValueOffset?: number;
   inputs: ReactNode;
   details: ReactNode;
+  /** "How it's calculated". On a wide screen it ends the shorter column. */
+  method: ReactNode;
   /** Fixed above the scrolling content. */
   banner?: ReactNode;
 };
@@ -31,11 +33,15 @@ export function ToolLayout({
   primaryValueOffset = PANEL_VALUE_OFFSET,
   inputs,
   details,
+  method,
   banner,
 }: ToolLayoutProps) {
   const { isWide, isShort } = useWindowLayout();
-  const { height: headerHeight, onLayout } = useLayoutSize();
+  const headerSize = useLayoutSize();
+  const firstColumnSize = useLayoutSize();
+  const secondColumnSize = useLayoutSize();
   const isValueInSecondColumn = isWide && resultPanel !== undefined;
+  const isMethodInSecondColumn = isWide && secondColumnSize.height <= firstColumnSize.height;
 
   return (
     <>
@@ -44,21 +50,27 @@ export function ToolLayout({
         <ToolColumn
           // In a short window, the bar would cover the one field above the keyboard.
           resultBar={!isValueInSecondColumn && !isShort && resultBar}
-          primaryValueOffset={headerHeight + primaryValueOffset}
+          primaryValueOffset={headerSize.height + primaryValueOffset}
         >
-          {header && <View onLayout={onLayout}>{header}</View>}
-          {!isWide && resultPanel}
-          {/* `inputs` has the same parent in both arrangements, so a rotation keeps the focus. */}
-          {inputs}
-          {!isWide && details}
+          <View onLayout={firstColumnSize.onLayout} style={styles.stack}>
+            {header && <View onLayout={headerSize.onLayout}>{header}</View>}
+            {!isWide && resultPanel}
+            {/* `inputs` has the same parent in both arrangements, so a rotation keeps the focus. */}
+            {inputs}
+            {!isWide && details}
+          </View>
+          {!isMethodInSecondColumn && method}
         </ToolColumn>
         {isWide && (
           <ToolColumn
             resultBar={isValueInSecondColumn && resultBar}
             primaryValueOffset={primaryValueOffset}
           >
-            {resultPanel}
-            {details}
+            <View onLayout={secondColumnSize.onLayout} style={styles.stack}>
+              {resultPanel}
+              {details}
+            </View>
+            {isMethodInSecondColumn && method}
           </ToolColumn>
         )}
       </View>
@@ -69,5 +81,6 @@ export function ToolLayout({
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   shortBanner: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  stack: { gap: SPACING.md },
   columns: { flex: 1, flexDirection: 'row' },
 });

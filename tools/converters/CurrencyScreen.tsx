@@ -78,21 +78,21 @@ export default function CurrencyScreen({ tool }: ToolScreenProps) {
         </>
       }
       details={
-        <>
-          <SavedCurrencyList
-            codes={savedCodes}
-            exchange={exchange}
-            rateSet={rateSet}
-            onAdd={(code) => saveInputs({ savedCodes: [...savedCodes, code] })}
-            onRemove={removeSavedCode}
-            onSelect={(code) => saveConversion(setTargetCurrency(conversion, code))}
-          />
-          <MethodCard
-            formula="Amount × target rate ÷ source rate"
-            steps={exchange && formatExchangeSteps(exchange, rateSet, formatter)}
-            explanation="Each rate is the value of 1 US dollar in that currency. Banks and cards add their own margin or fee."
-          />
-        </>
+        <SavedCurrencyList
+          codes={savedCodes}
+          exchange={exchange}
+          rateSet={rateSet}
+          onAdd={(code) => saveInputs({ savedCodes: [...savedCodes, code] })}
+          onRemove={removeSavedCode}
+          onSelect={(code) => saveConversion(setTargetCurrency(conversion, code))}
+        />
+      }
+      method={
+        <MethodCard
+          formula="Amount × target rate ÷ source rate"
+          steps={exchange && formatExchangeSteps(exchange, rateSet, formatter)}
+          explanation="Each rate is the value of 1 US dollar in that currency. Banks and cards add their own margin or fee."
+        />
       }
     />
   );

@@ -81,12 +81,8 @@ export default function FunctionGraphScreen({ tool }: ToolScreenProps) {
           />
         </InputCard>
       }
-      details={
-        <>
-          <ValueTable functions={functions} savedInputs={savedInputs} onSave={saveInputs} />
-          <MethodCard formula={FORMULA} explanation={EXPLANATION} />
-        </>
-      }
+      details={<ValueTable functions={functions} savedInputs={savedInputs} onSave={saveInputs} />}
+      method={<MethodCard formula={FORMULA} explanation={EXPLANATION} />}
     />
   );
 }

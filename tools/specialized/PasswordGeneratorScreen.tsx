@@ -3,6 +3,7 @@ import type { FieldValues } from '@/components/form/field';
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { InputCard } from '@/components/form/InputCard';
 import { parseFields } from '@/components/form/parseFields';
+import { MethodCard } from '@/components/results/MethodCard';
 import { ResultBar } from '@/components/results/ResultBar';
 import { ResultDetails } from '@/components/results/ResultDetails';
 import { ResultPanel } from '@/components/results/ResultPanel';
@@ -67,6 +68,7 @@ export default function PasswordGeneratorScreen({ tool }: ToolScreenProps) {
         </InputCard>
       }
       details={result && <ResultDetails result={result} onCopy={copyPassword} />}
+      method={result && <MethodCard {...result} />}
     />
   );
 }
