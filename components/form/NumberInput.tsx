@@ -34,7 +34,7 @@ export function NumberInput({
   ...boxProps
 }: NumberInputProps) {
   const numberFormat = useAppSelector(selectNumberFormat);
-  const { fontSize, onLayout } = useFittingFontSize(value, {
+  const { fontSize, onLayout } = useFittingFontSize(value || (boxProps.placeholder ?? ''), {
     minSize: MIN_FONT_SIZE,
     maxSize: maxFontSize,
     horizontalPadding: SPACING.md,
