@@ -11,7 +11,7 @@ type LabelMeasurer = (symbol: string) => number;
 const MAX_FIGURE_WIDTH = 300;
 const MAX_FIGURE_HEIGHT = 150;
 const LABEL_HEIGHT = 18;
-const LABEL_GAP = 4;
+const LABEL_GAP = 7;
 const PADDING = 4;
 const SHRINK_FACTOR = 0.95;
 const MAX_SHRINK_COUNT = 60;
