@@ -42,7 +42,6 @@ export type ExpressionNode =
 type TokenStream = { tokens: readonly Token[]; index: number };
 
 const EULER_NUMBER = new Decimal('2.7182818284590452353602874713526624977572470937000');
-const COMPLETE_NUMBER_PATTERN = /^\.?\d[\d.]*(?:E[+-]?\d+)?$/;
 const OPERAND_START_KINDS = new Set<TokenKind>([
   'number',
   'value',
@@ -122,8 +121,8 @@ function parseOperand(stream: TokenStream): ExpressionNode {
   const { kind, text } = readToken(stream);
   switch (kind) {
     case 'number':
-      // Adjacent numbers, as in 1.2.3, are a typing error and not a product.
-      if (!COMPLETE_NUMBER_PATTERN.test(text) || peekToken(stream)?.kind === 'number') {
+      // "2E" is incomplete. Adjacent numbers, as in 1.2.3, are a typing error and not a product.
+      if (Number.isNaN(Number(text)) || peekToken(stream)?.kind === 'number') {
         throw new CalculationError('invalid-input');
       }
       return { kind: 'number', value: new Decimal(text) };
