@@ -110,3 +110,10 @@ it.each([
   await tapChart(/cash flows/, 299);
   expect(screen.getByTestId('chart-readout')).toHaveTextContent(expected);
 });
+
+it('promises no retirement income without savings', async () => {
+  await renderTool('retirement');
+  const caption = screen.getByText('Pays a monthly income until age 90');
+  fillFields({ 'Current savings': '0', 'Monthly deposit': '0' });
+  expect(caption).not.toBeOnTheScreen();
+});

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   fillFields,
   getFieldError,
@@ -13,6 +15,11 @@ describe('fuel-cost', () => {
   it('shows 29.25 L and 52.65 for the example', async () => {
     await renderTool('fuel-cost');
     expect(['Fuel needed', 'Trip cost'].map(getResultText)).toEqual(['29.25 L', '52.65']);
+  });
+
+  it('states the cost without the rounded amount of fuel', async () => {
+    await renderTool('fuel-cost');
+    expect(screen.getByText('At 1.8 per L, that costs 52.65')).toBeOnTheScreen();
   });
 
   it('opens with US units on a US device', async () => {
