@@ -28,7 +28,6 @@ import { formatAsDecimal, formatFraction } from '@/lib/rational/formatFraction';
 import { convertToDecimal } from '@/lib/rational/fraction';
 import { formatCount } from '@/lib/text/formatCount';
 
-
 const OPERATION_FORMULAS = {
   '+': 'a/n + b/n = (a + b)/n',
   '−': 'a/n − b/n = (a − b)/n',
