@@ -1,6 +1,13 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { openScreen } from '@/scripts/preview/page';
+
+import { getBoundingBox } from './getBoundingBox';
+
+async function waitForSingleColumn(page: Page): Promise<void> {
+  const getResultX = async () => (await getBoundingBox(page.getByTestId('primary-result'))).x;
+  await expect(async () => expect(await getResultX()).toBeLessThan(100)).toPass();
+}
 
 test.use({ viewport: { width: 844, height: 390 } });
 
@@ -17,7 +24,7 @@ test('a field keeps the focus through a rotation', async ({ page }) => {
   await field.focus();
 
   await page.setViewportSize({ width: 390, height: 844 });
-  await expect(page.getByText('Number of payments')).not.toBeInViewport();
+  await waitForSingleColumn(page);
 
   await expect(field).toBeFocused();
 });
