@@ -1,5 +1,9 @@
 import { reduceAngle } from '@/lib/expression/operations/reduceAngle';
-import { calculateArctangent, calculateSine } from '@/lib/expression/operations/trigonometry';
+import {
+  calculateArctangent,
+  calculateSine,
+  convertSineToCosine,
+} from '@/lib/expression/operations/trigonometry';
 import { Decimal, PI } from '@/lib/number/decimal';
 
 import { calculateSquaredModulus, createComplex, multiplyComplex, type Complex } from './complex';
@@ -49,7 +53,7 @@ export function convertToPolar(value: Complex): Polar {
 export function convertFromPolar({ modulus, angleDegrees }: Polar): Complex {
   const { rightAngleCount, offset } = reduceAngle(angleDegrees, 'deg');
   const sine = calculateSine(offset, 'deg');
-  const cosine = Decimal.sub(1, sine.times(sine)).squareRoot();
+  const cosine = convertSineToCosine(sine);
   return multiplyComplex(
     { real: modulus.times(cosine), imaginary: modulus.times(sine) },
     POWERS_OF_I[rightAngleCount],

@@ -13,7 +13,6 @@ function buildToDecimalSteps(
   { formatInteger }: NumberFormatter,
 ): string[] {
   const digits = formatInRadix(magnitude, radix);
-  if (radix === 10 || digits.length > MAX_DIGIT_COUNT) return [];
   const terms = Array.from(digits).map(
     (digit, index) =>
       `${parseInt(digit, radix)} × ${radix}${formatSuperscript(digits.length - 1 - index)}`,
@@ -27,7 +26,6 @@ function buildFromDecimalSteps(
   { formatInteger }: NumberFormatter,
 ): string[] {
   const digits = formatInRadix(magnitude, radix);
-  if (radix === 10 || digits.length > MAX_DIGIT_COUNT) return [];
   const divisor = BigInt(radix);
   const lines = [`Divide by ${radix} until 0 is left:`];
   for (let dividend = magnitude; dividend > 0n; dividend /= divisor) {
@@ -48,9 +46,11 @@ export function buildRadixSteps(
 ): string[] {
   if (value === 0n || radix === targetRadix) return [];
   const magnitude = getAbsoluteValue(value);
+  const hasSteps = (otherRadix: number) =>
+    otherRadix !== 10 && formatInRadix(magnitude, otherRadix).length <= MAX_DIGIT_COUNT;
   const steps = [
-    ...buildToDecimalSteps(magnitude, radix, formatter),
-    ...buildFromDecimalSteps(magnitude, targetRadix, formatter),
+    ...(hasSteps(radix) ? buildToDecimalSteps(magnitude, radix, formatter) : []),
+    ...(hasSteps(targetRadix) ? buildFromDecimalSteps(magnitude, targetRadix, formatter) : []),
   ];
   return value < 0n && steps.length > 0 ? [...steps, 'Keep the minus sign'] : steps;
 }

@@ -21,9 +21,14 @@ export function dropGuardDigits(value: Decimal): Decimal {
   return value.toSignificantDigits(SIGNIFICANT_DIGITS);
 }
 
+/** Whether `value` lies below all SIGNIFICANT_DIGITS of `reference`. */
+export function isNegligible(value: Decimal, reference: Decimal): boolean {
+  return reference.e - value.e >= SIGNIFICANT_DIGITS;
+}
+
 function dropResidue(result: Decimal, left: Decimal, right: Decimal): Decimal {
-  const cancelledDigitCount = Math.min(left.e, right.e) - result.e;
-  return cancelledDigitCount >= SIGNIFICANT_DIGITS && !result.isZero() ? new Decimal(0) : result;
+  const isResidue = isNegligible(result, left) && isNegligible(result, right);
+  return isResidue && !result.isZero() ? new Decimal(0) : result;
 }
 
 /** Returns `left + right`, or 0 when the operands cancel in all SIGNIFICANT_DIGITS. */

@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/text/formatCount';
 import { truncateText } from '@/lib/text/truncateText';
 
 import type { NumberFormatter } from './numberFormatter';
@@ -11,10 +12,10 @@ function countLines(text: string): number {
 export function describeNumberList(
   text: string,
   { values, header, unusualItem }: NumberList,
-  { formatInteger, formatExact }: NumberFormatter,
+  { formatInteger, formatExact, localizeText }: NumberFormatter,
 ): string {
   const rowCount = countLines(text) - countLines(header ?? '');
-  const countText = `${formatInteger(values.length)} ${values.length === 1 ? 'value' : 'values'}`;
+  const countText = localizeText(formatCount(values.length, 'value'));
   // Reveals a second column, such as the years, that was pasted with the values.
   const hasSeveralColumns = rowCount > 1 && rowCount < values.length;
 

@@ -2,7 +2,7 @@ import { InputError } from '@/lib/InputError';
 import {
   addWithoutResidue,
   Decimal,
-  SIGNIFICANT_DIGITS,
+  isNegligible,
   subtractWithoutResidue,
 } from '@/lib/number/decimal';
 import type { NumberFormatter } from '@/lib/number/numberFormatter';
@@ -53,8 +53,7 @@ export function fitLine(xValues: readonly Decimal[], yValues: readonly Decimal[]
   const maxCovariation = variationX.times(sumDeviationProducts(y, y)).sqrt();
   const productSum = sumDeviationProducts(x, y);
   // Uncorrelated values such as 1/3 leave rounding residue.
-  const covariation =
-    maxCovariation.e - productSum.e >= SIGNIFICANT_DIGITS ? new Decimal(0) : productSum;
+  const covariation = isNegligible(productSum, maxCovariation) ? new Decimal(0) : productSum;
   const meanX = x.sum.dividedBy(xValues.length);
   const meanY = y.sum.dividedBy(yValues.length);
   const slope = covariation.dividedBy(variationX);

@@ -2,7 +2,7 @@
 
 import { InputError } from '@/lib/InputError';
 import { scaleToInteger, unscaleInteger } from '@/lib/integers/decimalScale';
-import { Decimal, SIGNIFICANT_DIGITS } from '@/lib/number/decimal';
+import { Decimal, isNegligible, SIGNIFICANT_DIGITS } from '@/lib/number/decimal';
 
 /** Keeps the integers short: one long value lengthens every value of its list. */
 const MAX_SCALE = 150;
@@ -12,9 +12,7 @@ type ScaledList = { integers: bigint[]; integerSum: bigint; sum: Decimal; scale:
 
 /** Whether `sum` is within the rounding error of a value such as 1/3. */
 function isResidue(sum: Decimal, values: readonly Decimal[]): boolean {
-  return values.some(
-    (value) => value.e - sum.e >= SIGNIFICANT_DIGITS && value.precision() > SIGNIFICANT_DIGITS,
-  );
+  return values.some((value) => isNegligible(sum, value) && value.precision() > SIGNIFICANT_DIGITS);
 }
 
 export function scaleToIntegers(values: readonly Decimal[]): ScaledList {

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SvgLabel } from '@/components/charts/SvgLabel';
+import { fireLayout } from '@/tests/chartActions';
 import {
   copyToClipboard,
   fillFields,
@@ -13,7 +14,7 @@ import {
 
 function getDrawingLabels(summary: string): string[] {
   const drawing = screen.getByLabelText(summary);
-  fireEvent(drawing, 'layout', { nativeEvent: { layout: { width: 300, height: 0 } } });
+  fireLayout(drawing);
   return drawing.findAllByType(SvgLabel).map(({ props }) => props.children);
 }
 

@@ -16,7 +16,7 @@ function convertFromRadians(radians: Decimal, angleUnit: AngleUnit): Decimal {
 }
 
 /** Returns √(1 − sine²), factored so that no digits cancel next to ±1. */
-function convertSineToCosine(sine: Decimal): Decimal {
+export function convertSineToCosine(sine: Decimal): Decimal {
   return Decimal.sub(1, sine).times(sine.plus(1)).squareRoot();
 }
 
